@@ -1,0 +1,44 @@
+const [expoAllowlistPattern, ...otherIgnorePatterns] = require('jest-expo/jest-preset').transformIgnorePatterns;
+
+/** Packages that ship only ES modules, beyond those that jest-expo already transforms. */
+const ES_MODULE_PACKAGES = ['mingo', 'bible-passage-reference-parser', '@shopify/flash-list', 'stemmer'];
+
+const sharedConfig = {
+  modulePathIgnorePatterns: ['<rootDir>/generated/'],
+  setupFiles: ['<rootDir>/test/set-up-console.ts'],
+  transformIgnorePatterns: [
+    expoAllowlistPattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+    ...otherIgnorePatterns,
+  ],
+};
+
+const createPlatformProject = (platform) => ({
+  ...sharedConfig,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/native/**/*.test.ts'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFilesAfterEnv: ['<rootDir>/test/set-up-screen-tests.ts'],
+  moduleNameMapper: {
+    '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    // expo-router's test library installs Reanimated's mock, which lacks functions that other libraries call.
+    '^react-native-reanimated/mock$': '<rootDir>/test/actual-reanimated.ts',
+  },
+  // `renderRouter` turns fake timers on. RxDB needs the real task queues.
+  fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
+});
+
+module.exports = {
+  globalSetup: '<rootDir>/test/build-sample-database.ts',
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/{src,pipeline,plugins,benchmarks}/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/src/native/'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
