@@ -1,0 +1,15 @@
+export interface Topic {
+  id: string;
+  name: string;
+  groupName: string;
+  description: string;
+  /** Other names for the doctrine, in lower case. */
+  aliases: string[];
+  relatedTopicIds: string[];
+}
+
+export interface TopicLink {
+  topicId: string;
+  passageId: string;
+  isPrimary: boolean;
+}

@@ -1,0 +1,21 @@
+/** UTF-16 offsets into a text; `end` is exclusive. */
+export interface TextRange {
+  start: number;
+  end: number;
+}
+
+export function containsRange(outer: TextRange, inner: TextRange): boolean {
+  return outer.start <= inner.start && inner.end <= outer.end;
+}
+
+/** Cuts `range` at each of `offsets` that lies inside it. */
+export function splitRange(range: TextRange, offsets: number[]): TextRange[] {
+  const innerOffsets = offsets.filter((offset) => range.start < offset && offset < range.end);
+  const ends = [...new Set(innerOffsets)].sort((left, right) => left - right).concat(range.end);
+  return ends.map((end, index) => ({ start: ends[index - 1] ?? range.start, end }));
+}
+
+/** Returns the range of each line of `text`, without its line feed. */
+export function getParagraphRanges(text: string): TextRange[] {
+  return [...text.matchAll(/.+/g)].map((match) => ({ start: match.index, end: match.index + match[0].length }));
+}
