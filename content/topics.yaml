@@ -9,8 +9,17 @@
   name: Authority of Scripture
   group: Scripture
   description: Why the Bible is to be believed and obeyed as the Word of God.
-  aliases: [sola scriptura, scripture alone, bible, word of god, inspiration, inerrancy, infallibility, special revelation]
-  related: [canon-of-scripture, sufficiency-of-scripture, interpretation-of-scripture, councils-and-tradition, general-revelation, preaching]
+  aliases:
+    [sola scriptura, scripture alone, bible, word of god, inspiration, inerrancy, infallibility, special revelation]
+  related:
+    [
+      canon-of-scripture,
+      sufficiency-of-scripture,
+      interpretation-of-scripture,
+      councils-and-tradition,
+      general-revelation,
+      preaching,
+    ]
 
 - id: canon-of-scripture
   name: Canon of Scripture
@@ -24,13 +33,21 @@
   group: Scripture
   description: That the Bible contains all that is needed for salvation, faith and life.
   aliases: [perfection of scripture, necessity of scripture, rule of faith, new revelations, cessationism]
-  related: [authority-of-scripture, canon-of-scripture, interpretation-of-scripture, councils-and-tradition, general-revelation]
+  related:
+    [
+      authority-of-scripture,
+      canon-of-scripture,
+      interpretation-of-scripture,
+      councils-and-tradition,
+      general-revelation,
+    ]
 
 - id: interpretation-of-scripture
   name: Interpretation of Scripture
   group: Scripture
   description: How the Bible is to be read, translated and understood.
-  aliases: [hermeneutics, perspicuity, clarity of scripture, analogy of faith, exegesis, bible reading, bible translation]
+  aliases:
+    [hermeneutics, perspicuity, clarity of scripture, analogy of faith, exegesis, bible reading, bible translation]
   related: [authority-of-scripture, canon-of-scripture, sufficiency-of-scripture, councils-and-tradition, preaching]
 
 - id: councils-and-tradition
@@ -38,13 +55,34 @@
   group: Scripture
   description: What authority belongs to synods, creeds, church fathers and human traditions.
   aliases: [synods, ecumenical councils, church fathers, creeds, traditions of men, magisterium]
-  related: [authority-of-scripture, canon-of-scripture, sufficiency-of-scripture, interpretation-of-scripture, church-government, christian-liberty, worship]
+  related:
+    [
+      authority-of-scripture,
+      canon-of-scripture,
+      sufficiency-of-scripture,
+      interpretation-of-scripture,
+      church-government,
+      christian-liberty,
+      worship,
+    ]
 
 - id: attributes-of-god
   name: Attributes of God
   group: God
   description: Who the one God is in his being and perfections.
-  aliases: [nature of god, character of god, theology proper, divine simplicity, aseity, immutability, impassibility, omnipotence, omniscience, monotheism]
+  aliases:
+    [
+      nature of god,
+      character of god,
+      theology proper,
+      divine simplicity,
+      aseity,
+      immutability,
+      impassibility,
+      omnipotence,
+      omniscience,
+      monotheism,
+    ]
   related: [trinity, glory-of-god, decrees-of-god, providence, general-revelation]
 
 - id: trinity
@@ -73,7 +111,16 @@
   group: God
   description: God’s choice of a people for salvation, not based on anything foreseen in them.
   aliases: [predestination, the elect, chosen in christ, sovereign grace, sola gratia, grace alone]
-  related: [decrees-of-god, reprobation, limited-atonement, effectual-calling, perseverance-of-the-saints, assurance, covenant-of-grace]
+  related:
+    [
+      decrees-of-god,
+      reprobation,
+      limited-atonement,
+      effectual-calling,
+      perseverance-of-the-saints,
+      assurance,
+      covenant-of-grace,
+    ]
 
 - id: reprobation
   name: Reprobation
@@ -122,7 +169,16 @@
   group: Humanity and sin
   description: The first sin of Adam and Eve, and what was lost by it.
   aliases: [the fall, adam and eve, first sin, forbidden fruit, garden of eden]
-  related: [original-sin, total-depravity, sin-and-its-punishment, covenant-of-works, image-of-god, free-will, angels-and-demons]
+  related:
+    [
+      original-sin,
+      total-depravity,
+      sin-and-its-punishment,
+      covenant-of-works,
+      image-of-god,
+      free-will,
+      angels-and-demons,
+    ]
 
 - id: original-sin
   name: Original Sin
@@ -163,7 +219,16 @@
   name: Covenant of Grace
   group: Covenant
   description: God’s promise of salvation through Christ, under the Old Testament and the New.
-  aliases: [covenant theology, new covenant, old covenant, second covenant, covenant of redemption, pactum salutis, federal theology]
+  aliases:
+    [
+      covenant theology,
+      new covenant,
+      old covenant,
+      second covenant,
+      covenant of redemption,
+      pactum salutis,
+      federal theology,
+    ]
   related: [covenant-of-works, gospel, unconditional-election, offices-of-christ, sacraments, baptism]
 
 - id: gospel
@@ -199,28 +264,57 @@
   group: Christ
   description: 'Christ’s work as the only Mediator: prophet, priest and king.'
   aliases: [mediator, prophet priest and king, threefold office, munus triplex, messiah, solus christus, christ alone]
-  related: [atonement, ascension-and-intercession, two-natures-of-christ, deity-of-christ, incarnation, covenant-of-grace, humiliation-of-christ]
+  related:
+    [
+      atonement,
+      ascension-and-intercession,
+      two-natures-of-christ,
+      deity-of-christ,
+      incarnation,
+      covenant-of-grace,
+      humiliation-of-christ,
+    ]
 
 - id: atonement
   name: Atonement
   group: Christ
   description: How Christ’s obedience and death satisfy God’s justice and reconcile sinners.
-  aliases: [penal substitution, propitiation, satisfaction, sacrifice of christ, the cross, blood of christ, redemption, reconciliation]
+  aliases:
+    [
+      penal substitution,
+      propitiation,
+      satisfaction,
+      sacrifice of christ,
+      the cross,
+      blood of christ,
+      redemption,
+      reconciliation,
+    ]
   related: [limited-atonement, offices-of-christ, humiliation-of-christ, justification, gospel, resurrection-of-christ]
 
 - id: limited-atonement
   name: Limited Atonement
   group: Christ
   description: For whom Christ died, and to whom his redemption is surely applied.
-  aliases: [definite atonement, particular redemption, definite redemption, extent of the atonement, for whom christ died]
+  aliases:
+    [definite atonement, particular redemption, definite redemption, extent of the atonement, for whom christ died]
   related: [atonement, unconditional-election, effectual-calling, perseverance-of-the-saints]
 
 - id: humiliation-of-christ
   name: Humiliation of Christ
   group: Christ
   description: Christ’s lowly birth, life under the law, suffering, death and burial.
-  aliases: [sufferings of christ, passion of christ, crucifixion, burial of christ, descent into hell, kenosis, good friday]
-  related: [incarnation, atonement, offices-of-christ, two-natures-of-christ, resurrection-of-christ, ascension-and-intercession]
+  aliases:
+    [sufferings of christ, passion of christ, crucifixion, burial of christ, descent into hell, kenosis, good friday]
+  related:
+    [
+      incarnation,
+      atonement,
+      offices-of-christ,
+      two-natures-of-christ,
+      resurrection-of-christ,
+      ascension-and-intercession,
+    ]
 
 - id: resurrection-of-christ
   name: Resurrection of Christ
@@ -234,7 +328,8 @@
   group: Christ
   description: Christ’s return to heaven, where he reigns and pleads for his people.
   aliases: [exaltation of christ, session of christ, right hand of god, advocate, reign of christ]
-  related: [resurrection-of-christ, offices-of-christ, two-natures-of-christ, humiliation-of-christ, last-judgment, prayer]
+  related:
+    [resurrection-of-christ, offices-of-christ, two-natures-of-christ, humiliation-of-christ, last-judgment, prayer]
 
 - id: effectual-calling
   name: Effectual Calling
@@ -339,13 +434,24 @@
   group: Christian life
   description: How God is to be worshiped, and who may appoint the manner of it.
   aliases: [regulative principle, liturgy, ceremonies, singing, psalmody, fasting, will worship]
-  related: [idolatry-and-images, sabbath, prayer, ten-commandments, christian-liberty, councils-and-tradition, glory-of-god]
+  related:
+    [idolatry-and-images, sabbath, prayer, ten-commandments, christian-liberty, councils-and-tradition, glory-of-god]
 
 - id: idolatry-and-images
   name: Idolatry and Images
   group: Christian life
   description: Trusting or serving anything in place of God, and the use of images in worship.
-  aliases: [idols, graven images, icons, images of christ, false gods, first commandment, second commandment, invocation of saints]
+  aliases:
+    [
+      idols,
+      graven images,
+      icons,
+      images of christ,
+      false gods,
+      first commandment,
+      second commandment,
+      invocation of saints,
+    ]
   related: [worship, ten-commandments, prayer, oaths-and-vows]
 
 - id: sabbath
@@ -394,7 +500,16 @@
   name: Church
   group: Church
   description: The people whom Christ gathers in every age, visible and invisible.
-  aliases: [ecclesiology, visible church, invisible church, catholic church, universal church, body of christ, church membership]
+  aliases:
+    [
+      ecclesiology,
+      visible church,
+      invisible church,
+      catholic church,
+      universal church,
+      body of christ,
+      church membership,
+    ]
   related: [marks-of-the-church, church-government, church-discipline, communion-of-saints]
 
 - id: marks-of-the-church
@@ -409,13 +524,23 @@
   group: Church
   description: How Christ orders his church through its officers and assemblies.
   aliases: [polity, elders, deacons, pastors, ministers, ordination, church officers, pope]
-  related: [church, church-discipline, marks-of-the-church, councils-and-tradition, preaching, civil-government, christian-liberty]
+  related:
+    [
+      church,
+      church-discipline,
+      marks-of-the-church,
+      councils-and-tradition,
+      preaching,
+      civil-government,
+      christian-liberty,
+    ]
 
 - id: church-discipline
   name: Church Discipline
   group: Church
   description: How the church admonishes, excludes and restores those who offend.
-  aliases: [excommunication, church censures, keys of the kingdom, power of the keys, binding and loosing, fencing the table]
+  aliases:
+    [excommunication, church censures, keys of the kingdom, power of the keys, binding and loosing, fencing the table]
   related: [church, church-government, marks-of-the-church, lords-supper, preaching]
 
 - id: communion-of-saints
@@ -430,7 +555,16 @@
   group: Church
   description: The proclaiming and hearing of God’s Word as a means of grace.
   aliases: [sermons, ministry of the word, hearing the word, proclamation, homiletics]
-  related: [gospel, authority-of-scripture, interpretation-of-scripture, marks-of-the-church, church-government, church-discipline, sabbath]
+  related:
+    [
+      gospel,
+      authority-of-scripture,
+      interpretation-of-scripture,
+      marks-of-the-church,
+      church-government,
+      church-discipline,
+      sabbath,
+    ]
 
 - id: sacraments
   name: Sacraments
@@ -450,7 +584,8 @@
   name: Lord’s Supper
   group: Church
   description: What the bread and the cup signify, and how they are to be received.
-  aliases: [communion, holy communion, eucharist, lord’s table, holy supper, the mass, transubstantiation, real presence]
+  aliases:
+    [communion, holy communion, eucharist, lord’s table, holy supper, the mass, transubstantiation, real presence]
   related: [sacraments, baptism, union-with-christ, communion-of-saints, church-discipline]
 
 - id: death-and-the-intermediate-state
@@ -472,7 +607,14 @@
   group: Last things
   description: Christ’s return to judge the living and the dead.
   aliases: [second coming, return of christ, judgment day, final judgment, parousia, end times, eschatology]
-  related: [resurrection-of-the-dead, heaven-and-hell, death-and-the-intermediate-state, sin-and-its-punishment, ascension-and-intercession]
+  related:
+    [
+      resurrection-of-the-dead,
+      heaven-and-hell,
+      death-and-the-intermediate-state,
+      sin-and-its-punishment,
+      ascension-and-intercession,
+    ]
 
 - id: heaven-and-hell
   name: Heaven and Hell

@@ -1,0 +1,47 @@
+import { parseBible } from '../parse/parse-bible';
+import { parseManifest } from '../parse/parse-manifest';
+import type { TextFile } from '../read/text-file';
+import type { TextSource } from '../read/text-source';
+import { assertUniqueValues } from '../validate/assert-unique';
+import { assembleDocument } from './assemble-document';
+import { assembleRelatedPassageIds } from './assemble-related-passage-ids';
+import { assembleTopicLinks } from './assemble-topic-links';
+import { assembleTopics } from './assemble-topics';
+import type { Library } from './library';
+import { markSuspectedMisprints } from './mark-suspected-misprints';
+
+export interface LibraryInput {
+  textSource: TextSource;
+  /** Reads a file of editorial data by its path relative to the content directory. */
+  readEditorialFile: (fileName: string) => TextFile;
+}
+
+/** Reads, parses and validates all content. Throws a `ContentError` at the first fault. */
+export function assembleLibrary({ textSource, readEditorialFile }: LibraryInput): Library {
+  const manifestFile = readEditorialFile('manifest.yaml');
+  const manifest = parseManifest(manifestFile);
+  const sources = manifest.groups.flatMap((group) =>
+    group.documents.map((entry) => ({ group, entry, text: textSource.readDocument(entry.file) })),
+  );
+  const documentIds = sources.map(({ entry }) => entry.id);
+  assertUniqueValues(documentIds, 'document', manifestFile);
+
+  const bible = parseBible(textSource.readBible(manifest.bibleFile));
+  const documents = sources.map((source) => assembleDocument(source, bible));
+  const passagesById = new Map(documents.flatMap(({ passages }) => passages).map((passage) => [passage.id, passage]));
+  markSuspectedMisprints(readEditorialFile('suspected-misprints.tsv'), passagesById);
+
+  const topicsFile = readEditorialFile('topics.yaml');
+  const topics = assembleTopics(topicsFile);
+  const linkFiles = documentIds.map((documentId) => readEditorialFile(`passages/${documentId}.tsv`));
+
+  return {
+    isSample: manifest.isSample,
+    bible,
+    documents,
+    passagesById,
+    topics,
+    ...assembleTopicLinks({ linkFiles, topicsFile, topics, passagesById }),
+    relatedPassageIds: assembleRelatedPassageIds(readEditorialFile('parallels.tsv'), passagesById),
+  };
+}

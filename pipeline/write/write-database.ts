@@ -1,0 +1,20 @@
+import Database from 'better-sqlite3';
+
+import type { Library } from '../assemble/library';
+import { writeDocumentTables } from './write-document-tables';
+import { writeScriptureTables } from './write-scripture-tables';
+import { writeTopicTables } from './write-topic-tables';
+
+/** Returns the bytes of the content database. The same library always gives the same bytes. */
+export function writeDatabase(library: Library): Buffer {
+  const database = new Database(':memory:');
+  database.transaction(() => {
+    writeDocumentTables(database, library);
+    writeScriptureTables(database, library);
+    writeTopicTables(database, library);
+  })();
+  database.exec('VACUUM');
+  const bytes = database.serialize();
+  database.close();
+  return bytes;
+}
