@@ -1,0 +1,28 @@
+import { setStringAsync } from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { Share } from 'react-native';
+
+import type { Services } from '../services/services';
+import { systemClock } from '../services/system-clock';
+import { createUserDataStorage } from './create-user-data-storage';
+import type { BundledContent } from './install-content-database';
+import { openContentDatabase } from './open-content-database';
+
+export function createNativeServices(assets: BundledContent): Services {
+  return {
+    openContentDatabase: () => openContentDatabase(assets),
+    userDataStorage: createUserDataStorage(),
+    clock: systemClock,
+    randomSource: { getFraction: Math.random, createUuid: randomUUID },
+    textSharing: {
+      async copyText(text) {
+        await setStringAsync(text);
+      },
+      async shareText(text) {
+        await Share.share({ message: text });
+      },
+    },
+    haptics: { playLightImpact: () => void impactAsync(ImpactFeedbackStyle.Light) },
+  };
+}

@@ -1,0 +1,39 @@
+import type { HashFunction, RxStorage } from 'rxdb';
+
+import type { SqlDatabase } from './sql-database';
+
+export interface UserDataStorage {
+  databaseName: string;
+  storage: RxStorage<unknown, unknown>;
+  hashFunction: HashFunction;
+}
+
+export interface Clock {
+  getNow(): Date;
+}
+
+export interface RandomSource {
+  /** Returns a number in [0, 1). */
+  getFraction(): number;
+  createUuid(): string;
+}
+
+export interface TextSharing {
+  copyText(text: string): Promise<void>;
+  /** Opens the share sheet. Resolves when the user cancels, too. */
+  shareText(text: string): Promise<void>;
+}
+
+export interface Haptics {
+  playLightImpact(): void;
+}
+
+/** Everything that differs between the phone, the browser preview and tests. An entry point supplies it. */
+export interface Services {
+  openContentDatabase(): Promise<SqlDatabase>;
+  userDataStorage: UserDataStorage;
+  clock: Clock;
+  randomSource: RandomSource;
+  textSharing: TextSharing;
+  haptics: Haptics;
+}

@@ -1,0 +1,42 @@
+import { map } from 'rxjs';
+
+import { createLiveValue, type LiveValue } from './live-value';
+import type { UserDatabase } from './user-database';
+
+/** Small values that restore where the user was. They are not exported. */
+export interface UiState {
+  lastReadPassageId: string | null;
+  recentSearches: string[];
+  playbackRate: number;
+  /** The last playback position in each catechism, by document id. */
+  playbackPositions: Record<string, { passageId: string; offsetMs: number }>;
+}
+
+const DEFAULT_UI_STATE: UiState = {
+  lastReadPassageId: null,
+  recentSearches: [],
+  playbackRate: 1,
+  playbackPositions: {},
+};
+
+export interface UiStateRepository extends LiveValue<UiState> {
+  setValue: <Key extends keyof UiState>(key: Key, value: UiState[Key]) => Promise<void>;
+}
+
+export async function createUiStateRepository({ uiState: collection }: UserDatabase): Promise<UiStateRepository> {
+  const liveUiState = await createLiveValue(
+    collection.find().$.pipe(
+      map((records): UiState => ({
+        ...DEFAULT_UI_STATE,
+        ...Object.fromEntries(records.map((record) => record.toJSON()).map(({ key, value }) => [key, value])),
+      })),
+    ),
+  );
+
+  return {
+    ...liveUiState,
+    async setValue(key, value) {
+      await collection.incrementalUpsert({ key, value });
+    },
+  };
+}
