@@ -1,0 +1,38 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { View } from 'react-native';
+
+import { MessageView } from './message-view';
+import { Text } from './text';
+import { createStylesHook } from './theme/theme';
+
+interface ErrorScreenProps {
+  title: string;
+  message: string;
+  error: unknown;
+  onRetry: () => void;
+}
+
+/** A full-screen error that depends on neither the router nor the databases, since either may be what failed. */
+export function ErrorScreen({ title, message, error, onRetry }: ErrorScreenProps) {
+  const styles = useStyles();
+  return (
+    <View role="main" style={styles.screen}>
+      <MessageView
+        icon={TriangleAlert}
+        headingLevel={1}
+        title={title}
+        message={message}
+        action={{ label: 'Try again', onPress: onRetry }}
+      >
+        <Text variant="caption" color="textSecondary" numberOfLines={4} selectable style={styles.details}>
+          {error instanceof Error ? error.message : String(error)}
+        </Text>
+      </MessageView>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  details: { maxWidth: 340, marginTop: 16, textAlign: 'center' },
+}));

@@ -1,0 +1,47 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Button } from './button';
+import { Icon } from './icon';
+import { Heading, Text } from './text';
+import { createStylesHook } from './theme/theme';
+
+interface MessageViewProps {
+  icon: LucideIcon;
+  title: string;
+  /** Says what to do next. */
+  message: string;
+  action?: { label: string; onPress: () => void };
+  /** 1 when the message is the whole screen. */
+  headingLevel?: 1 | 2;
+  children?: ReactNode;
+}
+
+/** An empty, finished, error or not-found state, centered in the available space. */
+export function MessageView({ icon, title, message, action, headingLevel, children }: MessageViewProps) {
+  const styles = useStyles();
+  return (
+    <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
+      <View style={styles.badge}>
+        <Icon icon={icon} size={30} color="primary" />
+      </View>
+      <Heading level={headingLevel} variant="headline" style={styles.text}>
+        {title}
+      </Heading>
+      <Text color="textSecondary" style={[styles.text, styles.message]}>
+        {message}
+      </Text>
+      {action && <Button variant="tonal" label={action.label} onPress={action.onPress} style={styles.action} />}
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 32 },
+  badge: { padding: 23, marginBottom: 12, borderRadius: 38, backgroundColor: colors.primaryContainer },
+  text: { maxWidth: 340, textAlign: 'center' },
+  message: { fontSize: 16, lineHeight: 24 },
+  action: { marginTop: 12, paddingHorizontal: 28 },
+}));

@@ -1,0 +1,32 @@
+import type { Href } from 'expo-router';
+
+import { formatReferenceId, type ScriptureReference } from '../../domain/scripture/reference';
+
+// Features link to each other's screens through these functions, so a link needs no import of the other feature.
+
+export function getDocumentHref(documentId: string): Href {
+  return { pathname: '/document/[documentId]', params: { documentId } };
+}
+
+/** `query` is a search whose matches the Reader highlights. */
+export function getPassageHref(passageId: string, options: { query?: string } = {}): Href {
+  return { pathname: '/passage/[passageId]', params: { passageId, ...options } };
+}
+
+/** `highlightedReference` is a part of `reference` that Verse Detail marks and scrolls to. */
+export function getVerseHref(reference: ScriptureReference, highlightedReference?: ScriptureReference): Href {
+  const highlight = highlightedReference && { highlight: formatReferenceId(highlightedReference) };
+  return { pathname: '/verse/[referenceId]', params: { referenceId: formatReferenceId(reference), ...highlight } };
+}
+
+export function getBookHref(bookCode: string): Href {
+  return { pathname: '/scripture/[bookCode]', params: { bookCode } };
+}
+
+export function getChapterHref(bookCode: string, chapter: number): Href {
+  return { pathname: '/scripture/[bookCode]/[chapter]', params: { bookCode, chapter } };
+}
+
+export function getTopicHref(topicId: string): Href {
+  return { pathname: '/topic/[topicId]', params: { topicId } };
+}

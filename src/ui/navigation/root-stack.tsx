@@ -1,0 +1,32 @@
+import { type ErrorBoundaryProps, Stack } from 'expo-router';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { ErrorScreen } from '../error-screen';
+import { useTheme } from '../theme/theme';
+
+export function RootStack() {
+  const { colors } = useTheme();
+  return (
+    <GestureHandlerRootView>
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          contentStyle: { backgroundColor: colors.background },
+          // iOS 26 makes the whole screen a back swipe, which would take over the screens' horizontal gestures.
+          fullScreenGestureEnabled: false,
+        }}
+      />
+    </GestureHandlerRootView>
+  );
+}
+
+export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+  return (
+    <ErrorScreen
+      title="Something went wrong"
+      message="Your notes and progress are safe."
+      error={error}
+      onRetry={() => void retry()}
+    />
+  );
+}

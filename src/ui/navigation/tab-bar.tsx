@@ -1,0 +1,64 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+
+import { Icon } from '../icon';
+import { Text } from '../text';
+import { MAX_LINE_WIDTH } from '../theme/layout';
+import { createStylesHook } from '../theme/theme';
+import { FONTS } from '../theme/typography';
+import { Touchable } from '../touchable';
+
+export interface Tab {
+  routeName: string;
+  label: string;
+  icon: LucideIcon;
+}
+
+export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: Tab[] }) {
+  const styles = useStyles();
+
+  function selectTab(routeName: string) {
+    // Lists listen to this event to scroll to the top when their own tab is pressed.
+    const target = state.routes.find((route) => route.name === routeName)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {tabs.map(({ routeName, label, icon }) => {
+          const isSelected = state.routes[state.index]?.name === routeName;
+          const color = isSelected ? 'primary' : 'textSecondary';
+          return (
+            <Touchable
+              key={routeName}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => selectTab(routeName)}
+              style={styles.tab}
+            >
+              <Icon icon={icon} size={24} color={color} />
+              <Text
+                color={color}
+                maxFontSizeMultiplier={1.2}
+                style={[styles.label, isSelected && styles.selectedLabel]}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  bar: { alignItems: 'center', borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
+  tabs: { width: '100%', maxWidth: MAX_LINE_WIDTH, flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: 9, paddingBottom: 7 },
+  label: { fontFamily: FONTS.sansMedium, fontSize: 11, lineHeight: 14 },
+  selectedLabel: { fontFamily: FONTS.sansBold },
+}));

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Text } from './text';
+import type { ColorName } from './theme/colors';
+import { MAX_LINE_WIDTH, SCREEN_MARGIN } from './theme/layout';
+import { useTheme } from './theme/theme';
+import { Touchable } from './touchable';
+
+const MIN_CELL_WIDTH = 54;
+const CELL_PADDING = 3;
+
+export interface NumberGridCell {
+  text: string;
+  /** A smaller second line. */
+  caption?: string;
+  accessibilityLabel: string;
+  backgroundColor?: ColorName;
+  textColor?: ColorName;
+  onPress: () => void;
+}
+
+/** A grid of numbered buttons that fills its width with as many columns as fit. */
+export function NumberGrid({ cells }: { cells: NumberGridCell[] }) {
+  const { colors } = useTheme();
+  const window = useWindowDimensions();
+  // The initial value is the width in a screen column, so the usual case needs no second layout.
+  const [width, setWidth] = useState(Math.min(window.width - 2 * SCREEN_MARGIN, MAX_LINE_WIDTH) + 2 * CELL_PADDING);
+  const columnCount = Math.floor(width / (MIN_CELL_WIDTH * Math.max(1, window.fontScale)));
+  const cellWidth = Math.floor(width / columnCount);
+
+  return (
+    <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}>
+      {cells.map(({ text, caption, accessibilityLabel, backgroundColor = 'surfaceVariant', textColor, onPress }) => (
+        <Touchable
+          key={text}
+          aria-label={accessibilityLabel}
+          onPress={onPress}
+          style={[styles.target, { width: cellWidth }]}
+        >
+          <View style={[styles.cell, { backgroundColor: colors[backgroundColor] }]}>
+            <Text variant="title" color={textColor}>
+              {text}
+            </Text>
+            {caption !== undefined && (
+              <Text variant="caption" color={textColor} style={styles.caption}>
+                {caption}
+              </Text>
+            )}
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -CELL_PADDING },
+  target: { padding: CELL_PADDING },
+  cell: {
+    flexGrow: 1,
+    minHeight: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: 6,
+    borderRadius: 12,
+  },
+  caption: { fontSize: 11, lineHeight: 14 },
+});

@@ -1,0 +1,34 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import type { ColorName } from './theme/colors';
+import { createStylesHook, useTheme } from './theme/theme';
+import { MAX_SYSTEM_FONT_SCALE, type TextVariant } from './theme/typography';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+const useVariantStyles = createStylesHook(({ typography }) => typography);
+
+export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps) {
+  const { colors } = useTheme();
+  const variantStyles = useVariantStyles();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
+      style={[variantStyles[variant], { color: colors[color] }, style]}
+      {...props}
+    />
+  );
+}
+
+/** A heading for screen readers. Level 1 names the screen. */
+export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 | 3 }) {
+  return <Text role="heading" aria-level={level} {...props} />;
+}
+
+/** A run inside a `Text`, which inherits its style. On the phone it takes no padding, radius or layout event. */
+export function Span(props: NativeTextProps) {
+  return <NativeText {...props} />;
+}

@@ -1,0 +1,22 @@
+import { useWindowDimensions, type ViewStyle } from 'react-native';
+
+export const SCREEN_MARGIN = 20;
+export const READING_MARGIN = 24;
+export const MAX_LINE_WIDTH = 680;
+export const MIN_TOUCH_TARGET = 44;
+export const CARD_RADIUS = 16;
+export const ANIMATION_DURATION_MS = 200;
+
+const MIN_WIDE_LAYOUT_WIDTH = 768;
+
+function createColumnStyle(margin: number): ViewStyle {
+  return { width: '100%', maxWidth: MAX_LINE_WIDTH + 2 * margin, alignSelf: 'center', paddingHorizontal: margin };
+}
+
+/** A centered column with the screen margins. */
+export const SCREEN_COLUMN = createColumnStyle(SCREEN_MARGIN);
+export const READING_COLUMN = createColumnStyle(READING_MARGIN);
+
+export function useIsWideLayout(): boolean {
+  return useWindowDimensions().width >= MIN_WIDE_LAYOUT_WIDTH;
+}

@@ -1,0 +1,25 @@
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { MIN_TOUCH_TARGET } from './theme/layout';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a role, the minimum touch target, and pressed and disabled states. */
+export function Touchable({ role = 'button', style, disabled, ...props }: TouchableProps) {
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: MIN_TOUCH_TARGET, minHeight: MIN_TOUCH_TARGET },
+  pressed: { opacity: 0.55 },
+  disabled: { opacity: 0.35 },
+});
