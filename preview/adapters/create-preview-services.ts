@@ -1,0 +1,20 @@
+import { randomUUID } from 'expo-crypto';
+import { defaultHashSha256 } from 'rxdb/plugins/core';
+import { getRxStorageDexie } from 'rxdb/plugins/storage-dexie';
+
+import type { Services } from '../../src/services/services';
+import { systemClock } from '../../src/services/system-clock';
+import { openWasmDatabase } from './open-wasm-database';
+
+export function createPreviewServices(assets: { contentDatabaseAssetId: number }): Services {
+  const copyText = (text: string) => navigator.clipboard.writeText(text);
+  return {
+    openContentDatabase: () => openWasmDatabase(assets.contentDatabaseAssetId),
+    userDataStorage: { databaseName: 'user-data', storage: getRxStorageDexie(), hashFunction: defaultHashSha256 },
+    clock: systemClock,
+    randomSource: { getFraction: Math.random, createUuid: randomUUID },
+    // Desktop browsers have no share sheet, so the clipboard stands in for it.
+    textSharing: { copyText, shareText: copyText },
+    haptics: { playLightImpact: () => undefined },
+  };
+}

@@ -1,0 +1,22 @@
+import { Tabs } from 'expo-router/js-tabs';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import Search from 'lucide-react-native/icons/search';
+
+import { type Tab, TabBar } from '../../ui/navigation/tab-bar';
+
+const TABS: Tab[] = [
+  { routeName: 'index', label: 'Library', icon: LibraryBig },
+  { routeName: 'search', label: 'Search', icon: Search },
+  { routeName: 'saved', label: 'My Stuff', icon: Bookmark },
+];
+
+export default function TabLayout() {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar tabs={TABS} {...props} />}>
+      {TABS.map(({ routeName }) => (
+        <Tabs.Screen key={routeName} name={routeName} />
+      ))}
+    </Tabs>
+  );
+}

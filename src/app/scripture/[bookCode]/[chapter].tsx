@@ -1,0 +1,1 @@
+export { ChapterIndexScreen as default } from '../../../features/scripture';

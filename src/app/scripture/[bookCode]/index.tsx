@@ -1,0 +1,1 @@
+export { BookIndexScreen as default } from '../../../features/scripture';

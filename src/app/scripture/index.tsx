@@ -1,0 +1,1 @@
+export { ScriptureIndexScreen as default } from '../../features/scripture';

@@ -1,0 +1,1 @@
+export { VerseDetailScreen as default } from '../../features/scripture';

@@ -1,0 +1,109 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Section } from '../../domain/library/document';
+import type { PassageSummary } from '../../domain/library/passage';
+import { EditorialHeading } from '../../ui/editorial-heading';
+import { ListRow } from '../../ui/list-row';
+import { Heading, Text } from '../../ui/text';
+import { SCREEN_COLUMN } from '../../ui/theme/layout';
+import { useTheme } from '../../ui/theme/theme';
+import { RejectionLabel } from '../../ui/warning-label';
+import type { ContentsEntry } from './use-document-contents';
+
+const NUMBER_COLUMN_WIDTH = 30;
+
+interface TableOfContentsProps {
+  entries: ContentsEntry[];
+  header?: ReactElement;
+  /** Marked, and in view when the list first appears. */
+  currentPassageId?: string;
+  onSelectPassage: (passageId: string) => void;
+  ref?: Ref<FlashListRef<ContentsEntry>>;
+}
+
+export function TableOfContents({ entries, header, currentPassageId, onSelectPassage, ref }: TableOfContentsProps) {
+  const currentIndex = entries.findIndex((entry) => entry.type === 'passage' && entry.passage.id === currentPassageId);
+  return (
+    <FlashList
+      ref={ref}
+      data={entries}
+      keyExtractor={(entry) => (entry.type === 'passage' ? entry.passage.id : entry.section.label)}
+      getItemType={(entry) => entry.type}
+      initialScrollIndex={currentIndex > 2 ? currentIndex - 2 : undefined}
+      ListHeaderComponent={header}
+      contentContainerStyle={styles.list}
+      renderItem={({ item }) =>
+        item.type === 'section' ? (
+          <SectionRow section={item.section} />
+        ) : (
+          <PassageRow
+            passage={item.passage}
+            isCurrent={item.passage.id === currentPassageId}
+            onPress={() => onSelectPassage(item.passage.id)}
+          />
+        )
+      }
+    />
+  );
+}
+
+function SectionRow({ section }: { section: Section }) {
+  return (
+    <View style={[SCREEN_COLUMN, styles.section]}>
+      <Heading variant="overline" color="textSecondary">
+        {section.label}
+      </Heading>
+      {section.title && <Text variant="title">{section.title}</Text>}
+    </View>
+  );
+}
+
+interface PassageRowProps {
+  passage: PassageSummary;
+  isCurrent: boolean;
+  onPress: () => void;
+}
+
+function PassageRow({ passage, isCurrent, onPress }: PassageRowProps) {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  // The section row above already gives the chapter, and a named passage has no number.
+  const number = /R?\d[\d–]*$/.exec(passage.number)?.[0];
+  return (
+    <View style={[SCREEN_COLUMN, isCurrent && { backgroundColor: colors.primaryContainer }]}>
+      <ListRow
+        aria-current={isCurrent}
+        onPress={onPress}
+        style={styles.passage}
+        leading={
+          <Text variant="title" color="primary" style={[styles.number, { minWidth: NUMBER_COLUMN_WIDTH * fontScale }]}>
+            {number}
+          </Text>
+        }
+        trailing={null}
+      >
+        {passage.isRejection && <RejectionLabel />}
+        {passage.editorialHeading && (
+          <EditorialHeading style={styles.editorialHeading}>{passage.editorialHeading}</EditorialHeading>
+        )}
+        <Text
+          variant="excerpt"
+          color={passage.editorialHeading ? 'textSecondary' : 'text'}
+          numberOfLines={passage.editorialHeading ? 1 : 2}
+        >
+          {passage.title ?? passage.excerpt}
+        </Text>
+      </ListRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: 32 },
+  section: { gap: 4, paddingTop: 24, paddingBottom: 2 },
+  passage: { alignItems: 'flex-start', gap: 8 },
+  number: { fontSize: 15, lineHeight: 25 },
+  editorialHeading: { fontSize: 15, paddingTop: 2 },
+});

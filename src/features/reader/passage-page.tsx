@@ -1,0 +1,85 @@
+import { useMemo, useRef, useState } from 'react';
+import { type GestureResponderEvent, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useContent } from '../../content/content-context';
+import { listProofs } from '../../content/passage-queries';
+import type { LibraryDocument } from '../../domain/library/document';
+import type { Passage, Proof } from '../../domain/library/passage';
+import { Heading, Text } from '../../ui/text';
+import { READING_COLUMN } from '../../ui/theme/layout';
+import { PassageText } from './passage-text';
+import { ProofList } from './proof-list';
+import { ProofSheet } from './proof-sheet';
+
+/** The lowest point, as a fraction of the window height, at which tapped words stay clear of the proof sheet. */
+const MAX_TAP_POSITION = 0.32;
+
+export function PassagePage({ document, passage }: { document: LibraryDocument; passage: Passage }) {
+  const { database } = useContent();
+  const proofs = useMemo(() => listProofs(database, passage.id), [database, passage.id]);
+  const [selectedProof, setSelectedProof] = useState<Proof>();
+  const { height: windowHeight } = useWindowDimensions();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollOffsetRef = useRef(0);
+
+  function selectProofSpan(proof: Proof, event?: GestureResponderEvent) {
+    setSelectedProof(proof);
+    const overlap = (event?.nativeEvent.pageY ?? 0) - windowHeight * MAX_TAP_POSITION;
+    if (overlap > 0) scrollViewRef.current?.scrollTo({ y: scrollOffsetRef.current + overlap });
+  }
+
+  return (
+    <>
+      <ScrollView
+        ref={scrollViewRef}
+        tabIndex={0}
+        onScroll={({ nativeEvent }) => (scrollOffsetRef.current = nativeEvent.contentOffset.y)}
+        scrollEventThrottle={50}
+      >
+        <View style={[READING_COLUMN, styles.page]}>
+          {document.passageCount === 1 && <DocumentIntroduction document={document} />}
+          <PassageText
+            passage={passage}
+            proofs={proofs}
+            selectedProof={selectedProof}
+            onSelectProof={selectProofSpan}
+          />
+          {document.credit && (
+            <Text variant="caption" color="textSecondary" style={styles.credit}>
+              {document.credit}
+            </Text>
+          )}
+          {proofs.length > 0 && <ProofList proofs={proofs} onSelectProof={setSelectedProof} />}
+        </View>
+      </ScrollView>
+      {selectedProof && (
+        <ProofSheet
+          passage={passage}
+          proofs={proofs}
+          proof={selectedProof}
+          onSelectProof={setSelectedProof}
+          onClose={() => setSelectedProof(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+/** The Library opens a one-passage document here directly, so its introduction appears here too. */
+function DocumentIntroduction({ document }: { document: LibraryDocument }) {
+  return (
+    <View style={styles.introduction}>
+      <Text variant="overline" color="primary">
+        {document.yearLabel}
+      </Text>
+      <Heading variant="passageTitle">{document.title}</Heading>
+      <Text color="textSecondary">{document.introduction}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: 8, paddingBottom: 6 },
+  page: { paddingTop: 12, paddingBottom: 40 },
+  credit: { paddingTop: 16 },
+});

@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+import { useContent } from '../../content/content-context';
+import { listVerses } from '../../content/scripture-queries';
+import type { Passage, Proof, ProofReference } from '../../domain/library/passage';
+import { formatReference } from '../../domain/scripture/reference';
+import { IconButton } from '../../ui/icon-button';
+import { ListRow } from '../../ui/list-row';
+import { getVerseHref } from '../../ui/navigation/hrefs';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { createStylesHook } from '../../ui/theme/theme';
+import { MisprintLabel, RejectionLabel } from '../../ui/warning-label';
+import { TranslationToggle, VerseText } from '../scripture';
+
+const SNAP_POINTS = ['56%', '92%'];
+
+interface ProofSheetProps {
+  passage: Passage;
+  proofs: Proof[];
+  proof: Proof;
+  onSelectProof: (proof: Proof | undefined) => void;
+  onClose: () => void;
+}
+
+/** The verses of one proof in full, with buttons that step through the passage's other proofs. */
+export function ProofSheet({ passage, proofs, proof, onSelectProof, onClose }: ProofSheetProps) {
+  const styles = useStyles();
+  const previousProof = proofs[proof.number - 2];
+  const nextProof = proofs[proof.number];
+
+  function openReference(reference: ProofReference) {
+    onClose();
+    router.push(getVerseHref(reference));
+  }
+
+  const actions = proofs.length > 1 && (
+    <>
+      <IconButton
+        icon={ChevronLeft}
+        label="Previous proof"
+        disabled={!previousProof}
+        onPress={() => onSelectProof(previousProof)}
+      />
+      <IconButton
+        icon={ChevronRight}
+        label="Next proof"
+        disabled={!nextProof}
+        onPress={() => onSelectProof(nextProof)}
+      />
+    </>
+  );
+  return (
+    <Sheet
+      title={`Proof ${proof.number} of ${proofs.length}`}
+      actions={actions}
+      snapPoints={SNAP_POINTS}
+      contentKey={proof.number}
+      onClose={onClose}
+    >
+      {passage.isRejection && <RejectionLabel />}
+      <View style={styles.excerptRow}>
+        <Text variant="quotation" color="textSecondary" numberOfLines={3} style={styles.excerpt}>
+          {proof.proofSpanExcerpt}
+        </Text>
+        <TranslationToggle />
+      </View>
+      {proof.references.map((reference, index) => (
+        <ReferenceText key={index} reference={reference} onPress={() => openReference(reference)} />
+      ))}
+    </Sheet>
+  );
+}
+
+function ReferenceText({ reference, onPress }: { reference: ProofReference; onPress: () => void }) {
+  const styles = useStyles();
+  const { database } = useContent();
+  const verses = useMemo(() => listVerses(database, reference), [database, reference]);
+  return (
+    <View style={styles.reference}>
+      <ListRow onPress={onPress} style={styles.referenceLink}>
+        <Text variant="label">{formatReference(reference)}</Text>
+        {reference.isSuspectedMisprint && <MisprintLabel />}
+      </ListRow>
+      {verses.map((verse) => (
+        <VerseText key={verse.key} verse={verse} variant="compactPassage" isNumbered={verses.length > 1} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  excerptRow: { flexDirection: 'row', alignItems: 'center', gap: 16, paddingBottom: 12 },
+  excerpt: { flex: 1 },
+  reference: { gap: 2, paddingTop: 4, paddingBottom: 16, borderTopWidth: 1, borderTopColor: colors.border },
+  referenceLink: { paddingVertical: 4, borderBottomWidth: 0 },
+}));

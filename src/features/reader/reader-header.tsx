@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { LibraryDocument } from '../../domain/library/document';
+import type { Passage } from '../../domain/library/passage';
+import { IconButton } from '../../ui/icon-button';
+import { getDocumentHref } from '../../ui/navigation/hrefs';
+import { HeaderTitle, ScreenHeader } from '../../ui/screen-header';
+import { Sheet } from '../../ui/sheet';
+import { Touchable } from '../../ui/touchable';
+import { AppearanceControls } from '../settings';
+import { PassageShareButton } from './passage-share-button';
+
+export function ReaderHeader({ document, passage }: { document: LibraryDocument; passage: Passage }) {
+  const [isAppearanceSheetOpen, setIsAppearanceSheetOpen] = useState(false);
+  return (
+    <>
+      <ScreenHeader
+        title={
+          <Touchable
+            aria-label={`${document.name}, contents`}
+            onPress={() => router.push(getDocumentHref(document.id))}
+            style={styles.title}
+          >
+            <HeaderTitle title={document.name} />
+          </Touchable>
+        }
+        actions={
+          <>
+            <IconButton icon={ALargeSmall} label="Font size and theme" onPress={() => setIsAppearanceSheetOpen(true)} />
+            <PassageShareButton document={document} passage={passage} />
+          </>
+        }
+      />
+      {isAppearanceSheetOpen && (
+        <Sheet title="Appearance" onClose={() => setIsAppearanceSheetOpen(false)}>
+          <AppearanceControls />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ title: { justifyContent: 'center' } });

@@ -1,0 +1,153 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { flushUpdates, press, renderApp } from '../../../test/render-app';
+import { COLORS } from '../../ui/theme/colors';
+
+async function swipePage(translationX: number) {
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('page-swipe'), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE, translationX },
+      { state: State.END, translationX, velocityX: 0 },
+    ]),
+  );
+  await flushUpdates();
+}
+
+describe('passage', () => {
+  it('shows each proof marker after the words that it supports', async () => {
+    await renderApp('/passage/catechism.1');
+
+    expect(screen.getByText('God made the heavens and the earth,¹ and he called all his work good.²')).toBeVisible();
+  });
+
+  it('shows a proof marker inside a question', async () => {
+    await renderApp('/passage/catechism.6');
+
+    expect(screen.getByRole('heading', { name: 'Who is the Saviour¹ of sinners?' })).toBeVisible();
+  });
+
+  it('labels a rejection of errors', async () => {
+    await renderApp('/passage/canons.1.r1');
+
+    expect(screen.getByText('Rejection of errors')).toBeVisible();
+  });
+
+  it('shows the credit that the license requires', async () => {
+    await renderApp('/passage/canons.1.1');
+
+    expect(screen.getByText('© The sample authors')).toBeVisible();
+  });
+});
+
+describe('proofs', () => {
+  it('opens Verse Detail from a chip', async () => {
+    const { getPathname } = await renderApp('/passage/catechism.2');
+
+    await press('Matthew 10:29–31');
+
+    expect(getPathname()).toBe('/verse/MAT.10.29-MAT.10.31');
+  });
+
+  it('highlights a proof span when it is pressed', async () => {
+    await renderApp('/passage/catechism.1');
+
+    fireEvent.press(screen.getByText('God made the heavens and the earth,'));
+
+    expect(screen.getByText('God made the heavens and the earth,', { includeHiddenElements: true })).toHaveStyle({
+      backgroundColor: COLORS.light.highlight,
+    });
+  });
+
+  it('shows every verse of a pressed proof span in the sheet', async () => {
+    await renderApp('/passage/catechism.1');
+
+    fireEvent.press(screen.getByText('God made the heavens and the earth,'));
+
+    expect(screen.getByText('Sample wording for Genesis 1:1.')).toBeVisible();
+    expect(screen.getByText(/^Through faith we understand/)).toBeVisible();
+  });
+
+  it('steps to the next proof in the sheet', async () => {
+    await renderApp('/passage/catechism.1');
+    await press('Read proof 1');
+
+    await press('Next proof');
+
+    expect(screen.getByText(/^And God saw every thing/)).toBeVisible();
+  });
+
+  it('marks a suspected misprint', async () => {
+    await renderApp('/passage/catechism.11');
+
+    expect(screen.getByText('Luke 18:31: This reference may be misprinted')).toBeVisible();
+  });
+});
+
+describe('paging', () => {
+  it('adds nothing to the back stack', async () => {
+    const { getPathname } = await renderApp('/document/catechism');
+    await press(/Who made the world/);
+    await press('Next, Q. 2');
+    await press('Next, Q. 3');
+
+    await press('Back');
+
+    expect(getPathname()).toBe('/document/catechism');
+  });
+
+  it('has no previous button on the first passage', async () => {
+    await renderApp('/passage/catechism.1');
+
+    expect(screen.queryByRole('button', { name: /^Previous/ })).toBeNull();
+  });
+
+  it.each([
+    { translationX: -120, expectedId: 'catechism.3' },
+    { translationX: 120, expectedId: 'catechism.1' },
+    { translationX: -30, expectedId: 'catechism.2' },
+  ])('shows $expectedId after a swipe of $translationX points', async ({ translationX, expectedId }) => {
+    const { getPathname } = await renderApp('/passage/catechism.2');
+
+    await swipePage(translationX);
+
+    expect(getPathname()).toBe(`/passage/${expectedId}`);
+  });
+});
+
+describe('copy and share', () => {
+  it('copies the passage with its citation', async () => {
+    const { services } = await renderApp('/passage/primer.2');
+    await press('Copy or share');
+
+    await press('Copy');
+
+    expect(services.textSharing.copyText).toHaveBeenCalledWith(
+      'Who forgives us?\n\nGod forgives us, because of Jesus.\n\n— Sample Primer 2',
+    );
+  });
+
+  it('shares a rejection with its label and the credit', async () => {
+    const { services } = await renderApp('/passage/canons.1.r1');
+    await press('Copy or share');
+
+    await press('Share');
+
+    expect(services.textSharing.shareText).toHaveBeenCalledWith(
+      expect.stringContaining('— Sample Canons 1.R1 (Rejection of errors). © The sample authors'),
+    );
+  });
+});
+
+it('applies a font size change from the Reader at once', async () => {
+  await renderApp('/passage/creed.1');
+  await press('Font size and theme');
+
+  await press('Increase font size');
+
+  expect(screen.getAllByText(/^We trust the Father/, { includeHiddenElements: true })[0]?.parent?.parent).toHaveStyle({
+    fontSize: 21,
+  });
+});

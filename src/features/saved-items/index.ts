@@ -1,0 +1,1 @@
+export { SavedItemsScreen } from './saved-items-screen';

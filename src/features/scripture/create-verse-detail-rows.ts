@@ -1,0 +1,45 @@
+import { type Citation, type CitingDocument, type CitingPassage, groupCitations } from '../../domain/library/citation';
+import { isWholeChapter, type ScriptureReference } from '../../domain/scripture/reference';
+import type { Verse } from '../../domain/scripture/verse';
+
+export interface CitingPassageRowData extends CitingPassage {
+  type: 'citingPassage';
+  isFirstOfDocument: boolean;
+  isLastOfDocument: boolean;
+}
+
+export type VerseDetailRow =
+  | { type: 'verse'; verse: Verse }
+  | { type: 'contextLink' }
+  | { type: 'heading'; text: string }
+  | { type: 'notCited' }
+  | CitingPassageRowData;
+
+/** Flattens Verse Detail into list rows, since a chapter can have hundreds of citing passages. */
+export function createVerseDetailRows(
+  reference: ScriptureReference,
+  verses: Verse[],
+  citations: Citation[],
+): VerseDetailRow[] {
+  const { byVerse, byWholeChapter } = groupCitations(citations);
+  const rows = verses.map((verse): VerseDetailRow => ({ type: 'verse', verse }));
+  if (!isWholeChapter(reference)) rows.push({ type: 'contextLink' });
+  if (citations.length === 0) rows.push({ type: 'notCited' });
+  return [
+    ...rows,
+    ...createCitationRows('Cited in these documents', byVerse),
+    ...createCitationRows('Cited as a whole chapter', byWholeChapter),
+  ];
+}
+
+function createCitationRows(heading: string, documents: CitingDocument[]): VerseDetailRow[] {
+  const rows = documents.flatMap(({ passages }) =>
+    passages.map((passage, index): VerseDetailRow => ({
+      type: 'citingPassage',
+      ...passage,
+      isFirstOfDocument: index === 0,
+      isLastOfDocument: index === passages.length - 1,
+    })),
+  );
+  return rows.length > 0 ? [{ type: 'heading', text: heading }, ...rows] : [];
+}

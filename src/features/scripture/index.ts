@@ -1,0 +1,7 @@
+export { BookIndexScreen } from './book-index-screen';
+export { ChapterIndexScreen } from './chapter-index-screen';
+export { ScriptureIndexLink } from './scripture-index-link';
+export { ScriptureIndexScreen } from './scripture-index-screen';
+export { TranslationToggle } from './translation-toggle';
+export { VerseDetailScreen } from './verse-detail-screen';
+export { VerseText } from './verse-text';

@@ -1,0 +1,3 @@
+export { AboutScreen } from './about-screen';
+export { AppearanceControls } from './appearance-controls';
+export { SettingsScreen } from './settings-screen';
