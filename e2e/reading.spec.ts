@@ -1,0 +1,64 @@
+import { expect, getVisibleText, press, test } from './fixtures';
+
+test('follows a proof of Shorter Catechism 33 to the other passages that cite it', async ({ page }) => {
+  await page.goto('/');
+  await press(page, /^Shorter Catechism/);
+  await press(page, 'Jump to');
+  await press(page, 'Q. 33');
+  await expect(page.getByRole('heading', { name: 'What is justification?' })).toBeVisible();
+
+  await press(page, '2 Corinthians 5:21');
+
+  await expect(getVisibleText(page, /having known sin/)).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Heidelberg Catechism' })).toBeVisible();
+});
+
+test('opens the proof sheet from a proof span, and closes it', async ({ page }) => {
+  await page.goto('/passage/wsc.33');
+
+  await page.getByText('and received by faith alone.').click();
+
+  await expect(page.getByRole('dialog').getByRole('button', { name: 'Galatians 2:16' })).toBeInViewport();
+  await press(page, 'Close');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('jumps to the last chapter of the longest table of contents', async ({ page }) => {
+  await page.goto('/document/helvetic');
+  await press(page, 'Jump to');
+
+  await press(page, /^Chapter 30/);
+
+  await expect(page.getByRole('heading', { name: 'Chapter 30' })).toBeInViewport();
+});
+
+test('scrolls to the verse when it is read in context', async ({ page }) => {
+  await page.goto('/verse/PSA.119.105');
+
+  await press(page, 'Read in context');
+
+  await expect(getVisibleText(page, /^105\s/)).toBeInViewport();
+});
+
+test('pages to the next passage with a swipe', async ({ page }) => {
+  await page.goto('/passage/wsc.33');
+  await page.getByRole('heading', { name: 'What is justification?' }).hover({ position: { x: 260, y: 10 } });
+
+  await page.mouse.down();
+  await page.mouse.move(60, 110, { steps: 8 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('heading', { name: 'What is adoption?' })).toBeVisible();
+});
+
+test('acceptance 5: the translation setting changes the verse text', async ({ page }) => {
+  await page.goto('/settings');
+  await press(page, 'KJV', 'radio');
+  await expect(page.getByRole('radio', { name: 'KJV' })).toBeChecked();
+
+  await page.goto('/verse/ROM.8.28');
+  await expect(page.getByText(/all things work together for good/)).toBeVisible();
+
+  await press(page, 'BLB', 'radio');
+  await expect(page.getByText(/God works together all things/)).toBeVisible();
+});

@@ -1,0 +1,22 @@
+import type { Services } from '../src/services/services';
+import { createTestStorage } from './create-test-storage';
+import { createSeededRandomSource } from './fakes/create-seeded-random-source';
+import { FakeClock } from './fakes/fake-clock';
+import { openSqlDatabase } from './open-sql-database';
+
+/** Real SQLite and RxDB on the sample library, and fakes for the device. */
+export function createTestServices() {
+  return {
+    openContentDatabase: async () => openSqlDatabase(),
+    userDataStorage: createTestStorage(),
+    clock: new FakeClock(),
+    randomSource: createSeededRandomSource(),
+    textSharing: {
+      copyText: jest.fn(async (_text: string) => {}),
+      shareText: jest.fn(async (_text: string) => {}),
+    },
+    haptics: { playLightImpact: jest.fn() },
+  } satisfies Services;
+}
+
+export type TestServices = ReturnType<typeof createTestServices>;
