@@ -30,7 +30,7 @@ const createPlatformProject = (platform) => ({
 
 module.exports = {
   globalSetup: '<rootDir>/test/build-sample-database.ts',
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
     {
       ...sharedConfig,

@@ -49,9 +49,10 @@ export async function renderApp(url: string, { services = createTestServices(), 
 export async function closeApp() {
   if (!mountedUserData) return;
   await cleanupAsync();
+  // RxDB waits on a timer while it closes.
+  jest.useRealTimers();
   await mountedUserData.close();
   mountedUserData = undefined;
-  jest.useRealTimers();
 }
 
 /** Runs the pending promise callbacks and the React updates that they cause. */
