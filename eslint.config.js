@@ -35,7 +35,7 @@ const importZones = [
   { target: 'preview', from: 'src/native' },
 ];
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'benchmarks/screens/**'];
 
 module.exports = defineConfig([
   globalIgnores(['generated', 'preview/public', 'preview/dist', '**/.expo', 'android', 'ios']),

@@ -1,9 +1,9 @@
 const { projects } = require('./jest.config');
 
-/** Checks of the full library, which need the source texts and a current `generated/`. */
+/** Checks of build output in `generated/`: the full library (test/content) and the release bundles (test/release). */
 module.exports = {
   ...projects[0],
-  displayName: 'content',
-  testMatch: ['<rootDir>/test/content/**/*.test.ts'],
+  displayName: 'output',
+  testMatch: ['<rootDir>/test/{content,release}/**/*.test.ts'],
   testTimeout: 120_000,
 };

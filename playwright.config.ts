@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
+
+import { getChromiumPath } from './e2e/get-chromium-path';
 
 const PORT = Number(process.env.PREVIEW_PORT ?? 8090);
 
@@ -15,12 +16,16 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     permissions: ['clipboard-read', 'clipboard-write'],
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath: getChromiumPath() },
   },
   webServer: {
     command: `serve preview/dist --single --no-clipboard --no-request-logging --listen tcp://localhost:${PORT}`,
     env: { NO_UPDATE_CHECK: '1' },
     port: PORT,
   },
-  projects: [{ name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' }],
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testDir: 'e2e', testMatch: '*.capture.ts' },
+    { name: 'benchmark', testDir: 'benchmarks/screens', testMatch: '*.benchmark.ts', workers: 1, timeout: 600_000 },
+  ],
 });

@@ -22,9 +22,9 @@ afterEach(() => {
 });
 
 it('copies the bundled database on the first launch', async () => {
-  const fileName = await installVersion('aaa');
+  const file = await installVersion('aaa');
 
-  expect(await new File(directory, fileName).text()).toBe('content aaa');
+  expect(await file.text()).toBe('content aaa');
 });
 
 it('copies nothing on a later launch', async () => {
@@ -51,9 +51,9 @@ it('repairs an interrupted copy on the next launch', async () => {
   });
   await expect(installVersion('aaa')).rejects.toThrow('Interrupted');
 
-  const fileName = await installVersion('aaa');
+  const file = await installVersion('aaa');
 
-  expect(await new File(directory, fileName).text()).toBe('content aaa');
+  expect(await file.text()).toBe('content aaa');
 });
 
 it('leaves the user database alone', async () => {

@@ -9,24 +9,24 @@ export interface BundledContent {
 const CONTENT_FILE_PREFIX = 'content-';
 
 /**
- * Copies the bundled database into expo-sqlite's default directory unless it is there, deletes other versions of
- * it, and returns its file name. The copy is not atomic, so it gets its final name only when it is complete.
+ * Copies the bundled database into the directory that is excluded from backups, unless it is already there, and
+ * deletes other versions of it. The copy is not atomic, so it gets its final name only when it is complete.
  */
-export async function installContentDatabase({ contentDatabaseAssetId, contentHash }: BundledContent): Promise<string> {
+export async function installContentDatabase({ contentDatabaseAssetId, contentHash }: BundledContent): Promise<File> {
   const directory = new Directory(Paths.document, 'SQLite');
-  const fileName = `${CONTENT_FILE_PREFIX}${contentHash}.db`;
+  const databaseFile = new File(directory, `${CONTENT_FILE_PREFIX}${contentHash}.db`);
   directory.create({ idempotent: true });
 
   for (const entry of directory.list()) {
-    if (entry.name.startsWith(CONTENT_FILE_PREFIX) && entry.name !== fileName) entry.delete();
+    if (entry.name.startsWith(CONTENT_FILE_PREFIX) && entry.name !== databaseFile.name) entry.delete();
   }
 
-  if (!new File(directory, fileName).exists) {
+  if (!databaseFile.exists) {
     const { localUri } = await Asset.fromModule(contentDatabaseAssetId).downloadAsync();
     if (!localUri) throw new Error(`Asset ${contentDatabaseAssetId} (content.db) has no local URI`);
-    const temporaryFile = new File(directory, `${fileName}.tmp`);
+    const temporaryFile = new File(directory, `${databaseFile.name}.tmp`);
     await new File(localUri).copy(temporaryFile);
-    temporaryFile.rename(fileName);
+    temporaryFile.rename(databaseFile.name);
   }
-  return fileName;
+  return databaseFile;
 }

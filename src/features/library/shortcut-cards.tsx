@@ -6,7 +6,7 @@ import { useContent } from '../../content/content-context';
 import { findPassageBySequence, listSectionPassages, listSections } from '../../content/passage-queries';
 import type { LibraryDocument } from '../../domain/library/document';
 import { getCurrentLordsDay } from '../../domain/library/get-current-lords-day';
-import { formatCitation, type PassageSummary } from '../../domain/library/passage';
+import type { PassageSummary } from '../../domain/library/passage';
 import { useNow } from '../../services/use-now';
 import { TouchableCard } from '../../ui/card';
 import { getPassageHref } from '../../ui/navigation/hrefs';
@@ -39,7 +39,7 @@ function ContinueCard() {
     <ShortcutCard
       overline={lastReadPassage ? 'Continue' : 'Start here'}
       passage={passage}
-      caption={formatCitation(document, passage)}
+      caption={[document.shortName, passage.label].filter(Boolean).join(' · ')}
       progress={lastReadPassage && passage.sequence / document.passageCount}
     />
   );
