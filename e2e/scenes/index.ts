@@ -1,0 +1,3 @@
+import { READING_SCENES } from './reading-scenes';
+
+export const SCENES = [...READING_SCENES];
