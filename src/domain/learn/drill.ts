@@ -1,0 +1,89 @@
+import { stemmer } from 'stemmer';
+
+import { shuffle } from '../collections/shuffle';
+import type { PassageSummary } from '../library/passage';
+import type { Topic } from '../library/topic';
+import type { Verse } from '../scripture/verse';
+import { normalizeSpelling, splitWords } from '../text/words';
+
+export const DRILL_ROUND_LENGTH = 10;
+const DISTRACTOR_COUNT = 3;
+
+/** Words of topic names that do not point to one topic. */
+const GENERIC_STEMS = new Set(['of', 'the', 'and', 'it', 'with', 'god', 'christ', 'lord']);
+
+/** A verse that makes a fair question, and its one correct topic. */
+export interface DrillCandidate {
+  verseKey: number;
+  topicId: string;
+  /** The number of documents that cite the verse in a main passage on the topic. */
+  documentCount: number;
+}
+
+export interface DrillEvidence {
+  verse: Verse;
+  /** A main passage on the topic that cites the verse. */
+  passage: PassageSummary;
+  proofSpanExcerpt: string;
+  /** The topics of every passage that cites the verse in any way. */
+  linkedTopicIds: string[];
+}
+
+export interface DrillItem extends DrillEvidence {
+  topic: Topic;
+  /** `topic` and the distractors, shuffled. */
+  options: Topic[];
+}
+
+interface DrillRoundInput {
+  candidates: DrillCandidate[];
+  topics: Topic[];
+  getEvidence: (verseKey: number) => DrillEvidence;
+  getFraction: () => number;
+}
+
+/** Returns up to `DRILL_ROUND_LENGTH` items. A candidate's weight is the square of its `documentCount`. */
+export function createDrillRound({ candidates, topics, getEvidence, getFraction }: DrillRoundInput): DrillItem[] {
+  const items: DrillItem[] = [];
+  for (const { verseKey, topicId } of shuffle(candidates, getFraction, ({ documentCount }) => documentCount ** 2)) {
+    const topic = topics.find(({ id }) => id === topicId);
+    if (!topic) throw new Error(`Unknown topic "${topicId}" of drill verse ${verseKey}`);
+    const evidence = getEvidence(verseKey);
+    const distractors = selectDistractors(topic, evidence, shuffle(topics, getFraction));
+    if (distractors.length < DISTRACTOR_COUNT) continue;
+    items.push({ ...evidence, topic, options: shuffle([topic, ...distractors], getFraction) });
+    if (items.length === DRILL_ROUND_LENGTH) break;
+  }
+  return items;
+}
+
+/** Returns the stems of the words of `text`, without those that occur in many topic names. */
+export function listDistinctiveStems(text: string): string[] {
+  return splitWords(text)
+    .map(({ start, end }) => stemmer(normalizeSpelling(text.slice(start, end))))
+    .filter((stem) => !GENERIC_STEMS.has(stem));
+}
+
+/**
+ * A distractor is never linked to the verse or related to `topic`. One that a student could still defend is used
+ * only when a small library offers no other.
+ */
+function selectDistractors(topic: Topic, { verse, linkedTopicIds }: DrillEvidence, shuffledTopics: Topic[]): Topic[] {
+  const verseStems = new Set(listDistinctiveStems(`${verse.blbText ?? ''} ${verse.kjvText}`));
+  const linkedTopics = shuffledTopics.filter(({ id }) => linkedTopicIds.includes(id));
+  const isDefensible = (other: Topic) =>
+    other.groupName === topic.groupName ||
+    linkedTopics.some((linkedTopic) => areRelated(linkedTopic, other)) ||
+    listDistinctiveStems(other.name).some((stem) => verseStems.has(stem));
+
+  return shuffledTopics
+    .filter((other) => !linkedTopicIds.includes(other.id) && !areRelated(topic, other))
+    .map((other) => ({ other, penalty: Number(isDefensible(other)) }))
+    .sort((left, right) => left.penalty - right.penalty)
+    .slice(0, DISTRACTOR_COUNT)
+    .map(({ other }) => other);
+}
+
+function areRelated(left: Topic, right: Topic): boolean {
+  return left.relatedTopicIds.includes(right.id) || right.relatedTopicIds.includes(left.id);
+}

@@ -1,0 +1,28 @@
+export const PRACTICE_MODES = ['clauses', 'letters', 'blanks', 'typing'] as const;
+export type PracticeMode = (typeof PRACTICE_MODES)[number];
+
+/** Inclusive bounds on `Passage.sequence`. */
+export interface QuestionRange {
+  firstSequence: number;
+  lastSequence: number;
+}
+
+export interface PracticeOptions extends QuestionRange {
+  documentId: string;
+  mode: PracticeMode;
+  isShuffled: boolean;
+  isLargeType: boolean;
+}
+
+/** The choices on the setup screen. `scope` and `sectionNumber` apply to a catechism with a weekly cycle. */
+export interface PracticeSetup extends PracticeOptions {
+  scope: 'thisWeek' | 'section' | 'range';
+  sectionNumber: number;
+}
+
+/** Sets one bound of `range` to `sequence`, and moves the other bound with it if they would cross. */
+export function moveRangeBound(range: QuestionRange, bound: keyof QuestionRange, sequence: number): QuestionRange {
+  return bound === 'firstSequence'
+    ? { firstSequence: sequence, lastSequence: Math.max(sequence, range.lastSequence) }
+    : { firstSequence: Math.min(sequence, range.firstSequence), lastSequence: sequence };
+}
