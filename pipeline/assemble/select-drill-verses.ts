@@ -3,13 +3,16 @@ import { type DrillCandidate, listDistinctiveStems } from '../../src/domain/lear
 import type { Proof } from '../../src/domain/library/passage';
 import type { Topic } from '../../src/domain/library/topic';
 import { isWholeChapter } from '../../src/domain/scripture/reference';
+import type { Verse } from '../../src/domain/scripture/verse';
 import { getVerseKeyRange } from '../../src/domain/scripture/verse-key';
-import { getPassage } from './get-passage';
 import type { AssembledPassage, Library } from './library';
 
 /** A verse from a longer range is often only the context of the verse that makes the point. */
 const MAX_RANGE_VERSE_COUNT = 2;
-const MAX_VERSES_PER_TOPIC = 10;
+const MAX_VERSES_PER_TOPIC = 8;
+const MIN_TRANSLATION_LENGTH_RATIO = 0.6;
+
+type VerseTexts = Pick<Verse, 'blbText' | 'kjvText'>;
 
 export interface DrillVerse extends DrillCandidate {
   /** The proof that the feedback shows. */
@@ -20,9 +23,12 @@ export interface DrillVerse extends DrillCandidate {
 /** A citation of one verse by a main passage on `topic`. */
 interface TopicCitation {
   verseKey: number;
+  verseTexts: VerseTexts;
   topic: Topic;
   passage: AssembledPassage;
   proof: Proof;
+  /** 1 divided by the number of the passage's main topics, since the verse may be cited for any of them. */
+  support: number;
 }
 
 interface ScoredVerse extends DrillVerse {
@@ -32,9 +38,7 @@ interface ScoredVerse extends DrillVerse {
 /** Gives each cited verse its best-supported topic, and keeps the best-supported verses of each topic. */
 export function selectDrillVerses(library: Library): DrillVerse[] {
   const citationGroups = groupBy(listTopicCitations(library), ({ verseKey, topic }) => `${verseKey} ${topic.id}`);
-  const rankedVerses = [...citationGroups.values()]
-    .map((citations) => scoreVerse(citations, library))
-    .sort((left, right) => right.score - left.score);
+  const rankedVerses = [...citationGroups.values()].map(scoreVerse).sort((left, right) => right.score - left.score);
   const distinctVerses = [...groupBy(rankedVerses, (verse) => verse.verseKey).values()].map(([best]) => best);
   return [...groupBy(distinctVerses, (verse) => verse.topicId).values()]
     .flatMap((verses) => verses.slice(0, MAX_VERSES_PER_TOPIC))
@@ -42,17 +46,22 @@ export function selectDrillVerses(library: Library): DrillVerse[] {
 }
 
 /** A rejection of errors has no primary topic, so its proofs never count. */
-function listTopicCitations({ topics, topicLinks, passagesById }: Library): TopicCitation[] {
-  return topics.flatMap((topic) =>
-    topicLinks
-      .filter((link) => link.topicId === topic.id && link.isPrimary)
-      .map((link) => getPassage(passagesById, link.passageId, { filePath: 'topics.yaml' }))
-      .flatMap((passage) =>
-        passage.proofs.flatMap((proof) =>
-          listUsableVerseKeys(proof).map((verseKey) => ({ verseKey, topic, passage, proof })),
-        ),
-      ),
+function listTopicCitations({ bible, topics, topicLinks, passagesById }: Library): TopicCitation[] {
+  const primaryLinks = groupBy(
+    topicLinks.filter((link) => link.isPrimary),
+    (link) => link.passageId,
   );
+  return [...passagesById.values()].flatMap((passage) => {
+    const mainTopics = topics.filter(({ id }) => primaryLinks.get(passage.id)?.some((link) => link.topicId === id));
+    const support = 1 / mainTopics.length;
+    return passage.proofs.flatMap((proof) =>
+      listUsableVerseKeys(proof).flatMap((verseKey) => {
+        const verseTexts = bible.get(verseKey);
+        if (!verseTexts || !isWholeInBothTranslations(verseTexts)) return [];
+        return mainTopics.map((topic) => ({ verseKey, verseTexts, topic, passage, proof, support }));
+      }),
+    );
+  });
 }
 
 function listUsableVerseKeys({ references }: Proof): number[] {
@@ -63,23 +72,36 @@ function listUsableVerseKeys({ references }: Proof): number[] {
     .flatMap(([firstKey, lastKey]) => Array.from({ length: lastKey - firstKey + 1 }, (_, index) => firstKey + index));
 }
 
-function scoreVerse(citations: [TopicCitation, ...TopicCitation[]], { bible }: Library): ScoredVerse {
-  const [{ verseKey, topic }] = citations;
-  const texts = bible.get(verseKey);
-  const verseStems = new Set(listDistinctiveStems(`${texts?.blbText ?? ''} ${texts?.kjvText}`));
-  const countSharedStems = (text: string) =>
-    new Set(listDistinctiveStems(text).filter((stem) => stem.length > 3 && verseStems.has(stem))).size;
-  const clearestCitation = citations.reduce((best, citation) =>
-    countSharedStems(citation.proof.proofSpanExcerpt) > countSharedStems(best.proof.proofSpanExcerpt) ? citation : best,
+/** A translation that omits much of a verse, as the BLB does in 1 John 5:7, may omit the words that make the point. */
+function isWholeInBothTranslations({ blbText, kjvText }: VerseTexts): boolean {
+  return blbText === null || blbText.length >= kjvText.length * MIN_TRANSLATION_LENGTH_RATIO;
+}
+
+/** The score is each document's strongest support, summed, plus a bonus for a verse that uses the topic's words. */
+function scoreVerse(citations: [TopicCitation, ...TopicCitation[]]): ScoredVerse {
+  const [{ verseKey, verseTexts, topic }] = citations;
+  const verseText = `${verseTexts.blbText ?? ''} ${verseTexts.kjvText}`;
+  const topicText = [topic.name, ...topic.aliases, topic.description].join(' ');
+  const documentSupports = [...groupBy(citations, ({ passage }) => passage.documentId).values()].map((group) =>
+    Math.max(...group.map((citation) => citation.support)),
   );
-  const documentCount = new Set(citations.map(({ passage }) => passage.documentId)).size;
-  const isTopicNamed = countSharedStems([topic.name, ...topic.aliases].join(' ')) > 0;
+  const wordingBonus =
+    Math.min(1, countSharedStems(verseText, topic.name)) + Math.min(2, countSharedStems(verseText, topicText)) / 2;
+
+  const getClarity = ({ support, proof }: TopicCitation) =>
+    support * (1 + countSharedStems(proof.proofSpanExcerpt, `${topicText} ${verseText}`));
+  const clearestCitation = citations.reduce((best, next) => (getClarity(next) > getClarity(best) ? next : best));
   return {
     verseKey,
     topicId: topic.id,
-    documentCount,
+    documentCount: documentSupports.length,
     passageId: clearestCitation.passage.id,
     proofNumber: clearestCitation.proof.number,
-    score: documentCount + (isTopicNamed ? 1.5 : 0) + citations.length / 100,
+    score: documentSupports.reduce((sum, support) => sum + support, wordingBonus),
   };
+}
+
+function countSharedStems(leftText: string, rightText: string): number {
+  const leftStems = new Set(listDistinctiveStems(leftText));
+  return new Set(listDistinctiveStems(rightText).filter((stem) => leftStems.has(stem))).size;
 }

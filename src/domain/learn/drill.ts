@@ -9,8 +9,13 @@ import { normalizeSpelling, splitWords } from '../text/words';
 export const DRILL_ROUND_LENGTH = 10;
 const DISTRACTOR_COUNT = 3;
 
-/** Words of topic names that do not point to one topic. */
-const GENERIC_STEMS = new Set(['of', 'the', 'and', 'it', 'with', 'god', 'christ', 'lord']);
+/** Words that point to no topic in particular. */
+const GENERIC_STEMS = new Set(
+  `a all an and are as at be by for from has have he him his how in is it its no not of on one or our that the their
+   them they this to was we what when which who whom why will with christ god jesus lord`
+    .split(/\s+/)
+    .map((word) => stemmer(word)),
+);
 
 /** A verse that makes a fair question, and its one correct topic. */
 export interface DrillCandidate {
@@ -57,7 +62,7 @@ export function createDrillRound({ candidates, topics, getEvidence, getFraction 
   return items;
 }
 
-/** Returns the stems of the words of `text`, without those that occur in many topic names. */
+/** Returns the stems of the words of `text`, without the generic ones. */
 export function listDistinctiveStems(text: string): string[] {
   return splitWords(text)
     .map(({ start, end }) => stemmer(normalizeSpelling(text.slice(start, end))))

@@ -36,7 +36,9 @@ export function planReminders({ startedCards, reminderTime, lastDeliveryTime, no
   const availableTimes = startedCards.map(getAvailableTime);
   const firstDay = max([now, min(availableTimes)]);
 
-  return Array.from({ length: REMINDER_WINDOW_DAYS }, (_, index) => setTimeOfDay(addDays(firstDay, index), reminderTime))
+  return Array.from({ length: REMINDER_WINDOW_DAYS }, (_, index) =>
+    setTimeOfDay(addDays(firstDay, index), reminderTime),
+  )
     .filter((time) => time > now && !(lastDeliveryTime && isSameDay(time, lastDeliveryTime)))
     .map((time) => ({ time, dueCount: availableTimes.filter((available) => available <= time).length }))
     .filter(({ dueCount }) => dueCount > 0)
