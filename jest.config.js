@@ -3,6 +3,9 @@ const [expoAllowlistPattern, ...otherIgnorePatterns] = require('jest-expo/jest-p
 /** Packages that ship only ES modules, beyond those that jest-expo already transforms. */
 const ES_MODULE_PACKAGES = ['mingo', 'bible-passage-reference-parser', '@shopify/flash-list', 'stemmer'];
 
+// A zone with daylight saving time. Workers inherit it; inside a test, setting TZ has no effect.
+process.env.TZ = 'America/New_York';
+
 const sharedConfig = {
   modulePathIgnorePatterns: ['<rootDir>/generated/'],
   setupFiles: ['<rootDir>/test/set-up-console.ts'],

@@ -2,6 +2,8 @@ import type { Services } from '../src/services/services';
 import { createTestStorage } from './create-test-storage';
 import { createSeededRandomSource } from './fakes/create-seeded-random-source';
 import { FakeClock } from './fakes/fake-clock';
+import { FakeNotifications } from './fakes/fake-notifications';
+import { FakeTimePicker } from './fakes/fake-time-picker';
 import { openSqlDatabase } from './open-sql-database';
 
 /** Real SQLite and RxDB on the sample library, and fakes for the device. */
@@ -10,6 +12,8 @@ export function createTestServices() {
     openContentDatabase: async () => openSqlDatabase(),
     userDataStorage: createTestStorage(),
     clock: new FakeClock(),
+    notifications: new FakeNotifications(),
+    TimePicker: FakeTimePicker,
     randomSource: createSeededRandomSource(),
     textSharing: {
       copyText: jest.fn(async (_text: string) => {}),

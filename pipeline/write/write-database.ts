@@ -2,6 +2,7 @@ import Database from 'better-sqlite3';
 
 import type { Library } from '../assemble/library';
 import { writeDocumentTables } from './write-document-tables';
+import { writeDrillTable } from './write-drill-table';
 import { writeScriptureTables } from './write-scripture-tables';
 import { writeTopicTables } from './write-topic-tables';
 
@@ -12,6 +13,7 @@ export function writeDatabase(library: Library): Buffer {
     writeDocumentTables(database, library);
     writeScriptureTables(database, library);
     writeTopicTables(database, library);
+    writeDrillTable(database, library);
   })();
   database.exec('VACUUM');
   const bytes = database.serialize();

@@ -4,6 +4,8 @@ import { getRxStorageDexie } from 'rxdb/plugins/storage-dexie';
 
 import type { Services } from '../../src/services/services';
 import { systemClock } from '../../src/services/system-clock';
+import { BrowserTimePicker } from './browser-time-picker';
+import { createBrowserNotifications } from './create-browser-notifications';
 import { openWasmDatabase } from './open-wasm-database';
 
 export function createPreviewServices(assets: { contentDatabaseAssetId: number }): Services {
@@ -12,6 +14,8 @@ export function createPreviewServices(assets: { contentDatabaseAssetId: number }
     openContentDatabase: () => openWasmDatabase(assets.contentDatabaseAssetId),
     userDataStorage: { databaseName: 'user-data', storage: getRxStorageDexie(), hashFunction: defaultHashSha256 },
     clock: systemClock,
+    notifications: createBrowserNotifications(),
+    TimePicker: BrowserTimePicker,
     randomSource: { getFraction: Math.random, createUuid: randomUUID },
     // Desktop browsers have no share sheet, so the clipboard stands in for it.
     textSharing: { copyText, shareText: copyText },

@@ -5,8 +5,10 @@ import { Share } from 'react-native';
 
 import type { Services } from '../services/services';
 import { systemClock } from '../services/system-clock';
+import { createNotifications } from './create-notifications';
 import { createUserDataStorage } from './create-user-data-storage';
 import type { BundledContent } from './install-content-database';
+import { NativeTimePicker } from './native-time-picker';
 import { openContentDatabase } from './open-content-database';
 
 export function createNativeServices(assets: BundledContent): Services {
@@ -14,6 +16,8 @@ export function createNativeServices(assets: BundledContent): Services {
     openContentDatabase: () => openContentDatabase(assets),
     userDataStorage: createUserDataStorage(),
     clock: systemClock,
+    notifications: createNotifications(),
+    TimePicker: NativeTimePicker,
     randomSource: { getFraction: Math.random, createUuid: randomUUID },
     textSharing: {
       async copyText(text) {

@@ -1,6 +1,8 @@
 import type { HashFunction, RxStorage } from 'rxdb';
 
+import type { Notifications } from './notifications';
 import type { SqlDatabase } from './sql-database';
+import type { TimePicker } from './time-picker';
 
 export interface UserDataStorage {
   databaseName: string;
@@ -33,6 +35,8 @@ export interface Services {
   openContentDatabase(): Promise<SqlDatabase>;
   userDataStorage: UserDataStorage;
   clock: Clock;
+  notifications: Notifications;
+  TimePicker: TimePicker;
   randomSource: RandomSource;
   textSharing: TextSharing;
   haptics: Haptics;

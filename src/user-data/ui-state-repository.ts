@@ -1,4 +1,5 @@
 import { map } from 'rxjs';
+import type { PracticeSetup } from '../domain/learn/practice-setup';
 
 import { createLiveValue, type LiveValue } from './live-value';
 import type { UserDatabase } from './user-database';
@@ -6,6 +7,11 @@ import type { UserDatabase } from './user-database';
 /** Small values that restore where the user was. They are not exported. */
 export interface UiState {
   lastReadPassageId: string | null;
+  practiceSetup: PracticeSetup | null;
+  /** The ISO times of the latest reminder schedule, and of a reminder already delivered on the day it was made. */
+  reminderTimes: string[];
+  /** Whether the reminder was turned off because notifications are not allowed. */
+  isReminderBlocked: boolean;
   recentSearches: string[];
   playbackRate: number;
   /** The last playback position in each catechism, by document id. */
@@ -14,6 +20,9 @@ export interface UiState {
 
 const DEFAULT_UI_STATE: UiState = {
   lastReadPassageId: null,
+  practiceSetup: null,
+  reminderTimes: [],
+  isReminderBlocked: false,
   recentSearches: [],
   playbackRate: 1,
   playbackPositions: {},
