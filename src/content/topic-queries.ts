@@ -1,0 +1,74 @@
+import type { Passage, PassageSummary } from '../domain/library/passage';
+import type { Topic } from '../domain/library/topic';
+import type { Verse } from '../domain/scripture/verse';
+import { decodeVerseKey } from '../domain/scripture/verse-key';
+import type { TopicPassage } from '../domain/topics/topic-comparison';
+import type { SqlDatabase } from '../services/sql-database';
+import { decodePassageRow, PASSAGE_COLUMNS, PASSAGE_SUMMARY_COLUMNS, type PassageRow } from './passage-rows';
+
+export interface TopicVerse extends Verse {
+  /** The number of documents that cite the verse in their passages on the topic. */
+  documentCount: number;
+}
+
+/** Returns every topic in alphabetical order. */
+export function listTopics(database: SqlDatabase): Topic[] {
+  return selectTopics(database, `ORDER BY json ->> 'name' COLLATE NOCASE`, []);
+}
+
+export function findTopic(database: SqlDatabase, topicId: string): Topic | undefined {
+  return selectTopics(database, 'WHERE id = ?', [topicId])[0];
+}
+
+/** Returns the topics of a passage in the order of its editorial row, which starts with the primary ones. */
+export function listPassageTopics(database: SqlDatabase, passageId: string): Topic[] {
+  const clauses = 'JOIN topicLinks ON topicId = topics.id WHERE passageId = ? ORDER BY topicLinks.rowid';
+  return selectTopics(database, clauses, [passageId]);
+}
+
+/** Returns the passages on a topic: the primary ones, then the others, then the rejections, each in library order. */
+export function listTopicPassages(database: SqlDatabase, topicId: string): TopicPassage[] {
+  return database
+    .getAll<PassageRow<Passage> & { isPrimary: number }>(
+      `SELECT ${PASSAGE_COLUMNS}, isPrimary FROM topicLinks JOIN passages ON passages.id = passageId
+       WHERE topicId = ? ORDER BY isPrimary DESC, isRejection, ordinal`,
+      [topicId],
+    )
+    .map((row) => ({ ...decodePassageRow(row), isPrimary: row.isPrimary === 1 }));
+}
+
+/**
+ * Returns the verses that the most documents cite on a topic. Whole-chapter references, suspected misprints and the
+ * proofs of rejections do not count. Citations by primary passages break a tie.
+ */
+export function listTopicVerses(database: SqlDatabase, topicId: string, limit: number): TopicVerse[] {
+  return database
+    .getAll<Omit<TopicVerse, 'bookCode' | 'chapter' | 'verse'>>(
+      `SELECT key, citationCount, blbText, kjvText, documentCount FROM (
+         SELECT verseKey, count(DISTINCT documentId) AS documentCount, sum(isPrimary) AS primaryCitationCount
+         FROM topicLinks JOIN passages ON passages.id = topicLinks.passageId JOIN citations USING (passageId)
+         WHERE topicId = ? AND NOT (isWholeChapter OR isSuspectedMisprint OR isRejection)
+         GROUP BY verseKey ORDER BY documentCount DESC, primaryCitationCount DESC, verseKey LIMIT ?
+       ) JOIN verses ON key = verseKey
+       ORDER BY documentCount DESC, primaryCitationCount DESC, key`,
+      [topicId, limit],
+    )
+    .map((row) => ({ ...row, ...decodeVerseKey(row.key) }));
+}
+
+/** Returns the parallels of a passage in other documents, closest first. */
+export function listRelatedPassages(database: SqlDatabase, passageId: string): PassageSummary[] {
+  return database
+    .getAll<PassageRow<PassageSummary>>(
+      `SELECT ${PASSAGE_SUMMARY_COLUMNS} FROM relatedPassages JOIN passages ON passages.id = relatedPassageId
+       WHERE passageId = ? ORDER BY position`,
+      [passageId],
+    )
+    .map(decodePassageRow);
+}
+
+function selectTopics(database: SqlDatabase, clauses: string, parameters: string[]): Topic[] {
+  return database
+    .getAll<{ json: string }>(`SELECT json FROM topics ${clauses}`, parameters)
+    .map((row) => JSON.parse(row.json) as Topic);
+}
