@@ -1,4 +1,4 @@
-import type { ComparisonSide } from '../../src/domain/compare/diff-segment';
+import { COMPARISON_SIDES, type ComparisonSide } from '../../src/domain/compare/diff-segment';
 import type { Section } from '../../src/domain/library/document';
 import { getPassage } from '../assemble/get-passage';
 import type { AssembledDocument, AssembledPassage, PassagesById } from '../assemble/library';
@@ -7,7 +7,6 @@ import { parseTsv, splitList, type TsvRow } from '../parse/parse-tsv';
 import type { TextFile } from '../read/text-file';
 import { assertUnique } from '../validate/assert-unique';
 
-const SIDES: ComparisonSide[] = ['base', 'revision'];
 const SECTION_PREFIX = '#';
 
 type AlignmentRow = TsvRow<ComparisonSide>;
@@ -21,17 +20,18 @@ export interface AlignedChapter {
 
 /** Reads `alignment.tsv`, which must list every passage of both `documents` once, under its own chapter. */
 export function parseAlignment(file: TextFile, documents: DocumentPair, passagesById: PassagesById): AlignedChapter[] {
-  const rows = parseTsv(file, SIDES);
+  const rows = parseTsv(file, [...COMPARISON_SIDES]);
   const chapters: AlignedChapter[] = [];
   for (const row of rows) {
     const chapter = chapters.at(-1);
-    if (SIDES.every((side) => row[side].trim() === '')) throw new ContentError('Empty row', row.location);
-    if (SIDES.some((side) => row[side].startsWith(SECTION_PREFIX))) chapters.push(parseChapterRow(row, documents));
+    if (COMPARISON_SIDES.every((side) => row[side].trim() === '')) throw new ContentError('Empty row', row.location);
+    if (COMPARISON_SIDES.some((side) => row[side].startsWith(SECTION_PREFIX)))
+      chapters.push(parseChapterRow(row, documents));
     else if (chapter) chapter.alignedPassages.push(parsePassageRow(row, chapter, documents, passagesById));
     else throw new ContentError('Passages precede the first chapter row', row.location);
   }
 
-  for (const side of SIDES) assertCompleteSide(rows, side, documents[side], file);
+  for (const side of COMPARISON_SIDES) assertCompleteSide(rows, side, documents[side], file);
   return chapters;
 }
 

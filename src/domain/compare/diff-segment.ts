@@ -10,7 +10,8 @@ export interface DiffSegment {
 }
 
 /** The base is the earlier document, and the revision the one that was made from it. */
-export type ComparisonSide = 'base' | 'revision';
+export const COMPARISON_SIDES = ['base', 'revision'] as const;
+export type ComparisonSide = (typeof COMPARISON_SIDES)[number];
 
 /** Returns the segments that make up the text of `side`, in that document's own spelling. */
 export function selectSideSegments(diff: DiffSegment[], side: ComparisonSide): DiffSegment[] {

@@ -1,0 +1,1 @@
+export { TopicCompareScreen as default } from '../../features/topics';

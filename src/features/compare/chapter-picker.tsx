@@ -1,0 +1,106 @@
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ChapterPair, ComparedDocuments } from '../../domain/compare/comparison';
+import { TouchableCard } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { ListRow } from '../../ui/list-row';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { formatChapterChange, formatChapterNumbers, getChapterTitle } from './compare-labels';
+import { StatusLabel } from './status-label';
+import { type UnchangedFilterProps, UnchangedToggle } from './unchanged-toggle';
+
+interface ChapterPickerProps extends UnchangedFilterProps {
+  documents: ComparedDocuments;
+  chapterPair: ChapterPair;
+  listedChapterPairs: ChapterPair[];
+  hiddenCount: number;
+  onSelect: (chapterPairNumber: number) => void;
+}
+
+/** Names the current chapter pair, and opens a sheet of all of them with how much each changed. */
+export function ChapterPicker({
+  documents,
+  chapterPair,
+  listedChapterPairs,
+  onSelect,
+  ...toggleProps
+}: ChapterPickerProps) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const numbers = formatChapterNumbers(chapterPair, documents);
+  const title = getChapterTitle(chapterPair);
+
+  function selectChapterPair({ number }: ChapterPair) {
+    setIsSheetOpen(false);
+    onSelect(number);
+  }
+
+  return (
+    <>
+      <TouchableCard
+        aria-label={`${numbers} ${title}, choose a chapter`}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.button}
+      >
+        <View style={styles.names}>
+          <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {numbers}
+          </Text>
+          <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            {title}
+          </Text>
+        </View>
+        <Icon icon={ChevronsUpDown} size={20} color="textSecondary" />
+      </TouchableCard>
+      {isSheetOpen && (
+        <Sheet title="Chapters" onClose={() => setIsSheetOpen(false)}>
+          <UnchangedToggle itemNoun="chapter" {...toggleProps} />
+          {listedChapterPairs.map((listedPair) => (
+            <ChapterRow
+              key={listedPair.number}
+              documents={documents}
+              chapterPair={listedPair}
+              isCurrent={listedPair === chapterPair}
+              onPress={() => selectChapterPair(listedPair)}
+            />
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+interface ChapterRowProps extends Pick<ChapterPickerProps, 'documents' | 'chapterPair'> {
+  isCurrent: boolean;
+  onPress: () => void;
+}
+
+function ChapterRow({ documents, chapterPair, isCurrent, onPress }: ChapterRowProps) {
+  const { sections, status, changedFraction } = chapterPair;
+  const change = (
+    <View style={styles.change}>
+      <StatusLabel status={status} text={formatChapterChange(chapterPair)} />
+      {sections.base && sections.revision && <ProgressBar fraction={changedFraction} />}
+    </View>
+  );
+  return (
+    <ListRow aria-current={isCurrent} trailing={change} onPress={onPress} style={styles.row}>
+      <Text variant="caption" color={isCurrent ? 'primary' : 'textSecondary'}>
+        {formatChapterNumbers(chapterPair, documents)}
+      </Text>
+      <Text variant={isCurrent ? 'title' : 'excerpt'} color={isCurrent ? 'primary' : 'text'}>
+        {getChapterTitle(chapterPair)}
+      </Text>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
+  names: { flex: 1, gap: 2 },
+  row: { paddingVertical: 10 },
+  change: { minWidth: 88, maxWidth: '40%', gap: 6 },
+});

@@ -1,0 +1,3 @@
+export { CompareButton } from './compare-button';
+export { CompareLink } from './compare-link';
+export { CompareScreen } from './compare-screen';

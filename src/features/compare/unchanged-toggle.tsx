@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+
+import { formatCount } from '../../domain/text/format-count';
+import { Text } from '../../ui/text';
+import { Toggle } from '../../ui/toggle';
+
+const LABEL = 'Hide unchanged';
+
+export interface UnchangedFilterProps {
+  isHidingUnchanged: boolean;
+  onChangeHidingUnchanged: (isHidingUnchanged: boolean) => void;
+}
+
+interface UnchangedToggleProps extends UnchangedFilterProps {
+  hiddenCount: number;
+  /** What the list beside the toggle holds. */
+  itemNoun: 'chapter' | 'paragraph';
+}
+
+export function UnchangedToggle({
+  isHidingUnchanged,
+  onChangeHidingUnchanged,
+  hiddenCount,
+  itemNoun,
+}: UnchangedToggleProps) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.labels}>
+        <Text variant="captionBold">{LABEL}</Text>
+        {isHidingUnchanged && (
+          <Text variant="caption" color="textSecondary" aria-live="polite">
+            {formatCount(hiddenCount, itemNoun)} hidden
+          </Text>
+        )}
+      </View>
+      <Toggle label={LABEL} value={isHidingUnchanged} onChange={onChangeHidingUnchanged} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 10 },
+  labels: { flexShrink: 1, alignItems: 'flex-end' },
+});

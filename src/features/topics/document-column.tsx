@@ -1,0 +1,94 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { formatCount } from '../../domain/text/format-count';
+import type { TopicColumn, TopicPassage } from '../../domain/topics/topic-comparison';
+import { DocumentCover } from '../../ui/document-cover';
+import { EditorialHeading } from '../../ui/editorial-heading';
+import { getPassageHref } from '../../ui/navigation/hrefs';
+import { Heading, Text } from '../../ui/text';
+import { createStylesHook } from '../../ui/theme/theme';
+import { Touchable } from '../../ui/touchable';
+import { RejectionLabel } from '../../ui/warning-label';
+
+/** One document's passages on a topic, in full. */
+export function DocumentColumn({ column, isVisible }: { column: TopicColumn; isVisible: boolean }) {
+  const styles = useStyles();
+  return (
+    <FlashList
+      data={column.passages}
+      keyExtractor={(passage) => passage.id}
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={<ColumnHeader column={column} />}
+      renderItem={({ item, index }) => (
+        <Touchable
+          tabIndex={isVisible ? 0 : -1}
+          onPress={() => router.push(getPassageHref(item.id))}
+          style={[styles.passage, index > 0 && styles.passageRule]}
+        >
+          <PassageContent passage={item} />
+        </Touchable>
+      )}
+    />
+  );
+}
+
+function ColumnHeader({ column: { document, passages } }: { column: TopicColumn }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <DocumentCover document={document} width={36} />
+      <View style={styles.fill}>
+        <Heading variant="title">{document.name}</Heading>
+        <Text variant="caption" color="textSecondary">
+          {document.yearLabel} · {formatCount(passages.length, 'passage')}
+        </Text>
+        {document.credit && (
+          <Text variant="caption" color="textSecondary">
+            {document.credit}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+function PassageContent({ passage }: { passage: TopicPassage }) {
+  const styles = useStyles();
+  return (
+    <>
+      {passage.label !== '' && (
+        <View style={styles.labels}>
+          <Text variant="overline" color="primary">
+            {passage.label}
+          </Text>
+          {passage.isPrimary && (
+            <Text variant="caption" color="textSecondary">
+              Main passage
+            </Text>
+          )}
+          {passage.isRejection && <RejectionLabel />}
+        </View>
+      )}
+      {passage.title && <Text variant="title">{passage.title}</Text>}
+      {passage.editorialHeading && (
+        <EditorialHeading color="textSecondary">{passage.editorialHeading}</EditorialHeading>
+      )}
+      {passage.body.split('\n').map((paragraph, index) => (
+        <Text key={index} variant="compactPassage">
+          {paragraph}
+        </Text>
+      ))}
+    </>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  list: { paddingHorizontal: 18, paddingBottom: 8 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingTop: 18 },
+  fill: { flex: 1 },
+  passage: { gap: 6, paddingVertical: 16 },
+  passageRule: { borderTopWidth: 1, borderTopColor: colors.border },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: 6 },
+}));

@@ -1,0 +1,103 @@
+import { useLocalSearchParams } from 'expo-router';
+import Share from 'lucide-react-native/icons/share';
+import { useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useContent } from '../../content/content-context';
+import { findTopic, listTopicPassages } from '../../content/topic-queries';
+import type { Topic } from '../../domain/library/topic';
+import { formatTopicText } from '../../domain/topics/format-topic-text';
+import { createTopicComparison } from '../../domain/topics/topic-comparison';
+import { useServices } from '../../services/services-context';
+import { IconButton } from '../../ui/icon-button';
+import { NotFoundScreen } from '../../ui/not-found-screen';
+import { Screen } from '../../ui/screen';
+import { ScreenHeader } from '../../ui/screen-header';
+import { useReportFailure } from '../../ui/snackbar';
+import { Heading, Text } from '../../ui/text';
+import { SCREEN_MARGIN } from '../../ui/theme/layout';
+import { ColumnPager } from './column-pager';
+import { ColumnPicker } from './column-picker';
+import { DocumentColumn } from './document-column';
+import { TopicToolbar } from './topic-toolbar';
+import { UnlinkedDocumentsColumn } from './unlinked-documents-column';
+import { usePagerLayout } from './use-pager-layout';
+
+/** In a shorter window, or with text enlarged to the same effect, the title moves into the bar to leave room to read. */
+const MIN_HEIGHT_FOR_LARGE_TITLE = 640;
+
+export function TopicCompareScreen() {
+  const { topicId } = useLocalSearchParams<{ topicId: string }>();
+  const { database } = useContent();
+  const topic = useMemo(() => findTopic(database, topicId), [database, topicId]);
+  return topic ? <TopicCompareView key={topic.id} topic={topic} /> : <NotFoundScreen />;
+}
+
+function TopicCompareView({ topic }: { topic: Topic }) {
+  const { database, documents } = useContent();
+  const { textSharing } = useServices();
+  const reportFailure = useReportFailure();
+  const { height, fontScale } = useWindowDimensions();
+  const hasLargeTitle = height / fontScale >= MIN_HEIGHT_FOR_LARGE_TITLE;
+
+  const comparison = useMemo(
+    () => createTopicComparison(documents, listTopicPassages(database, topic.id)),
+    [database, documents, topic.id],
+  );
+  const { columns, unlinkedDocuments } = comparison;
+  const columnLabels = [
+    ...columns.map(({ document, passages }) => `${document.shortName} (${passages.length})`),
+    ...(unlinkedDocuments.length > 0 ? [`Not addressed (${unlinkedDocuments.length})`] : []),
+  ];
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const layout = usePagerLayout(columnLabels.length, selectedIndex);
+
+  function shareTopic() {
+    reportFailure(textSharing.shareText(formatTopicText(topic, comparison)), 'Couldn’t share, try again');
+  }
+
+  function renderColumn(index: number, isVisible: boolean) {
+    const column = columns[index];
+    if (!column) return <UnlinkedDocumentsColumn documents={unlinkedDocuments} isVisible={isVisible} />;
+    return <DocumentColumn column={column} isVisible={isVisible} />;
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={hasLargeTitle ? undefined : topic.name}
+          actions={<IconButton icon={Share} label="Share topic" onPress={shareTopic} />}
+        />
+      }
+      footer={
+        <TopicToolbar
+          topic={topic}
+          unlinkedDocumentCount={unlinkedDocuments.length}
+          onShowUnlinkedDocuments={() => setSelectedIndex(columns.length)}
+        />
+      }
+      isFooterRaised
+    >
+      {hasLargeTitle && <TopicTitle topic={topic} />}
+      <ColumnPicker labels={columnLabels} layout={layout} onSelect={setSelectedIndex} />
+      <ColumnPager layout={layout} onSelect={setSelectedIndex} renderColumn={renderColumn} />
+    </Screen>
+  );
+}
+
+function TopicTitle({ topic }: { topic: Topic }) {
+  return (
+    <View style={styles.title}>
+      <Text variant="overline" color="primary">
+        Topic · {topic.groupName}
+      </Text>
+      <Heading level={1} variant="display" maxFontSizeMultiplier={1}>
+        {topic.name}
+      </Heading>
+      <Text color="textSecondary">{topic.description}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ title: { gap: 2, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 } });

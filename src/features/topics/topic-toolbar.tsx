@@ -1,0 +1,61 @@
+import type { LucideIcon } from 'lucide-react-native';
+import BookOpenText from 'lucide-react-native/icons/book-open-text';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import Tags from 'lucide-react-native/icons/tags';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Topic } from '../../domain/library/topic';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { SCREEN_COLUMN } from '../../ui/theme/layout';
+import { FONTS } from '../../ui/theme/typography';
+import { Touchable } from '../../ui/touchable';
+import { RelatedTopicsSheet } from './related-topics-sheet';
+import { TopicVersesSheet } from './topic-verses-sheet';
+
+interface TopicToolbarProps {
+  topic: Topic;
+  unlinkedDocumentCount: number;
+  onShowUnlinkedDocuments: () => void;
+}
+
+/** What concerns the topic as a whole, one tap away from any column. */
+export function TopicToolbar({ topic, unlinkedDocumentCount, onShowUnlinkedDocuments }: TopicToolbarProps) {
+  const [openSheet, setOpenSheet] = useState<'verses' | 'relatedTopics'>();
+  const closeSheet = () => setOpenSheet(undefined);
+  return (
+    <View style={[SCREEN_COLUMN, styles.toolbar]}>
+      <ToolbarButton icon={BookOpenText} label="Key verses" onPress={() => setOpenSheet('verses')} />
+      {topic.relatedTopicIds.length > 0 && (
+        <ToolbarButton icon={Tags} label="Related topics" onPress={() => setOpenSheet('relatedTopics')} />
+      )}
+      {unlinkedDocumentCount > 0 && (
+        <ToolbarButton
+          icon={CircleDashed}
+          label={`Not addressed in ${unlinkedDocumentCount}`}
+          onPress={onShowUnlinkedDocuments}
+        />
+      )}
+      {openSheet === 'verses' && <TopicVersesSheet topic={topic} onClose={closeSheet} />}
+      {openSheet === 'relatedTopics' && <RelatedTopicsSheet topic={topic} onClose={closeSheet} />}
+    </View>
+  );
+}
+
+function ToolbarButton({ icon, label, onPress }: { icon: LucideIcon; label: string; onPress: () => void }) {
+  return (
+    <Touchable onPress={onPress} style={styles.button}>
+      <Icon icon={icon} size={20} color="primary" />
+      <Text maxFontSizeMultiplier={1.2} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', paddingHorizontal: 6 },
+  button: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 6 },
+  label: { fontFamily: FONTS.sansMedium, fontSize: 12, lineHeight: 16, textAlign: 'center' },
+});

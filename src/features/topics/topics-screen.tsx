@@ -1,0 +1,68 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { router, useScrollToTop } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useContent } from '../../content/content-context';
+import { listTopics } from '../../content/topic-queries';
+import { filterTopics, type TopicMatch } from '../../domain/topics/filter-topics';
+import { MessageView } from '../../ui/message-view';
+import { getTopicHref } from '../../ui/navigation/hrefs';
+import { Screen } from '../../ui/screen';
+import { TabHeader } from '../../ui/screen-header';
+import { SearchField } from '../../ui/search-field';
+import { SCREEN_COLUMN } from '../../ui/theme/layout';
+import { TopicRow } from './topic-row';
+
+const MAX_FILTER_LENGTH = 100;
+
+export function TopicsScreen() {
+  const { database } = useContent();
+  const topics = useMemo(() => listTopics(database), [database]);
+  const [query, setQuery] = useState('');
+  const matches = useMemo(() => filterTopics(topics, query), [topics, query]);
+  const listRef = useRef<FlashListRef<TopicMatch>>(null);
+  useScrollToTop(listRef);
+
+  function changeQuery(text: string) {
+    setQuery(text);
+    listRef.current?.scrollToTop();
+  }
+
+  return (
+    <Screen hasTabBar header={<TabHeader title="Topics" />}>
+      <View style={[SCREEN_COLUMN, styles.filter]}>
+        <SearchField label="Filter topics" value={query} onChangeText={changeQuery} maxLength={MAX_FILTER_LENGTH} />
+      </View>
+      {matches.length === 0 ? (
+        <MessageView
+          icon={SearchX}
+          title="No matching topics"
+          message="Try another name for the doctrine, or look for your words in Search."
+          action={{ label: 'Show all topics', onPress: () => setQuery('') }}
+        />
+      ) : (
+        <FlashList
+          ref={listRef}
+          data={matches}
+          keyExtractor={({ topic }) => topic.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.list}
+          renderItem={({ item }) => (
+            <View style={SCREEN_COLUMN}>
+              <TopicRow {...item} onPress={() => router.push(getTopicHref(item.topic.id))} />
+            </View>
+          )}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: { paddingBottom: 6 },
+  list: { paddingBottom: 32 },
+});
