@@ -1,3 +1,4 @@
+import { assembleComparison } from '../compare/assemble-comparison';
 import { parseBible } from '../parse/parse-bible';
 import { parseManifest } from '../parse/parse-manifest';
 import type { TextFile } from '../read/text-file';
@@ -43,5 +44,6 @@ export function assembleLibrary({ textSource, readEditorialFile }: LibraryInput)
     topics,
     ...assembleTopicLinks({ linkFiles, topicsFile, topics, passagesById }),
     relatedPassageIds: assembleRelatedPassageIds(readEditorialFile('parallels.tsv'), passagesById),
+    ...assembleComparison({ manifestFile, readEditorialFile, documents, passagesById }),
   };
 }

@@ -1,3 +1,4 @@
+import type { ChapterPair, ComparePair } from '../../src/domain/compare/comparison';
 import type { LibraryDocument, Section } from '../../src/domain/library/document';
 import type { Passage, Proof } from '../../src/domain/library/passage';
 import type { Topic, TopicLink } from '../../src/domain/library/topic';
@@ -26,4 +27,6 @@ export interface Library {
   topicLinks: TopicLink[];
   editorialHeadings: ReadonlyMap<string, string>;
   relatedPassageIds: ReadonlyMap<string, string[]>;
+  chapterPairs: ChapterPair[];
+  comparePairs: ComparePair[];
 }

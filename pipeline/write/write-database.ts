@@ -1,6 +1,7 @@
 import Database from 'better-sqlite3';
 
 import type { Library } from '../assemble/library';
+import { writeComparisonTables } from './write-comparison-tables';
 import { writeDocumentTables } from './write-document-tables';
 import { writeDrillTable } from './write-drill-table';
 import { writeScriptureTables } from './write-scripture-tables';
@@ -14,6 +15,7 @@ export function writeDatabase(library: Library): Buffer {
     writeScriptureTables(database, library);
     writeTopicTables(database, library);
     writeDrillTable(database, library);
+    writeComparisonTables(database, library);
   })();
   database.exec('VACUUM');
   const bytes = database.serialize();

@@ -29,12 +29,8 @@ export function listPassageSummaries(database: SqlDatabase, documentId: string):
   return selectSummaries(database, 'documentId = ?', [documentId]);
 }
 
-export function listSectionPassages(
-  database: SqlDatabase,
-  documentId: string,
-  sectionNumber: number,
-): PassageSummary[] {
-  return selectSummaries(database, 'documentId = ? AND sectionNumber = ?', [documentId, sectionNumber]);
+export function listSectionPassages(database: SqlDatabase, documentId: string, sectionNumber: number): Passage[] {
+  return selectPassages(database, 'documentId = ? AND sectionNumber = ?', [documentId, sectionNumber]);
 }
 
 export function listSections(database: SqlDatabase, documentId: string): Section[] {

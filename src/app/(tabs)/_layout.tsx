@@ -2,11 +2,13 @@ import { Tabs } from 'expo-router/js-tabs';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Search from 'lucide-react-native/icons/search';
+import Tags from 'lucide-react-native/icons/tags';
 
 import { type Tab, TabBar } from '../../ui/navigation/tab-bar';
 
 const TABS: Tab[] = [
   { routeName: 'index', label: 'Library', icon: LibraryBig },
+  { routeName: 'topics', label: 'Topics', icon: Tags },
   { routeName: 'search', label: 'Search', icon: Search },
   { routeName: 'saved', label: 'My Stuff', icon: Bookmark },
 ];

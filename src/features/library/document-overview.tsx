@@ -9,6 +9,7 @@ import { DocumentCover } from '../../ui/document-cover';
 import { getPassageHref } from '../../ui/navigation/hrefs';
 import { Heading, Text } from '../../ui/text';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
+import { CompareButton } from '../compare';
 import type { DocumentContents } from './use-document-contents';
 import { useLastReadPassage } from './use-last-read-passage';
 
@@ -38,6 +39,7 @@ export function DocumentOverview({ document, contents }: DocumentOverviewProps) 
       </Text>
       <View style={styles.buttons}>
         <ReadButton document={document} contents={contents} />
+        <CompareButton documentId={document.id} style={styles.button} />
       </View>
       <Text variant="caption" color="textSecondary">
         {[`Edition: ${document.edition}.`, document.credit].filter(Boolean).join(' ')}

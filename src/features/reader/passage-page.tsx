@@ -7,6 +7,8 @@ import type { LibraryDocument } from '../../domain/library/document';
 import type { Passage, Proof } from '../../domain/library/passage';
 import { Heading, Text } from '../../ui/text';
 import { READING_COLUMN } from '../../ui/theme/layout';
+import { CompareLink } from '../compare';
+import { PassageTopics, RelatedPassages } from '../topics';
 import { PassageText } from './passage-text';
 import { ProofList } from './proof-list';
 import { ProofSheet } from './proof-sheet';
@@ -50,6 +52,9 @@ export function PassagePage({ document, passage }: { document: LibraryDocument; 
             </Text>
           )}
           {proofs.length > 0 && <ProofList proofs={proofs} onSelectProof={setSelectedProof} />}
+          <CompareLink passageId={passage.id} />
+          <RelatedPassages passageId={passage.id} />
+          <PassageTopics passageId={passage.id} />
         </View>
       </ScrollView>
       {selectedProof && (

@@ -1,20 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { createPagingGesture, OVERSCROLL_RESISTANCE, PROJECTION_SECONDS } from '../../ui/paging-gesture';
 import { ANIMATION_DURATION_MS } from '../../ui/theme/layout';
 
-const ACTIVATION_DISTANCE = 16;
 const COMMIT_DISTANCE = 72;
 const FADE_DISTANCE = 320;
-/** How far ahead a release is projected along its velocity, so that a short flick counts. */
-const PROJECTION_SECONDS = 0.1;
-/** The share of the finger's movement that the page follows when there is no page in that direction. */
-const RESISTANCE = 0.2;
-/** Left to the system's back gesture. */
-const EDGE_WIDTH = 24;
 
 interface SwipeNavigatorProps {
   onPrevious: (() => void) | undefined;
@@ -25,16 +19,15 @@ interface SwipeNavigatorProps {
 /** Lets one page be swiped away. Give it the page's `key`, so that the next page starts at rest. */
 export function SwipeNavigator({ onPrevious, onNext, children }: SwipeNavigatorProps) {
   const offset = useSharedValue(0);
-  const pan = Gesture.Pan()
+  const pan = createPagingGesture()
     .withTestId('page-swipe')
-    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .hitSlop({ left: -EDGE_WIDTH })
     .onUpdate(({ translationX }) => {
+      'worklet';
       const navigate = translationX > 0 ? onPrevious : onNext;
-      offset.set(navigate ? translationX : translationX * RESISTANCE);
+      offset.set(navigate ? translationX : translationX * OVERSCROLL_RESISTANCE);
     })
     .onEnd(({ translationX, velocityX }, isCompleted) => {
+      'worklet';
       const navigate = translationX > 0 ? onPrevious : onNext;
       const direction = Math.sign(translationX);
       const isCommitted = (translationX + velocityX * PROJECTION_SECONDS) * direction > COMMIT_DISTANCE;

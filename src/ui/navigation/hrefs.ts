@@ -27,6 +27,11 @@ export function getChapterHref(bookCode: string, chapter: number): Href {
   return { pathname: '/scripture/[bookCode]/[chapter]', params: { bookCode, chapter } };
 }
 
+/** With `passageId`, Compare opens at that paragraph of either compared document. */
+export function getCompareHref(passageId?: string): Href {
+  return { pathname: '/compare', params: passageId ? { passageId } : {} };
+}
+
 export function getTopicHref(topicId: string): Href {
   return { pathname: '/topic/[topicId]', params: { topicId } };
 }
