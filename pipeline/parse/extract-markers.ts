@@ -1,5 +1,6 @@
 import type { SourceLocation } from '../content-error';
 import { applyTypography } from './apply-typography';
+import { breakNumberedPoints } from './break-numbered-points';
 import type { SourceLine } from './parse-source-document';
 
 export interface ProofMarker {
@@ -24,5 +25,5 @@ export function extractMarkers(lines: SourceLine[]): { text: string; markers: Pr
     }
     text += removeMarkers(line.text);
   }
-  return { text: applyTypography(text), markers };
+  return { text: breakNumberedPoints(applyTypography(text)), markers };
 }
