@@ -23,7 +23,7 @@ const LIGHT_COLORS = {
   insertionBackground: '#E1F0DF',
   deletion: '#A5281F',
   deletionBackground: '#FAE3DF',
-  scrim: '#221D1733',
+  scrim: '#221D1726',
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -49,7 +49,7 @@ export const COLORS: Record<ThemeName, Colors> = {
     insertionBackground: '#D7E3BC',
     deletion: '#99241B',
     deletionBackground: '#F0CFB9',
-    scrim: '#33271A33',
+    scrim: '#33271A26',
   },
   dark: {
     background: '#16130F',
@@ -69,7 +69,7 @@ export const COLORS: Record<ThemeName, Colors> = {
     insertionBackground: '#1B3323',
     deletion: '#F4A59B',
     deletionBackground: '#42201C',
-    scrim: '#00000066',
+    scrim: '#0000004D',
   },
 };
 
