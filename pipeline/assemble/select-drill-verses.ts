@@ -10,6 +10,8 @@ import type { AssembledPassage, Library } from './library';
 /** A verse from a longer range is often only the context of the verse that makes the point. */
 const MAX_RANGE_VERSE_COUNT = 2;
 const MAX_VERSES_PER_TOPIC = 8;
+/** Beyond this rank a verse rests on a single citation and shares no wording with its topic. */
+const MAX_VERSE_COUNT = 450;
 const MIN_TRANSLATION_LENGTH_RATIO = 0.6;
 
 type VerseTexts = Pick<Verse, 'blbText' | 'kjvText'>;

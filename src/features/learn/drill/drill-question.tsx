@@ -1,0 +1,71 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { DrillItem } from '../../../domain/learn/drill';
+import type { Topic } from '../../../domain/library/topic';
+import { createVerseReference, formatReference } from '../../../domain/scripture/reference';
+import { useServices } from '../../../services/services-context';
+import { Screen } from '../../../ui/screen';
+import { Heading, Text } from '../../../ui/text';
+import { VerseText } from '../../scripture';
+import { CardPage } from '../session/card-page';
+import { DoubleTapGuard } from '../session/double-tap-guard';
+import { FooterButton, SessionFooter } from '../session/session-footer';
+import { DrillFeedback } from './drill-feedback';
+import { DrillOption } from './drill-option';
+
+interface DrillQuestionProps {
+  header: ReactNode;
+  item: DrillItem;
+  isLast: boolean;
+  onFinish: (isCorrect: boolean) => void;
+}
+
+export function DrillQuestion({ header, item, isLast, onFinish }: DrillQuestionProps) {
+  const { haptics } = useServices();
+  const [chosenTopic, setChosenTopic] = useState<Topic>();
+  const isCorrect = chosenTopic === item.topic;
+
+  function chooseTopic(topic: Topic) {
+    haptics.playLightImpact();
+    setChosenTopic(topic);
+  }
+
+  function getOptionStatus(topic: Topic) {
+    if (!chosenTopic) return 'open';
+    if (topic === item.topic) return 'correct';
+    return topic === chosenTopic ? 'wrong' : 'closed';
+  }
+
+  const footer = chosenTopic && (
+    <SessionFooter>
+      <FooterButton label={isLast ? 'See score' : 'Next'} onPress={() => onFinish(isCorrect)} />
+    </SessionFooter>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <CardPage isFollowingEnd={chosenTopic !== undefined}>
+        <View style={styles.group}>
+          <Heading level={1} variant="overline" color="primary">
+            {formatReference(createVerseReference(item.verse))}
+          </Heading>
+          <VerseText verse={item.verse} variant="passage" />
+        </View>
+        <DoubleTapGuard style={styles.group}>
+          <Text color="textSecondary">Which doctrine is this a proof of?</Text>
+          {item.options.map((topic) => (
+            <DrillOption
+              key={topic.id}
+              topic={topic}
+              status={getOptionStatus(topic)}
+              onPress={() => chooseTopic(topic)}
+            />
+          ))}
+        </DoubleTapGuard>
+        {chosenTopic && <DrillFeedback item={item} isCorrect={isCorrect} />}
+      </CardPage>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ group: { gap: 8 } });

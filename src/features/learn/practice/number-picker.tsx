@@ -1,0 +1,62 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+
+import { Icon } from '../../../ui/icon';
+import { NumberGrid, type NumberGridCell } from '../../../ui/number-grid';
+import { Sheet } from '../../../ui/sheet';
+import { Text } from '../../../ui/text';
+import { createStylesHook } from '../../../ui/theme/theme';
+import { Touchable } from '../../../ui/touchable';
+
+interface NumberPickerProps {
+  label: string;
+  value: number;
+  maxValue: number;
+  onChange: (value: number) => void;
+}
+
+/** A field that opens a sheet of the numbers from 1 to `maxValue`. */
+export function NumberPicker({ label, value, maxValue, onChange }: NumberPickerProps) {
+  const styles = useStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  const createCell = (number: number): NumberGridCell => ({
+    text: String(number),
+    accessibilityLabel: `${label} ${number}`,
+    ...(number === value && { backgroundColor: 'primary', textColor: 'onPrimary' }),
+    onPress: () => {
+      setIsOpen(false);
+      onChange(number);
+    },
+  });
+
+  return (
+    <>
+      <Touchable aria-label={`${label}, ${value}`} onPress={() => setIsOpen(true)} style={styles.field}>
+        <Text variant="control" color="textSecondary" style={styles.label}>
+          {label}
+        </Text>
+        <Text variant="label">{value}</Text>
+        <Icon icon={ChevronDown} size={16} color="textSecondary" />
+      </Touchable>
+      {isOpen && (
+        <Sheet title={label} onClose={() => setIsOpen(false)}>
+          <NumberGrid cells={Array.from({ length: maxValue }, (_, index) => createCell(index + 1))} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  field: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 12,
+    borderRadius: 13,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  label: { flexGrow: 1 },
+}));

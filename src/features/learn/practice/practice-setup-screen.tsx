@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { useContent } from '../../../content/content-context';
+import type { LibraryDocument } from '../../../domain/library/document';
+import { Card } from '../../../ui/card';
+import { NotFoundScreen } from '../../../ui/not-found-screen';
+import { Screen } from '../../../ui/screen';
+import { ScreenHeader } from '../../../ui/screen-header';
+import { ScrollColumn } from '../../../ui/scroll-column';
+import { SectionHeading } from '../../../ui/section-heading';
+import { SegmentedControl } from '../../../ui/segmented-control';
+import { SettingRow } from '../../../ui/setting-row';
+import { useReportFailure } from '../../../ui/snackbar';
+import { Text } from '../../../ui/text';
+import { Toggle } from '../../../ui/toggle';
+import { useUserData } from '../../../user-data/user-data-context';
+import { FooterButton, SessionFooter } from '../session/session-footer';
+import { MODE_DESCRIPTIONS, ModeControl } from './mode-control';
+import { getPracticeHref } from './practice-href';
+import { QuestionSelector } from './question-selector';
+import { usePracticeSetup } from './use-practice-setup';
+
+export function PracticeSetupScreen() {
+  const [firstCatechism, ...otherCatechisms] = useContent().documents.filter((document) => document.hasDeck);
+  return firstCatechism ? <PracticeSetupForm catechisms={[firstCatechism, ...otherCatechisms]} /> : <NotFoundScreen />;
+}
+
+function PracticeSetupForm({ catechisms }: { catechisms: [LibraryDocument, ...LibraryDocument[]] }) {
+  const { uiState } = useUserData();
+  const reportFailure = useReportFailure();
+  const form = usePracticeSetup(catechisms);
+  const { setup, selectedPassages, updateSetup, selectDocument } = form;
+
+  function startPractice() {
+    const sequences = selectedPassages.map((passage) => passage.sequence);
+    router.push(
+      getPracticeHref({ ...setup, firstSequence: Math.min(...sequences), lastSequence: Math.max(...sequences) }),
+    );
+    reportFailure(uiState.setValue('practiceSetup', setup), 'Couldn’t remember these choices');
+  }
+
+  const footer = (
+    <SessionFooter>
+      <FooterButton label="Start practice" onPress={startPractice} />
+    </SessionFooter>
+  );
+  return (
+    <Screen header={<ScreenHeader title="Practice" />} footer={footer}>
+      <ScrollColumn>
+        <SegmentedControl
+          label="Catechism"
+          options={catechisms.map(({ id, shortName }) => ({ value: id, label: shortName }))}
+          value={setup.documentId}
+          onChange={selectDocument}
+        />
+        <SectionHeading>Questions</SectionHeading>
+        <QuestionSelector form={form} />
+        <SectionHeading>Mode</SectionHeading>
+        <Card style={styles.card}>
+          <ModeControl value={setup.mode} onChange={(mode) => updateSetup({ mode })} />
+          <Text color="textSecondary">{MODE_DESCRIPTIONS[setup.mode]}</Text>
+          <SettingRow label="Shuffle">
+            <Toggle label="Shuffle" value={setup.isShuffled} onChange={(isShuffled) => updateSetup({ isShuffled })} />
+          </SettingRow>
+          <SettingRow label="Large type" description="For reading together">
+            <Toggle
+              label="Large type"
+              value={setup.isLargeType}
+              onChange={(isLargeType) => updateSetup({ isLargeType })}
+            />
+          </SettingRow>
+        </Card>
+        <Text variant="caption" color="textSecondary" style={styles.note}>
+          Practice never changes your review schedule.
+        </Text>
+      </ScrollColumn>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10, padding: 14 },
+  note: { paddingTop: 12, textAlign: 'center' },
+});

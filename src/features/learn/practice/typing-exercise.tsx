@@ -1,0 +1,118 @@
+import { useRef, useState } from 'react';
+import { KeyboardAvoidingView, ScrollView, TextInput, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { type AnswerCheck, checkTypedAnswer, MAX_TYPED_ANSWER_LENGTH } from '../../../domain/learn/check-typed-answer';
+import { Screen } from '../../../ui/screen';
+import { READING_COLUMN } from '../../../ui/theme/layout';
+import { createStylesHook, useTheme } from '../../../ui/theme/theme';
+import { MAX_SYSTEM_FONT_SCALE } from '../../../ui/theme/typography';
+import { CardPage } from '../session/card-page';
+import { QuestionHeading } from '../session/question-heading';
+import { FooterButton, SessionFooter } from '../session/session-footer';
+import type { ExerciseProps } from './exercise-props';
+import { TypingResult } from './typing-result';
+
+export function TypingExercise(exercise: ExerciseProps) {
+  const { passage, header, modeControl, typedAnswer, onChangeTypedAnswer, onFinish } = exercise;
+  const [check, setCheck] = useState<AnswerCheck>();
+  // A question that needed a second attempt still counts as missed, so that it comes round again.
+  const [isRetried, setIsRetried] = useState(false);
+
+  if (!check)
+    return <AnswerForm {...exercise} onSubmit={() => setCheck(checkTypedAnswer(passage.body, typedAnswer))} />;
+
+  function retryQuestion() {
+    setIsRetried(true);
+    setCheck(undefined);
+    onChangeTypedAnswer('');
+  }
+
+  const footer = (
+    <SessionFooter>
+      {!check.isPerfect && <FooterButton variant="tonal" label="Try again" onPress={retryQuestion} />}
+      <FooterButton label="Next" onPress={() => onFinish(check.isPerfect && !isRetried)} />
+    </SessionFooter>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <CardPage>
+        {modeControl}
+        <QuestionHeading passage={passage} />
+        <TypingResult answer={passage.body} typedAnswer={typedAnswer} check={check} />
+      </CardPage>
+    </Screen>
+  );
+}
+
+/**
+ * The field takes the space between the question and the button and scrolls by itself, so the caret stays visible.
+ * Neither iOS nor edge-to-edge Android resizes the window for the keyboard, so both need the padding.
+ */
+function AnswerForm({ onSubmit, ...exercise }: ExerciseProps & { onSubmit: () => void }) {
+  const { passage, header, modeControl, typedAnswer, onChangeTypedAnswer } = exercise;
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const insets = useSafeAreaInsets();
+  const questionRef = useRef<ScrollView>(null);
+  const footer = (
+    <SessionFooter>
+      <FooterButton label={typedAnswer.trim() === '' ? 'Show answer' : 'Check'} onPress={onSubmit} />
+    </SessionFooter>
+  );
+
+  return (
+    // The keyboard covers the bottom safe area, which the screen already leaves empty.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
+      <Screen header={header} footer={footer} isAccessoryHidden>
+        <ScrollView
+          ref={questionRef}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          onLayout={() => questionRef.current?.scrollToEnd({ animated: false })}
+          style={styles.question}
+          contentContainerStyle={[READING_COLUMN, styles.questionContent]}
+        >
+          {modeControl}
+          <QuestionHeading passage={passage} />
+        </ScrollView>
+        <View style={[READING_COLUMN, styles.field]}>
+          <TextInput
+            aria-label="Your answer"
+            placeholder="Type the answer…"
+            placeholderTextColor={colors.textSecondary}
+            cursorColor={colors.primary}
+            keyboardAppearance={isDark ? 'dark' : 'light'}
+            autoFocus
+            multiline
+            autoCorrect={false}
+            autoComplete="off"
+            spellCheck={false}
+            maxLength={MAX_TYPED_ANSWER_LENGTH}
+            maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
+            value={typedAnswer}
+            onChangeText={onChangeTypedAnswer}
+            style={styles.input}
+          />
+        </View>
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, typography }) => ({
+  fill: { flex: 1 },
+  question: { flexGrow: 0, flexShrink: 1 },
+  questionContent: { gap: 18, paddingTop: 16 },
+  field: { flex: 1, minHeight: 84 },
+  input: {
+    ...typography.passage,
+    flex: 1,
+    paddingHorizontal: 0,
+    paddingTop: 16,
+    color: colors.text,
+    textAlignVertical: 'top',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+}));

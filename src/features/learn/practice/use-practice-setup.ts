@@ -1,0 +1,54 @@
+import { useMemo, useState } from 'react';
+
+import { useContent } from '../../../content/content-context';
+import { listPassageSummaries, listSections } from '../../../content/passage-queries';
+import type { PracticeSetup } from '../../../domain/learn/practice-setup';
+import type { LibraryDocument } from '../../../domain/library/document';
+import { getCurrentLordsDay } from '../../../domain/library/get-current-lords-day';
+import { useNow } from '../../../services/use-now';
+import { useUiState } from '../../../user-data/user-data-context';
+
+const DEFAULT_RANGE_LENGTH = 10;
+
+/** The choices of the setup screen, starting from those last used, and the questions that they select. */
+export function usePracticeSetup(catechisms: [LibraryDocument, ...LibraryDocument[]]) {
+  const { database, getDocument } = useContent();
+  const lastSetup = useUiState('practiceSetup');
+  const [setup, setSetup] = useState<PracticeSetup>(
+    lastSetup && catechisms.some(({ id }) => id === lastSetup.documentId)
+      ? lastSetup
+      : { ...createDefaultSelection(catechisms[0]), mode: 'clauses', isShuffled: false, isLargeType: false },
+  );
+  const document = getDocument(setup.documentId);
+  const passages = useMemo(() => listPassageSummaries(database, document.id), [database, document.id]);
+  const sections = useMemo(() => listSections(database, document.id), [database, document.id]);
+  const currentSectionNumber = getCurrentLordsDay(useNow(), sections.length);
+  const sectionNumber = setup.scope === 'thisWeek' ? currentSectionNumber : setup.sectionNumber;
+  const selectedPassages =
+    setup.scope === 'range'
+      ? passages.filter(({ sequence }) => setup.firstSequence <= sequence && sequence <= setup.lastSequence)
+      : passages.filter((passage) => passage.sectionNumber === sectionNumber);
+  const updateSetup = (changes: Partial<PracticeSetup>) => setSetup((current) => ({ ...current, ...changes }));
+
+  return {
+    setup,
+    document,
+    sections,
+    section: setup.scope === 'range' ? undefined : sections[sectionNumber - 1],
+    selectedPassages,
+    updateSetup,
+    selectDocument(documentId: string) {
+      if (documentId !== document.id) updateSetup(createDefaultSelection(getDocument(documentId)));
+    },
+  };
+}
+
+function createDefaultSelection({ id, hasWeeklyCycle, passageCount }: LibraryDocument) {
+  return {
+    documentId: id,
+    scope: hasWeeklyCycle ? 'thisWeek' : 'range',
+    sectionNumber: 1,
+    firstSequence: 1,
+    lastSequence: Math.min(DEFAULT_RANGE_LENGTH, passageCount),
+  } satisfies Partial<PracticeSetup>;
+}

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { StyleSheet, View } from 'react-native';
+
+import type { StudyPlan } from '../../domain/learn/create-study-plan';
+import { describeNextCards } from '../../domain/learn/format-schedule';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { Heading, Text } from '../../ui/text';
+
+export function TodayCard({ plan, now }: { plan: StudyPlan; now: Date }) {
+  const dueCount = plan.duePassageIds.length;
+  const newCount = plan.newPassageIds.length;
+  const cardCount = dueCount + newCount;
+  const breakdown = `${cardCount === 1 ? 'card' : 'cards'} today · ${dueCount} due, ${newCount} new`;
+
+  return (
+    <Card style={styles.card}>
+      <View accessible style={styles.count}>
+        <Text variant="display" maxFontSizeMultiplier={1.3} style={styles.number}>
+          {cardCount}
+        </Text>
+        <Text color="textSecondary">{breakdown}</Text>
+      </View>
+      {cardCount > 0 ? (
+        <Button label="Start review" onPress={() => router.push('/review')} />
+      ) : (
+        <View style={styles.caughtUp}>
+          <Icon icon={CircleCheck} size={26} color="insertion" />
+          <View style={styles.caughtUpTexts}>
+            <Heading variant="title">All caught up</Heading>
+            <Text color="textSecondary">{describeNextCards(plan, now)}</Text>
+          </View>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8, padding: 18, paddingTop: 12 },
+  count: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
+  number: { fontSize: 46, lineHeight: 60 },
+  caughtUp: { minHeight: 50, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  caughtUpTexts: { flex: 1 },
+});
