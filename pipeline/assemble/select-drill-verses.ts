@@ -10,7 +10,7 @@ import type { AssembledPassage, Library } from './library';
 /** A verse from a longer range is often only the context of the verse that makes the point. */
 const MAX_RANGE_VERSE_COUNT = 2;
 const MAX_VERSES_PER_TOPIC = 8;
-/** Beyond this rank a verse rests on a single citation and shares no wording with its topic. */
+/** Drops the weakest verses of the topics that have few proofs. */
 const MAX_VERSE_COUNT = 450;
 const MIN_TRANSLATION_LENGTH_RATIO = 0.6;
 
@@ -40,11 +40,17 @@ interface ScoredVerse extends DrillVerse {
 /** Gives each cited verse its best-supported topic, and keeps the best-supported verses of each topic. */
 export function selectDrillVerses(library: Library): DrillVerse[] {
   const citationGroups = groupBy(listTopicCitations(library), ({ verseKey, topic }) => `${verseKey} ${topic.id}`);
-  const rankedVerses = [...citationGroups.values()].map(scoreVerse).sort((left, right) => right.score - left.score);
+  const rankedVerses = [...citationGroups.values()].map(scoreVerse).sort(compareScores);
   const distinctVerses = [...groupBy(rankedVerses, (verse) => verse.verseKey).values()].map(([best]) => best);
   return [...groupBy(distinctVerses, (verse) => verse.topicId).values()]
     .flatMap((verses) => verses.slice(0, MAX_VERSES_PER_TOPIC))
+    .sort(compareScores)
+    .slice(0, MAX_VERSE_COUNT)
     .map(({ score, ...verse }) => verse);
+}
+
+function compareScores(left: ScoredVerse, right: ScoredVerse): number {
+  return right.score - left.score;
 }
 
 /** A rejection of errors has no primary topic, so its proofs never count. */

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { concatMap, EMPTY, map, merge, Observable, startWith, switchMap, distinctUntilChanged } from 'rxjs';
+import { concatMap, distinctUntilChanged, EMPTY, map, merge, Observable, startWith, switchMap } from 'rxjs';
 
 import { useContent } from '../../../content/content-context';
 import { useServices } from '../../../services/services-context';
