@@ -1,4 +1,16 @@
-export { RootStack as default, CrashScreen as ErrorBoundary } from '../ui/navigation/root-stack';
+import { ReminderSync } from '../features/learn';
+import { RootStack } from '../ui/navigation/root-stack';
+
+export { CrashScreen as ErrorBoundary } from '../ui/navigation/root-stack';
 
 /** A deep link opens above the tabs, so that going back leads into the app. */
 export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout() {
+  return (
+    <>
+      <RootStack />
+      <ReminderSync />
+    </>
+  );
+}

@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Search from 'lucide-react-native/icons/search';
 import Tags from 'lucide-react-native/icons/tags';
@@ -10,6 +11,7 @@ const TABS: Tab[] = [
   { routeName: 'index', label: 'Library', icon: LibraryBig },
   { routeName: 'topics', label: 'Topics', icon: Tags },
   { routeName: 'search', label: 'Search', icon: Search },
+  { routeName: 'learn', label: 'Learn', icon: GraduationCap },
   { routeName: 'saved', label: 'My Stuff', icon: Bookmark },
 ];
 

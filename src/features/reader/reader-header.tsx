@@ -10,6 +10,7 @@ import { getDocumentHref } from '../../ui/navigation/hrefs';
 import { HeaderTitle, ScreenHeader } from '../../ui/screen-header';
 import { Sheet } from '../../ui/sheet';
 import { Touchable } from '../../ui/touchable';
+import { PracticeButton } from '../learn';
 import { AppearanceControls } from '../settings';
 import { PassageShareButton } from './passage-share-button';
 
@@ -29,6 +30,7 @@ export function ReaderHeader({ document, passage }: { document: LibraryDocument;
         }
         actions={
           <>
+            <PracticeButton passage={passage} />
             <IconButton icon={ALargeSmall} label="Font size and theme" onPress={() => setIsAppearanceSheetOpen(true)} />
             <PassageShareButton document={document} passage={passage} />
           </>

@@ -11,6 +11,7 @@ import { SectionHeading } from '../../ui/section-heading';
 import { SettingRow } from '../../ui/setting-row';
 import { Text } from '../../ui/text';
 import { useSettings } from '../../user-data/user-data-context';
+import { LearnSettings } from '../learn';
 import { TranslationToggle } from '../scripture';
 import { AppearanceControls } from './appearance-controls';
 
@@ -27,6 +28,8 @@ export function SettingsScreen() {
           <AppearanceControls />
           <Text variant="passage">Passages and verses look like this.</Text>
         </Card>
+
+        <LearnSettings />
 
         <TouchableCard onPress={() => router.push('/about')} style={styles.aboutLink}>
           <SettingRow label="About" description="Privacy, editions, credits and licenses">
