@@ -22,6 +22,8 @@ describe('getProofSpan', () => {
     'As Romans 3:19,^ says, all are guilty.',
     'All are guilty (Rom. iii. 19),^ as St. Paul says.',
     'It is foretold (Luke xxi.),^ and will come.',
+    'The heart is renewed. Psalm 51:10, 17; Matthew 5:6.^',
+    'The sower shows this. Matthew 13.^',
     'God loved the world. 1 John 4:9. John 3:16.^',
   ])('is the enclosing sentence of the inline citation in "%s"', (sentence) => {
     expect(getLastSpan(`Before it. ${sentence} After it.`).text).toBe(sentence.replace('^', ''));

@@ -4,7 +4,7 @@ import { truncateText } from '../../src/domain/text/truncate-text';
 /** The end of an inline citation: "Romans 3:19,", "(Acts ii. 38).", "(Luke xxi.)" or "the 6th chapter of John." */
 const INLINE_CITATION_END_PATTERN = /(\d|\b[ivxlc]+\.(?=[),])|\d(th|d) (Psalm|chapter of \w+))[)\].,;:”’]*$/;
 /** The space before a new sentence. "St. Paul" and a trailing citation such as "John 3:16." start none. */
-const SENTENCE_BREAK_PATTERN = /(?<=(?<!\bSt)[.?!][”’)]*) (?=[“‘]?[A-Z])(?!\w+\.? \d+:[\d, –]+\.)|\n/g;
+const SENTENCE_BREAK_PATTERN = /(?<=(?<!\bSt)[.?!][”’)]*) (?=[“‘]?[A-Z])(?!\w+\.? \d[\d:, –]*[.;])|\n/g;
 const MAX_EXCERPT_LENGTH = 220;
 const MAX_EXCERPT_LENGTH_BEFORE_MARKER = 180;
 
