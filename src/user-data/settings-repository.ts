@@ -10,6 +10,8 @@ const SETTINGS_KEY = 'settings';
 export interface SettingsRepository extends LiveValue<Settings> {
   /** Rejects, and stores nothing, when a value is out of range. */
   updateSettings: (changes: Partial<Settings>) => Promise<void>;
+  /** Whether `updateSettings` has never stored a change. */
+  isUntouched: () => Promise<boolean>;
 }
 
 /** No record exists until the first update, so its absence means that the settings are untouched. */
@@ -28,7 +30,7 @@ export async function createSettingsRepository(
     await record.incrementalPatch(changes);
   }
 
-  return { ...liveSettings, updateSettings };
+  return { ...liveSettings, updateSettings, isUntouched: async () => (await query.exec()) === null };
 }
 
 function removeKey({ key, ...settings }: SettingsRecord): Settings {

@@ -1,0 +1,77 @@
+import type { RxCollection, RxDocument } from 'rxdb';
+import { BehaviorSubject } from 'rxjs';
+
+import { awaitBulkWrite } from './await-bulk-write';
+import type { LiveValue } from './live-value';
+import type { ItemRecord } from './schemas/saved-item-schemas';
+
+export type ItemsByKey<Item> = ReadonlyMap<string, Item>;
+
+export type ItemsState<Item> =
+  { status: 'loading' | 'failed'; items?: undefined } | { status: 'ready'; items: ItemsByKey<Item> };
+
+/** The items of one collection, kept in memory from first use. Subscribing starts the load. */
+export interface LiveItems<Item> extends LiveValue<ItemsState<Item>> {
+  /** Resolves with the current items. Only the first successful call reads the table. */
+  loadItems: () => Promise<ItemsByKey<Item>>;
+}
+
+export interface ItemStore<Item> extends LiveItems<Item> {
+  /** Inserts or replaces `items`. */
+  putItems: (items: Item[]) => Promise<void>;
+  /** Resolves with the removed item, if there was one. */
+  removeItem: (key: string) => Promise<Item | undefined>;
+}
+
+/** The store must be the only writer of `collection`. */
+export function createItemStore<Item extends object>(
+  collection: RxCollection<ItemRecord<Item>>,
+  getKey: (item: Item) => string,
+): ItemStore<Item> {
+  const query = collection.find();
+  const state = new BehaviorSubject<ItemsState<Item>>({ status: 'loading' });
+  let loadedRecords: RxDocument<ItemRecord<Item>>[] = [];
+
+  async function loadItems(): Promise<ItemsByKey<Item>> {
+    const records = await query.exec().catch((error: unknown) => {
+      if (!state.value.items) state.next({ status: 'failed' });
+      throw error;
+    });
+    if (state.value.items && records === loadedRecords) return state.value.items;
+
+    loadedRecords = records;
+    const items = new Map(records.map(getEntry));
+    state.next({ status: 'ready', items });
+    return items;
+  }
+
+  return {
+    loadItems,
+    getValue: () => state.value,
+    subscribe(onChange) {
+      // A failure is published through the state.
+      if (!state.value.items) loadItems().catch(() => undefined);
+      const subscription = state.subscribe(onChange);
+      return () => subscription.unsubscribe();
+    },
+    async putItems(items) {
+      try {
+        await awaitBulkWrite(collection.bulkUpsert(items.map((item) => ({ ...item, key: getKey(item) }))));
+      } finally {
+        // Inserts and replacements are separate transactions, so a failed call may have stored some items.
+        await loadItems();
+      }
+    },
+    async removeItem(key) {
+      const item = (await loadItems()).get(key);
+      await awaitBulkWrite(collection.bulkRemove(loadedRecords.filter((record) => record.primary === key)));
+      await loadItems();
+      return item;
+    },
+  };
+}
+
+function getEntry<Item>(record: RxDocument<ItemRecord<Item>>): [key: string, item: Item] {
+  const { key, ...item } = record.toJSON() as ItemRecord<Item>;
+  return [key, item as Item];
+}

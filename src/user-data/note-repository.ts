@@ -1,0 +1,62 @@
+import { isBlank } from '../domain/saved-items/note-body';
+import { type Note, type NoteDraft, noteSchema } from '../domain/saved-items/saved-item';
+import { getTargetKey, type Target } from '../domain/saved-items/target';
+import type { Services } from '../services/services';
+import type { ItemStore, LiveItems } from './item-store';
+import type { RestoreItem, SavedItemStores } from './saved-item-stores';
+
+export interface NoteRepository extends LiveItems<Note> {
+  drafts: LiveItems<NoteDraft>;
+  /** Creates or replaces the note of `target` and removes its draft. Rejects when `body` is over the limit. */
+  saveNote: (target: Target, body: string) => Promise<void>;
+  /** Stores `body` as the draft of `target`, or removes the draft when `body` is blank or equals the note. */
+  saveDraft: (target: Target, body: string) => Promise<void>;
+  /** Removes the note of `target` and its draft. */
+  removeNote: (target: Target) => Promise<RestoreItem>;
+}
+
+export function createNoteRepository(
+  { notes, noteDrafts, enqueue }: SavedItemStores,
+  { clock, randomSource }: Pick<Services, 'clock' | 'randomSource'>,
+): NoteRepository {
+  async function saveNote({ targetType, targetId }: Target, body: string) {
+    const key = getTargetKey({ targetType, targetId });
+    const note = (await notes.loadItems()).get(key);
+    if (note?.body !== body) {
+      const updatedAt = clock.getNow().toISOString();
+      const { id, createdAt } = note ?? { id: randomSource.createUuid(), createdAt: updatedAt };
+      await notes.putItems([noteSchema.validateSync({ id, targetType, targetId, body, createdAt, updatedAt })]);
+    }
+    await noteDrafts.removeItem(key);
+  }
+
+  async function saveDraft({ targetType, targetId }: Target, body: string) {
+    const key = getTargetKey({ targetType, targetId });
+    const note = (await notes.loadItems()).get(key);
+    if (isBlank(body) || body === note?.body) await noteDrafts.removeItem(key);
+    else await noteDrafts.putItems([{ targetType, targetId, body, updatedAt: clock.getNow().toISOString() }]);
+  }
+
+  async function removeNote(target: Target): Promise<RestoreItem> {
+    const draft = await noteDrafts.removeItem(getTargetKey(target));
+    const note = await notes.removeItem(getTargetKey(target));
+    return () =>
+      enqueue(async () => {
+        await restoreText(notes, note);
+        await restoreText(noteDrafts, draft);
+      });
+  }
+
+  return {
+    ...notes,
+    drafts: noteDrafts,
+    saveNote: (target, body) => enqueue(() => saveNote(target, body)),
+    saveDraft: (target, body) => enqueue(() => saveDraft(target, body)),
+    removeNote: (target) => enqueue(() => removeNote(target)),
+  };
+}
+
+/** Never replaces text that was written for the same target after the removal. */
+async function restoreText<Item extends NoteDraft>(store: ItemStore<Item>, item: Item | undefined): Promise<void> {
+  if (item && !(await store.loadItems()).has(getTargetKey(item))) await store.putItems([item]);
+}
