@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import { formatDate } from './timestamp';
 
 export interface CitedNote {
   citation: string;
@@ -19,10 +19,6 @@ export function formatNotesMarkdown(notes: CitedNote[], now: Date): string {
     `*Edited ${formatDate(updatedAt)}*`,
   ]);
   return `${['# My notes', `Exported ${formatDate(now)}`, ...sections].join('\n\n')}\n`;
-}
-
-export function formatDate(date: Date | string): string {
-  return format(date, 'MMM d, yyyy');
 }
 
 /** Returns Markdown that renders as `text` itself, with its paragraphs, line breaks and indentation. */

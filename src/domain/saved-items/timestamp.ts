@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { string } from 'yup';
@@ -15,6 +16,11 @@ export const timestampSchema = string()
 
 export function compareTimestamps(left: string, right: string): number {
   return Number(left > right) - Number(left < right);
+}
+
+/** Returns the local date: "Jan 13, 2027". */
+export function formatDate(time: Date | string): string {
+  return format(time, 'MMM d, yyyy');
 }
 
 function isTimestamp(value: unknown): value is string {

@@ -1,1 +1,9 @@
+export { BookmarkButton } from './bookmark-button';
+export { DataSettings } from './data-settings';
+export { NoteButton } from './note-button';
+export { NoteCard } from './note-card';
+export { NoteEditorScreen } from './note-editor-screen';
+export { ReadingListButton } from './reading-list-button';
+export { SavedItemsPreloader } from './saved-items-preloader';
 export { SavedItemsScreen } from './saved-items-screen';
+export { SavedMarks } from './saved-marks';

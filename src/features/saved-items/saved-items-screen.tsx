@@ -1,22 +1,61 @@
-import { router } from 'expo-router';
-import Bookmark from 'lucide-react-native/icons/bookmark';
+import { router, useLocalSearchParams } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
+import { View } from 'react-native';
 
 import { IconButton } from '../../ui/icon-button';
-import { MessageView } from '../../ui/message-view';
 import { Screen } from '../../ui/screen';
 import { TabHeader } from '../../ui/screen-header';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { SCREEN_COLUMN } from '../../ui/theme/layout';
+import { useLiveValue } from '../../user-data/live-value';
+import { useUserData } from '../../user-data/user-data-context';
+import { BookmarksSegment } from './bookmarks-segment';
+import { LoadFailureMessage } from './load-failure-message';
+import { NotesSegment } from './notes-segment';
+import { ReadingListSegment } from './reading-list-segment';
+
+const SEGMENTS = [
+  { value: 'bookmarks', label: 'Bookmarks' },
+  { value: 'notes', label: 'Notes' },
+  { value: 'readingList', label: 'Reading List' },
+] as const;
+
+type Segment = (typeof SEGMENTS)[number]['value'];
 
 export function SavedItemsScreen() {
+  const params = useLocalSearchParams<{ segment?: string }>();
+  const segment = SEGMENTS.find(({ value }) => value === params.segment)?.value ?? 'bookmarks';
   const settingsButton = <IconButton icon={Settings} label="Settings" onPress={() => router.push('/settings')} />;
   return (
     <Screen hasTabBar header={<TabHeader title="My Stuff" actions={settingsButton} />}>
-      <MessageView
-        icon={Bookmark}
-        title="Nothing saved yet"
-        message="Choose your translation, font size and theme in Settings."
-        action={{ label: 'Open Settings', onPress: () => router.push('/settings') }}
-      />
+      <View style={SCREEN_COLUMN}>
+        <SegmentedControl
+          label="Saved items"
+          options={SEGMENTS}
+          value={segment}
+          onChange={(value) => router.setParams({ segment: value })}
+        />
+      </View>
+      <SegmentContent segment={segment} />
     </Screen>
   );
+}
+
+/** Renders nothing while loading, so that the empty state never shows in place of the user's items. */
+function SegmentContent({ segment }: { segment: Segment }) {
+  const userData = useUserData();
+  const bookmarks = useLiveValue(userData.bookmarks);
+  const notes = useLiveValue(userData.notes);
+  const drafts = useLiveValue(userData.notes.drafts);
+  const readingList = useLiveValue(userData.readingList);
+  if ([bookmarks, notes, drafts, readingList].some(({ status }) => status === 'failed')) return <LoadFailureMessage />;
+
+  switch (segment) {
+    case 'bookmarks':
+      return bookmarks.items && <BookmarksSegment bookmarks={bookmarks.items} />;
+    case 'notes':
+      return notes.items && drafts.items && <NotesSegment notes={notes.items} drafts={drafts.items} />;
+    case 'readingList':
+      return readingList.items && <ReadingListSegment items={readingList.items} />;
+  }
 }

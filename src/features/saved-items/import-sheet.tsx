@@ -1,0 +1,76 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ExportData } from '../../domain/saved-items/export-format';
+import { hasChanges } from '../../domain/saved-items/plan-import';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { Sheet } from '../../ui/sheet';
+import { useShowSnackbar } from '../../ui/snackbar';
+import { Heading, Text } from '../../ui/text';
+import { useUserData } from '../../user-data/user-data-context';
+import { ImportPreview } from './import-preview';
+import type { PickedImport } from './pick-import';
+
+/** Shows what a picked file would change and asks for confirmation, or says why it cannot be imported. */
+export function ImportSheet({ pickedImport, onClose }: { pickedImport: PickedImport; onClose: () => void }) {
+  const doneButton = <Button variant="tonal" label="Done" onPress={onClose} />;
+  return (
+    <Sheet title="Import data" onClose={onClose}>
+      {pickedImport.status === 'invalid' ? (
+        <View style={styles.content}>
+          <Heading level={3} variant="headline">
+            Can’t import this file
+          </Heading>
+          <Text>{pickedImport.reason}</Text>
+          <Text color="textSecondary">Nothing was changed.</Text>
+          {doneButton}
+        </View>
+      ) : (
+        <View style={styles.content}>
+          <ImportPreview plan={pickedImport.plan} />
+          {hasChanges(pickedImport.plan) ? <ImportButton data={pickedImport.data} onImported={onClose} /> : doneButton}
+        </View>
+      )}
+    </Sheet>
+  );
+}
+
+function ImportButton({ data, onImported }: { data: ExportData; onImported: () => void }) {
+  const { exports } = useUserData();
+  const showSnackbar = useShowSnackbar();
+  const [status, setStatus] = useState<'idle' | 'running' | 'failed'>('idle');
+
+  async function importData() {
+    setStatus('running');
+    try {
+      await exports.importData(data);
+      onImported();
+      showSnackbar({ message: 'Import complete' });
+    } catch {
+      setStatus('failed');
+    }
+  }
+
+  return (
+    <>
+      {status === 'failed' && (
+        <View role="alert">
+          <Notice
+            icon={TriangleAlert}
+            title="The import didn’t finish"
+            message="Nothing was lost. If your phone is low on storage, free some, then import again to add the rest."
+          />
+        </View>
+      )}
+      <Button
+        label={status === 'running' ? 'Importing…' : 'Import'}
+        disabled={status === 'running'}
+        onPress={() => void importData()}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: 14 } });

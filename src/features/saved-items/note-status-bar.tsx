@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+
+import { countCharacters, MAX_NOTE_LENGTH } from '../../domain/saved-items/note-body';
+import type { Note } from '../../domain/saved-items/saved-item';
+import { formatDate } from '../../domain/saved-items/timestamp';
+import { formatCount } from '../../domain/text/format-count';
+import { Button } from '../../ui/button';
+import { Text } from '../../ui/text';
+import { MIN_TOUCH_TARGET, SCREEN_COLUMN } from '../../ui/theme/layout';
+
+const MIN_LENGTH_FOR_COUNTER = 9_000;
+
+interface NoteStatusBarProps {
+  note: Note | undefined;
+  body: string;
+  onDiscardChanges: () => void;
+}
+
+/** Says whether `body` is saved and, near the limit, how long it is. */
+export function NoteStatusBar({ note, body, onDiscardChanges }: NoteStatusBarProps) {
+  const characterCount = countCharacters(body);
+  const isOverLimit = characterCount > MAX_NOTE_LENGTH;
+  const hasChanges = body !== (note?.body ?? '');
+
+  function getStatus(): string {
+    if (isOverLimit) return `Too long to save: remove ${formatCount(characterCount - MAX_NOTE_LENGTH, 'character')}`;
+    if (characterCount >= MIN_LENGTH_FOR_COUNTER) {
+      return `${characterCount.toLocaleString('en-US')} of ${formatCount(MAX_NOTE_LENGTH, 'character')}`;
+    }
+    if (hasChanges) return 'Unsaved draft';
+    return note ? `Edited ${formatDate(note.updatedAt)}` : '';
+  }
+
+  return (
+    <View style={[SCREEN_COLUMN, styles.bar]}>
+      <Text
+        aria-live={isOverLimit ? 'polite' : 'off'}
+        variant={isOverLimit ? 'captionBold' : 'caption'}
+        color={isOverLimit ? 'deletion' : 'textSecondary'}
+        maxFontSizeMultiplier={1.3}
+        style={styles.status}
+      >
+        {getStatus()}
+      </Text>
+      {note && hasChanges && (
+        <Button variant="text" label="Discard" aria-label="Discard changes" onPress={onDiscardChanges} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  status: { flex: 1 },
+});

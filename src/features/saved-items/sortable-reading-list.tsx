@@ -1,0 +1,127 @@
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import { memo, type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
+import { type NativeScrollEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable, { type SortableGridDragEndParams, type SortableGridRenderItem } from 'react-native-sortables';
+
+import { useServices } from '../../services/services-context';
+import { Icon } from '../../ui/icon';
+import { useShowSnackbar } from '../../ui/snackbar';
+import { ANIMATION_DURATION_MS, MIN_TOUCH_TARGET } from '../../ui/theme/layout';
+import { useUserData } from '../../user-data/user-data-context';
+import { ReadingListRow } from './reading-list-row';
+import type { ReadingListEntry } from './saved-entries';
+import { LIST_BOTTOM_PADDING } from './segment-list';
+
+const TYPICAL_ROW_HEIGHT = 96;
+
+/** The sortable grid is not virtualized, so it gets one screenful of rows at first, and another as its end nears. */
+export function SortableReadingList({ entries, header }: { entries: ReadingListEntry[]; header: ReactNode }) {
+  const { readingList } = useUserData();
+  const { haptics } = useServices();
+  const showSnackbar = useShowSnackbar();
+  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const isDraggingRef = useRef(false);
+  const pageSize = Math.ceil(useWindowDimensions().height / TYPICAL_ROW_HEIGHT);
+  const [rowCount, setRowCount] = useState(pageSize);
+  // The grid keeps the dropped order itself, so only a new key returns it to the stored order.
+  const [failedMoveCount, setFailedMoveCount] = useState(0);
+  const mountedEntries = useMemo(() => entries.slice(0, Math.max(rowCount, pageSize)), [entries, pageSize, rowCount]);
+
+  function mountRowsNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+    const isNearEnd = contentOffset.y + 3 * layoutMeasurement.height > contentSize.height;
+    if (isNearEnd && !isDraggingRef.current) setRowCount(mountedEntries.length + pageSize);
+  }
+
+  const movePassage = useCallback(
+    (passageId: string, toIndex: number) => {
+      haptics.playLightImpact();
+      readingList.movePassage(passageId, toIndex).catch(() => {
+        setFailedMoveCount((count) => count + 1);
+        showSnackbar({ message: 'Couldn’t save the new order, try again' });
+      });
+    },
+    [haptics, readingList, showSnackbar],
+  );
+
+  function startDrag() {
+    isDraggingRef.current = true;
+    haptics.playLightImpact();
+  }
+
+  function endDrag({ data, fromIndex, toIndex }: SortableGridDragEndParams<ReadingListEntry>) {
+    isDraggingRef.current = false;
+    const entry = data[toIndex];
+    if (entry && fromIndex !== toIndex) movePassage(entry.target.targetId, toIndex);
+  }
+
+  const renderItem = useCallback<SortableGridRenderItem<ReadingListEntry>>(
+    ({ item: { target, done, index } }) => (
+      <SortableRow passageId={target.targetId} done={done} index={index} onMove={movePassage} />
+    ),
+    [movePassage],
+  );
+
+  return (
+    <Animated.ScrollView
+      ref={scrollViewRef}
+      onScroll={({ nativeEvent }) => mountRowsNearEnd(nativeEvent)}
+      scrollEventThrottle={100}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.list}
+    >
+      {header}
+      <Sortable.Grid
+        key={failedMoveCount}
+        data={mountedEntries}
+        renderItem={renderItem}
+        scrollableRef={scrollViewRef}
+        customHandle
+        overDrag="vertical"
+        dragActivationDelay={0}
+        enableActiveItemSnap={false}
+        activeItemScale={1.02}
+        inactiveItemOpacity={1}
+        activationAnimationDuration={ANIMATION_DURATION_MS}
+        dropAnimationDuration={ANIMATION_DURATION_MS}
+        itemEntering={null}
+        itemExiting={null}
+        onDragStart={startDrag}
+        onDragEnd={endDrag}
+      />
+    </Animated.ScrollView>
+  );
+}
+
+interface SortableRowProps {
+  passageId: string;
+  done: boolean;
+  index: number;
+  onMove: (passageId: string, toIndex: number) => void;
+}
+
+const SortableRow = memo(function SortableRow({ passageId, done, index, onMove }: SortableRowProps) {
+  return (
+    <ReadingListRow
+      passageId={passageId}
+      done={done}
+      moveActions={[
+        { label: 'Move up', onActivate: () => onMove(passageId, index - 1) },
+        { label: 'Move down', onActivate: () => onMove(passageId, index + 1) },
+      ]}
+      dragHandle={
+        <Sortable.Handle>
+          <View testID="drag-handle" style={styles.handle}>
+            <Icon icon={GripVertical} size={20} color="textSecondary" />
+          </View>
+        </Sortable.Handle>
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: LIST_BOTTOM_PADDING },
+  handle: { width: MIN_TOUCH_TARGET, height: 64, alignItems: 'flex-end', justifyContent: 'center' },
+});

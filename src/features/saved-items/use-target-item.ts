@@ -1,0 +1,13 @@
+import { useSyncExternalStore } from 'react';
+
+import { getTargetKey, type Target } from '../../domain/saved-items/target';
+import type { LiveItems } from '../../user-data/item-store';
+
+/** Returns the item that `liveItems` has for `target`. */
+export function useTargetItem<Item>({ subscribe, getValue }: LiveItems<Item>, target: Target): Item | undefined {
+  return useSyncExternalStore(subscribe, () => getValue().items?.get(getTargetKey(target)));
+}
+
+export function useLoadStatus({ subscribe, getValue }: LiveItems<unknown>) {
+  return useSyncExternalStore(subscribe, () => getValue().status);
+}
