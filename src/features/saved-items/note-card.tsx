@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Target } from '../../domain/saved-items/target';
 import { formatDate } from '../../domain/saved-items/timestamp';
@@ -14,12 +14,12 @@ import { useNote } from './use-note';
 const MAX_LINE_COUNT = 10;
 
 /** The note of `target`, which opens the editor. Renders nothing when there is none. */
-export function NoteCard({ target }: { target: Target }) {
+export function NoteCard({ target, style }: { target: Target; style?: StyleProp<ViewStyle> }) {
   const { typography } = useTheme();
   const { draft, latestVersion } = useNote(target);
   if (!latestVersion) return null;
   return (
-    <TouchableCard onPress={() => router.navigate(getNoteHref(target))} style={styles.card}>
+    <TouchableCard onPress={() => router.navigate(getNoteHref(target))} style={[styles.card, style]}>
       <View style={styles.header}>
         <Text variant="overline" color="primary" style={styles.title}>
           My note
@@ -37,7 +37,7 @@ export function NoteCard({ target }: { target: Target }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 8, marginTop: 20 },
+  card: { gap: 8 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { flexGrow: 1 },
   status: { flexShrink: 1 },
