@@ -98,6 +98,6 @@ module.exports = defineConfig([
   {
     files: ['src/domain/**'],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-native*', 'expo*', 'node:*'] }] },
+    rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-native*', 'expo', 'expo-*', 'node:*'] }] },
   },
 ]);

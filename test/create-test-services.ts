@@ -2,6 +2,7 @@ import type { Services } from '../src/services/services';
 import { createTestStorage } from './create-test-storage';
 import { createSeededRandomSource } from './fakes/create-seeded-random-source';
 import { FakeClock } from './fakes/fake-clock';
+import { FakeFileTransfer } from './fakes/fake-file-transfer';
 import { FakeNotifications } from './fakes/fake-notifications';
 import { FakeTimePicker } from './fakes/fake-time-picker';
 import { openSqlDatabase } from './open-sql-database';
@@ -15,6 +16,7 @@ export function createTestServices() {
     notifications: new FakeNotifications(),
     TimePicker: FakeTimePicker,
     randomSource: createSeededRandomSource(),
+    fileTransfer: new FakeFileTransfer(),
     textSharing: {
       copyText: jest.fn(async (_text: string) => {}),
       shareText: jest.fn(async (_text: string) => {}),

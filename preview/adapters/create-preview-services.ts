@@ -7,6 +7,7 @@ import { systemClock } from '../../src/services/system-clock';
 import { BrowserTimePicker } from './browser-time-picker';
 import { createBrowserNotifications } from './create-browser-notifications';
 import { openWasmDatabase } from './open-wasm-database';
+import { previewFileTransfer } from './preview-file-transfer';
 
 export function createPreviewServices(assets: { contentDatabaseAssetId: number }): Services {
   const copyText = (text: string) => navigator.clipboard.writeText(text);
@@ -17,6 +18,7 @@ export function createPreviewServices(assets: { contentDatabaseAssetId: number }
     notifications: createBrowserNotifications(),
     TimePicker: BrowserTimePicker,
     randomSource: { getFraction: Math.random, createUuid: randomUUID },
+    fileTransfer: previewFileTransfer,
     // Desktop browsers have no share sheet, so the clipboard stands in for it.
     textSharing: { copyText, shareText: copyText },
     haptics: { playLightImpact: () => undefined },

@@ -8,6 +8,7 @@ import { systemClock } from '../services/system-clock';
 import { createNotifications } from './create-notifications';
 import { createUserDataStorage } from './create-user-data-storage';
 import type { BundledContent } from './install-content-database';
+import { nativeFileTransfer } from './native-file-transfer';
 import { NativeTimePicker } from './native-time-picker';
 import { openContentDatabase } from './open-content-database';
 
@@ -19,6 +20,7 @@ export function createNativeServices(assets: BundledContent): Services {
     notifications: createNotifications(),
     TimePicker: NativeTimePicker,
     randomSource: { getFraction: Math.random, createUuid: randomUUID },
+    fileTransfer: nativeFileTransfer,
     textSharing: {
       async copyText(text) {
         await setStringAsync(text);

@@ -2,6 +2,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { ContentContext } from '../content/content-context';
+import { SavedItemsPreloader } from '../features/saved-items';
 import type { Services } from '../services/services';
 import { ServicesContext } from '../services/services-context';
 import { ErrorScreen } from '../ui/error-screen';
@@ -41,6 +42,7 @@ export function AppShell({ services, children }: { services: Services; children:
     <ServicesContext value={services}>
       <ContentContext value={startup.stores.content}>
         <UserDataContext value={startup.stores.userData}>
+          <SavedItemsPreloader />
           <SettingsThemeProvider>
             <SnackbarProvider>{children}</SnackbarProvider>
           </SettingsThemeProvider>

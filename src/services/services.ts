@@ -1,5 +1,6 @@
 import type { HashFunction, RxStorage } from 'rxdb';
 
+import type { FileTransfer } from './file-transfer';
 import type { Notifications } from './notifications';
 import type { SqlDatabase } from './sql-database';
 import type { TimePicker } from './time-picker';
@@ -38,6 +39,7 @@ export interface Services {
   notifications: Notifications;
   TimePicker: TimePicker;
   randomSource: RandomSource;
+  fileTransfer: FileTransfer;
   textSharing: TextSharing;
   haptics: Haptics;
 }

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, use, useCallback, useEffect, useState } from 'react';
+import { createContext, type ReactNode, type SetStateAction, use, useCallback, useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { Text } from './text';
@@ -13,8 +13,10 @@ export interface Snackbar {
   action?: { label: string; onPress: () => void };
 }
 
+type ShowSnackbar = (snackbar: SetStateAction<Snackbar | null>) => void;
+
 const SnackbarContext = createContext<Snackbar | null>(null);
-const SetSnackbarContext = createContext<(snackbar: Snackbar | null) => void>(() => undefined);
+const SetSnackbarContext = createContext<ShowSnackbar>(() => undefined);
 
 export function SnackbarProvider({ children }: { children: ReactNode }) {
   const [snackbar, setSnackbar] = useState<Snackbar | null>(null);
@@ -33,8 +35,8 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
   );
 }
 
-/** Returns a function that shows a snackbar in place of the current one. */
-export function useShowSnackbar(): (snackbar: Snackbar) => void {
+/** Returns a function that shows a snackbar in place of the current one, or derives it from the current one. */
+export function useShowSnackbar(): ShowSnackbar {
   return use(SetSnackbarContext);
 }
 

@@ -4,12 +4,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Section } from '../../domain/library/document';
 import type { PassageSummary } from '../../domain/library/passage';
+import { createPassageTarget } from '../../domain/saved-items/target';
 import { EditorialHeading } from '../../ui/editorial-heading';
 import { ListRow } from '../../ui/list-row';
 import { Heading, Text } from '../../ui/text';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
 import { useTheme } from '../../ui/theme/theme';
 import { RejectionLabel } from '../../ui/warning-label';
+import { ReadingListButton, SavedMarks } from '../saved-items';
 import type { ContentsEntry } from './use-document-contents';
 
 const NUMBER_COLUMN_WIDTH = 30;
@@ -36,7 +38,7 @@ export function TableOfContents({ entries, header, currentPassageId, onSelectPas
       contentContainerStyle={styles.list}
       renderItem={({ item }) =>
         item.type === 'section' ? (
-          <SectionRow section={item.section} />
+          <SectionRow section={item.section} passages={item.passages} />
         ) : (
           <PassageRow
             passage={item.passage}
@@ -49,13 +51,16 @@ export function TableOfContents({ entries, header, currentPassageId, onSelectPas
   );
 }
 
-function SectionRow({ section }: { section: Section }) {
+function SectionRow({ section, passages }: { section: Section; passages: PassageSummary[] }) {
   return (
     <View style={[SCREEN_COLUMN, styles.section]}>
-      <Heading variant="overline" color="textSecondary">
-        {section.label}
-      </Heading>
-      {section.title && <Text variant="title">{section.title}</Text>}
+      <View style={styles.sectionTitles}>
+        <Heading variant="overline" color="textSecondary">
+          {section.label}
+        </Heading>
+        {section.title && <Text variant="title">{section.title}</Text>}
+      </View>
+      <ReadingListButton passageIds={passages.map((passage) => passage.id)} groupLabel={section.label} />
     </View>
   );
 }
@@ -82,7 +87,7 @@ function PassageRow({ passage, isCurrent, onPress }: PassageRowProps) {
             {number}
           </Text>
         }
-        trailing={null}
+        trailing={<SavedMarks target={createPassageTarget(passage.id)} />}
       >
         {passage.isRejection && <RejectionLabel />}
         {passage.editorialHeading && (
@@ -102,7 +107,8 @@ function PassageRow({ passage, isCurrent, onPress }: PassageRowProps) {
 
 const styles = StyleSheet.create({
   list: { paddingBottom: 32 },
-  section: { gap: 4, paddingTop: 24, paddingBottom: 2 },
+  section: { flexDirection: 'row', alignItems: 'flex-end', paddingTop: 12, paddingRight: 8 },
+  sectionTitles: { flex: 1, alignSelf: 'center', gap: 4, paddingVertical: 4 },
   passage: { alignItems: 'flex-start', gap: 8 },
   number: { fontSize: 15, lineHeight: 25 },
   editorialHeading: { fontSize: 15, paddingTop: 2 },

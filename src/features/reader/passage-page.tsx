@@ -5,9 +5,11 @@ import { useContent } from '../../content/content-context';
 import { listProofs } from '../../content/passage-queries';
 import type { LibraryDocument } from '../../domain/library/document';
 import type { Passage, Proof } from '../../domain/library/passage';
+import { createPassageTarget } from '../../domain/saved-items/target';
 import { Heading, Text } from '../../ui/text';
 import { READING_COLUMN } from '../../ui/theme/layout';
 import { CompareLink } from '../compare';
+import { NoteCard } from '../saved-items';
 import { PassageTopics, RelatedPassages } from '../topics';
 import { PassageText } from './passage-text';
 import { ProofList } from './proof-list';
@@ -51,6 +53,7 @@ export function PassagePage({ document, passage }: { document: LibraryDocument; 
               {document.credit}
             </Text>
           )}
+          <NoteCard target={createPassageTarget(passage.id)} style={styles.note} />
           {proofs.length > 0 && <ProofList proofs={proofs} onSelectProof={setSelectedProof} />}
           <CompareLink passageId={passage.id} />
           <RelatedPassages passageId={passage.id} />
@@ -86,5 +89,6 @@ function DocumentIntroduction({ document }: { document: LibraryDocument }) {
 const styles = StyleSheet.create({
   introduction: { gap: 8, paddingBottom: 6 },
   page: { paddingTop: 12, paddingBottom: 40 },
+  note: { marginTop: 20 },
   credit: { paddingTop: 16 },
 });

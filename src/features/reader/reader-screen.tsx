@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useContent } from '../../content/content-context';
 import { findPassage, findPassageBySequence } from '../../content/passage-queries';
 import type { Passage } from '../../domain/library/passage';
+import { createPassageTarget } from '../../domain/saved-items/target';
 import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Screen } from '../../ui/screen';
 import { useReportFailure } from '../../ui/snackbar';
@@ -12,6 +13,7 @@ import { useIsWideLayout } from '../../ui/theme/layout';
 import { createStylesHook } from '../../ui/theme/theme';
 import { useUserData } from '../../user-data/user-data-context';
 import { TableOfContents, useDocumentContents } from '../library';
+import { BookmarkButton, NoteButton, ReadingListButton } from '../saved-items';
 import { PassagePage } from './passage-page';
 import { ReaderFooter } from './reader-footer';
 import { ReaderHeader } from './reader-header';
@@ -37,7 +39,11 @@ function ReaderView({ passage }: { passage: Passage }) {
     <Screen
       header={<ReaderHeader document={document} passage={passage} />}
       footer={
-        <ReaderFooter previousPassage={previousPassage} nextPassage={nextPassage} onSelectPassage={showPassage} />
+        <ReaderFooter previousPassage={previousPassage} nextPassage={nextPassage} onSelectPassage={showPassage}>
+          <BookmarkButton target={createPassageTarget(passage.id)} />
+          <NoteButton target={createPassageTarget(passage.id)} />
+          <ReadingListButton passageIds={[passage.id]} />
+        </ReaderFooter>
       }
       isFooterRaised
     >

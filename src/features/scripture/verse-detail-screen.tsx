@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
 import { isExistingReference, listCitations, listVerses } from '../../content/scripture-queries';
+import { createVerseTarget } from '../../domain/saved-items/target';
 import { formatVersesText } from '../../domain/scripture/format-verses-text';
 import { formatReference, parseReferenceId, type ScriptureReference } from '../../domain/scripture/reference';
 import { getVerseKeyRange } from '../../domain/scripture/verse-key';
@@ -24,6 +25,7 @@ import { useReportFailure } from '../../ui/snackbar';
 import { Heading, Text } from '../../ui/text';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
 import { useSettings } from '../../user-data/user-data-context';
+import { BookmarkButton, NoteButton, NoteCard } from '../saved-items';
 import { CitingPassageRow } from './citing-passage-row';
 import { createVerseDetailRows, type VerseDetailRow } from './create-verse-detail-rows';
 import { TranslationToggle } from './translation-toggle';
@@ -63,6 +65,7 @@ function VerseDetailView({ reference, highlightedReference }: VerseDetailViewPro
     : [0, 0];
   const highlightIndex = verses.findIndex((verse) => verse.key === firstHighlightedKey);
   const citingPassageCount = rows.filter((row) => row.type === 'citingPassage').length;
+  const target = createVerseTarget(reference);
 
   function shareVerses() {
     reportFailure(textSharing.shareText(formatVersesText(reference, verses, translation)), 'Couldn’t share, try again');
@@ -76,7 +79,12 @@ function VerseDetailView({ reference, highlightedReference }: VerseDetailViewPro
         return <VerseRow verse={row.verse} reference={reference} isHighlighted={isHighlighted} />;
       }
       case 'contextLink':
-        return <ContextLink reference={reference} />;
+        return (
+          <>
+            <ContextLink reference={reference} />
+            {verses.length === 1 && <NoteCard target={target} style={styles.noteBelow} />}
+          </>
+        );
       case 'heading':
         return <SectionHeading>{row.text}</SectionHeading>;
       case 'notCited':
@@ -86,8 +94,15 @@ function VerseDetailView({ reference, highlightedReference }: VerseDetailViewPro
     }
   }
 
+  const actions = (
+    <>
+      <BookmarkButton target={target} />
+      <NoteButton target={target} />
+      <IconButton icon={Share} label="Share" onPress={shareVerses} />
+    </>
+  );
   return (
-    <Screen header={<ScreenHeader actions={<IconButton icon={Share} label="Share" onPress={shareVerses} />} />}>
+    <Screen header={<ScreenHeader actions={actions} />}>
       <View style={[SCREEN_COLUMN, styles.titleRow]}>
         <Heading level={1} variant="headline" maxFontSizeMultiplier={1.3} style={styles.title}>
           {formatReference(reference)}
@@ -101,8 +116,9 @@ function VerseDetailView({ reference, highlightedReference }: VerseDetailViewPro
         initialScrollIndex={highlightIndex > 1 ? highlightIndex - 1 : undefined}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
-          verses.length > MAX_VERSE_COUNT_WITHOUT_SHORTCUT && citingPassageCount > 0 ? (
-            <View style={SCREEN_COLUMN}>
+          <View style={SCREEN_COLUMN}>
+            {verses.length > 1 && <NoteCard target={target} style={styles.noteAbove} />}
+            {verses.length > MAX_VERSE_COUNT_WITHOUT_SHORTCUT && citingPassageCount > 0 && (
               <Button
                 variant="text"
                 icon={ArrowDown}
@@ -110,8 +126,8 @@ function VerseDetailView({ reference, highlightedReference }: VerseDetailViewPro
                 onPress={() => void listRef.current?.scrollToIndex({ index: verses.length })}
                 style={styles.link}
               />
-            </View>
-          ) : null
+            )}
+          </View>
         }
         renderItem={({ item }) => <View style={SCREEN_COLUMN}>{renderRow(item)}</View>}
       />
@@ -146,5 +162,7 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   list: { paddingBottom: 32 },
   link: { alignSelf: 'flex-start' },
+  noteAbove: { marginBottom: 8 },
+  noteBelow: { marginTop: 8 },
   notCited: { gap: 4, paddingTop: 24 },
 });

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import { createVerseTarget } from '../../domain/saved-items/target';
 import {
   createChapterReference,
   createVerseReference,
@@ -14,6 +15,7 @@ import { SectionHeading } from '../../ui/section-heading';
 import { Text } from '../../ui/text';
 import { createStylesHook } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/touchable';
+import { SavedMarks } from '../saved-items';
 import { VerseText } from './verse-text';
 
 interface VerseRowProps {
@@ -48,6 +50,7 @@ export function VerseRow({ verse, reference, isHighlighted }: VerseRowProps) {
               </Text>
             </View>
           )}
+          <SavedMarks target={createVerseTarget(createVerseReference(verse))} />
         </View>
       </Touchable>
     </>

@@ -12,6 +12,7 @@ import { SettingRow } from '../../ui/setting-row';
 import { Text } from '../../ui/text';
 import { useSettings } from '../../user-data/user-data-context';
 import { LearnSettings } from '../learn';
+import { DataSettings } from '../saved-items';
 import { TranslationToggle } from '../scripture';
 import { AppearanceControls } from './appearance-controls';
 
@@ -30,6 +31,8 @@ export function SettingsScreen() {
         </Card>
 
         <LearnSettings />
+
+        <DataSettings />
 
         <TouchableCard onPress={() => router.push('/about')} style={styles.aboutLink}>
           <SettingRow label="About" description="Privacy, editions, credits and licenses">

@@ -28,6 +28,7 @@ export function createTypography(fontScale: number) {
     passageTitle: createStyle(FONTS.serifBold, 24, 31, fontScale),
     passage: createStyle(FONTS.serif, 19, 31, fontScale),
     compactPassage: createStyle(FONTS.serif, 17, 28, fontScale),
+    note: createStyle(FONTS.sans, 16, 25, fontScale),
     label: createStyle(FONTS.sansBold, 16, 22),
     body: createStyle(FONTS.sans, 15, 21),
     control: createStyle(FONTS.sansMedium, 14, 20),
