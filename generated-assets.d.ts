@@ -3,4 +3,5 @@ declare module '*/generated/assets' {
   /** Changes whenever the bytes of the content database do. */
   export const contentHash: string;
   export const contentDatabaseAssetId: number;
+  export const audioRecordings: import('./src/services/audio-player').AudioRecordings;
 }

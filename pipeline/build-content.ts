@@ -16,16 +16,21 @@ export interface InputDirectories {
   editorialDirectory: string;
 }
 
-/** Writes `content.db` and `assets.js` to `outputDirectory`, unless no input changed since the last build. */
-export function buildContent(
+/** Writes `content.db` to `outputDirectory`, unless no input changed since the last build, and `assets.js`. */
+export function buildContent(inputDirectories: InputDirectories, outputDirectory: string): 'built' | 'skipped' {
+  const result = buildDatabase(inputDirectories, outputDirectory);
+  writeAssetsModule(outputDirectory);
+  return result;
+}
+
+function buildDatabase(
   { sourceDirectory, editorialDirectory }: InputDirectories,
   outputDirectory: string,
 ): 'built' | 'skipped' {
   const databasePath = path.join(outputDirectory, 'content.db');
   const stampPath = path.join(outputDirectory, 'content.stamp');
-  // The stamp covers the outputs too, so a deleted or partly written output is rebuilt.
-  const outputPaths = [databasePath, path.join(outputDirectory, 'assets.js')];
-  const computeStamp = () => hashFiles([sourceDirectory, editorialDirectory, ...CODE_PATHS, ...outputPaths]);
+  // The stamp covers the output too, so a deleted or partly written database is rebuilt.
+  const computeStamp = () => hashFiles([sourceDirectory, editorialDirectory, ...CODE_PATHS, databasePath]);
   if (fs.existsSync(stampPath) && fs.readFileSync(stampPath, 'utf8') === computeStamp()) return 'skipped';
 
   const library = assembleLibrary({
@@ -34,7 +39,6 @@ export function buildContent(
   });
   fs.mkdirSync(outputDirectory, { recursive: true });
   fs.writeFileSync(databasePath, writeDatabase(library));
-  writeAssetsModule(outputDirectory);
   fs.writeFileSync(stampPath, computeStamp());
   return 'built';
 }
