@@ -1,0 +1,92 @@
+import { router, useIsFocused } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
+
+import { useContent } from '../../content/content-context';
+import { getTrack } from '../../domain/audio/playhead';
+import { DocumentCover } from '../../ui/document-cover';
+import { IconButton } from '../../ui/icon-button';
+import { getPlayerHref } from '../../ui/navigation/hrefs';
+import { Text } from '../../ui/text';
+import { MAX_LINE_WIDTH } from '../../ui/theme/layout';
+import { createStylesHook } from '../../ui/theme/theme';
+import { FONTS } from '../../ui/theme/typography';
+import { Touchable } from '../../ui/touchable';
+import { usePlayback, usePlaybackController, usePlayingPassage } from './playback-context';
+import { usePlayToggle } from './use-play-toggle';
+
+const MAX_FONT_SCALE = 1.3;
+
+/** The bar that every screen shows while a catechism is open in the player. */
+export function MiniPlayer() {
+  const documentId = usePlayback((state) => (state.mode === 'continuous' ? state.documentId : null));
+  return documentId && <MiniPlayerBar documentId={documentId} />;
+}
+
+function MiniPlayerBar({ documentId }: { documentId: string }) {
+  const styles = useStyles();
+  const controller = usePlaybackController();
+  const document = useContent().getDocument(documentId);
+  const passage = usePlayingPassage();
+  const hasFailed = usePlayback(({ status }) => status === 'failed');
+  const playToggle = usePlayToggle();
+  const title = passage?.title ?? document.name;
+  const caption = hasFailed ? 'Couldn’t play the audio' : `${document.name} · ${passage?.label}`;
+
+  return (
+    <View style={styles.margins}>
+      <View style={styles.bar}>
+        <Touchable
+          aria-label={`Open the player: ${caption}, ${title}`}
+          onPress={() => router.push(getPlayerHref(documentId))}
+          style={styles.summary}
+        >
+          <DocumentCover document={document} width={30} />
+          <View style={styles.texts}>
+            <Text numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.title}>
+              {title}
+            </Text>
+            <Text
+              variant="caption"
+              color={hasFailed ? 'primary' : 'textSecondary'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
+              {caption}
+            </Text>
+          </View>
+        </Touchable>
+        <IconButton {...playToggle} isActive />
+        <IconButton icon={X} label="Close the player" onPress={() => controller.close()} />
+        <ProgressLine />
+      </View>
+    </View>
+  );
+}
+
+function ProgressLine() {
+  // Every screen in the stack mounts a mini player. Only the focused one follows the position.
+  const isFocused = useIsFocused();
+  const percentage = usePlayback(({ playhead }) =>
+    isFocused && playhead ? Math.round((100 * playhead.offsetMs) / getTrack(playhead).durationMs) : 0,
+  );
+  return <View style={[useStyles().progress, { width: `${percentage}%` }]} />;
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  margins: { alignItems: 'center', paddingHorizontal: 8, paddingTop: 4, paddingBottom: 8 },
+  bar: {
+    width: '100%',
+    maxWidth: MAX_LINE_WIDTH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    overflow: 'hidden',
+    paddingRight: 4,
+    borderRadius: 14,
+    backgroundColor: colors.surfaceVariant,
+  },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingLeft: 12, paddingVertical: 8 },
+  texts: { flex: 1 },
+  title: { fontFamily: FONTS.serifBold },
+  progress: { position: 'absolute', left: 0, bottom: 0, height: 2, backgroundColor: colors.primary },
+}));

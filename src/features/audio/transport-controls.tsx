@@ -1,0 +1,84 @@
+import type { LucideIcon } from 'lucide-react-native';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import SkipBack from 'lucide-react-native/icons/skip-back';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import { View } from 'react-native';
+
+import { getAdjacentTrackIndex, moveByDuration, moveToTrack } from '../../domain/audio/playhead';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { createStylesHook } from '../../ui/theme/theme';
+import { FONTS } from '../../ui/theme/typography';
+import { Touchable } from '../../ui/touchable';
+import { usePlayback, usePlaybackController } from './playback-context';
+import { usePlayToggle } from './use-play-toggle';
+
+const SKIP_SECONDS = 15;
+
+interface StepButtonProps {
+  icon: LucideIcon;
+  label: string;
+  step: 1 | -1;
+}
+
+export function TransportControls() {
+  return (
+    <View style={useStyles().row}>
+      <QuestionButton icon={SkipBack} label="Previous question" step={-1} />
+      <SkipButton icon={RotateCcw} label={`Back ${SKIP_SECONDS} seconds`} step={-1} />
+      <PlayPauseButton />
+      <SkipButton icon={RotateCw} label={`Forward ${SKIP_SECONDS} seconds`} step={1} />
+      <QuestionButton icon={SkipForward} label="Next question" step={1} />
+    </View>
+  );
+}
+
+function PlayPauseButton() {
+  const styles = useStyles();
+  const { icon, label, isFilled, ...pressProps } = usePlayToggle();
+  return (
+    <Touchable aria-label={label} style={[styles.button, styles.playButton]} {...pressProps}>
+      <Icon icon={icon} size={30} color="onPrimary" isFilled={isFilled} />
+    </Touchable>
+  );
+}
+
+function QuestionButton({ icon, label, step }: StepButtonProps) {
+  const controller = usePlaybackController();
+  const trackIndex = usePlayback(({ playhead }) => playhead && getAdjacentTrackIndex(playhead, step));
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={trackIndex === null}
+      onPress={() => controller.seek((playhead) => moveToTrack(playhead, trackIndex ?? playhead.trackIndex))}
+      style={useStyles().button}
+    >
+      <Icon icon={icon} size={28} />
+    </Touchable>
+  );
+}
+
+function SkipButton({ icon, label, step }: StepButtonProps) {
+  const styles = useStyles();
+  const controller = usePlaybackController();
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => controller.seek((playhead) => moveByDuration(playhead, step * SKIP_SECONDS * 1_000))}
+      style={styles.button}
+    >
+      <Icon icon={icon} size={38} />
+      <Text allowFontScaling={false} style={styles.skipSeconds}>
+        {SKIP_SECONDS}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginHorizontal: -8 },
+  button: { alignItems: 'center', justifyContent: 'center' },
+  playButton: { width: 76, height: 76, borderRadius: 38, backgroundColor: colors.primary },
+  skipSeconds: { position: 'absolute', fontFamily: FONTS.sansBold, fontSize: 11, lineHeight: 14 },
+}));

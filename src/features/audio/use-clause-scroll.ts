@@ -1,0 +1,44 @@
+import { useEffect, useRef, useState } from 'react';
+import type { LayoutChangeEvent, LayoutRectangle, ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { containsRange, type TextRange } from '../../domain/text/text-range';
+
+/** How far down the viewport the middle of the spoken clause is kept. */
+const CLAUSE_VIEWPORT_FRACTION = 0.45;
+
+type ParagraphLayouts = Record<number, { range: TextRange; layout: LayoutRectangle }>;
+
+/**
+ * Scrolls `clause` into view, or to the top without one. A nested span has no layout on the phone, so its height is
+ * interpolated from its character offset in the paragraph, which is right to about a line.
+ */
+export function useClauseScroll(clause: TextRange | undefined) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [paragraphs, setParagraphs] = useState<ParagraphLayouts>({});
+  const scrollY = Math.max(0, getClauseMiddleY(clause, paragraphs) - viewportHeight * CLAUSE_VIEWPORT_FRACTION);
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: scrollY, animated: !isMotionReduced });
+  }, [scrollY, isMotionReduced]);
+
+  return {
+    scrollViewProps: {
+      ref: scrollViewRef,
+      onLayout: ({ nativeEvent }: LayoutChangeEvent) => setViewportHeight(nativeEvent.layout.height),
+    },
+    /** `layout` must be relative to the scroll view's content. */
+    recordParagraphLayout: (range: TextRange, layout: LayoutRectangle) =>
+      setParagraphs((previous) => ({ ...previous, [range.start]: { range, layout } })),
+  };
+}
+
+function getClauseMiddleY(clause: TextRange | undefined, paragraphs: ParagraphLayouts): number {
+  const paragraph = clause && Object.values(paragraphs).find(({ range }) => containsRange(range, clause));
+  if (!paragraph) return 0;
+  const { range, layout } = paragraph;
+  const fraction = ((clause.start + clause.end) / 2 - range.start) / (range.end - range.start);
+  return layout.y + fraction * layout.height;
+}
