@@ -1,7 +1,13 @@
 const [expoAllowlistPattern, ...otherIgnorePatterns] = require('jest-expo/jest-preset').transformIgnorePatterns;
 
 /** Packages that ship only ES modules, beyond those that jest-expo already transforms. */
-const ES_MODULE_PACKAGES = ['mingo', 'bible-passage-reference-parser', '@shopify/flash-list', 'stemmer'];
+const ES_MODULE_PACKAGES = [
+  'mingo',
+  'bible-passage-reference-parser',
+  '@shopify/flash-list',
+  'stemmer',
+  '@bjorn3/browser_wasi_shim',
+];
 
 // A zone with daylight saving time. Workers inherit it; inside a test, setting TZ has no effect.
 process.env.TZ = 'America/New_York';

@@ -1,6 +1,7 @@
 import type { Services } from '../src/services/services';
 import { createTestStorage } from './create-test-storage';
 import { createSeededRandomSource } from './fakes/create-seeded-random-source';
+import { createFakeRecordings, FakeAudioPlayer } from './fakes/fake-audio-player';
 import { FakeClock } from './fakes/fake-clock';
 import { FakeFileTransfer } from './fakes/fake-file-transfer';
 import { FakeNotifications } from './fakes/fake-notifications';
@@ -12,6 +13,8 @@ export function createTestServices() {
   return {
     openContentDatabase: async () => openSqlDatabase(),
     userDataStorage: createTestStorage(),
+    audioPlayer: new FakeAudioPlayer(),
+    audioRecordings: createFakeRecordings(),
     clock: new FakeClock(),
     notifications: new FakeNotifications(),
     TimePicker: FakeTimePicker,

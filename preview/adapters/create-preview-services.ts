@@ -6,14 +6,19 @@ import type { Services } from '../../src/services/services';
 import { systemClock } from '../../src/services/system-clock';
 import { BrowserTimePicker } from './browser-time-picker';
 import { createBrowserNotifications } from './create-browser-notifications';
+import { createHtmlAudioPlayer } from './create-html-audio-player';
 import { openWasmDatabase } from './open-wasm-database';
 import { previewFileTransfer } from './preview-file-transfer';
 
-export function createPreviewServices(assets: { contentDatabaseAssetId: number }): Services {
+export function createPreviewServices(
+  assets: { contentDatabaseAssetId: number } & Pick<Services, 'audioRecordings'>,
+): Services {
   const copyText = (text: string) => navigator.clipboard.writeText(text);
   return {
     openContentDatabase: () => openWasmDatabase(assets.contentDatabaseAssetId),
     userDataStorage: { databaseName: 'user-data', storage: getRxStorageDexie(), hashFunction: defaultHashSha256 },
+    audioPlayer: createHtmlAudioPlayer(),
+    audioRecordings: assets.audioRecordings,
     clock: systemClock,
     notifications: createBrowserNotifications(),
     TimePicker: BrowserTimePicker,

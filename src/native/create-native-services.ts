@@ -7,15 +7,18 @@ import type { Services } from '../services/services';
 import { systemClock } from '../services/system-clock';
 import { createNotifications } from './create-notifications';
 import { createUserDataStorage } from './create-user-data-storage';
+import { ExpoAudioPlayer } from './expo-audio-player';
 import type { BundledContent } from './install-content-database';
 import { nativeFileTransfer } from './native-file-transfer';
 import { NativeTimePicker } from './native-time-picker';
 import { openContentDatabase } from './open-content-database';
 
-export function createNativeServices(assets: BundledContent): Services {
+export function createNativeServices(assets: BundledContent & Pick<Services, 'audioRecordings'>): Services {
   return {
     openContentDatabase: () => openContentDatabase(assets),
     userDataStorage: createUserDataStorage(),
+    audioPlayer: new ExpoAudioPlayer(),
+    audioRecordings: assets.audioRecordings,
     clock: systemClock,
     notifications: createNotifications(),
     TimePicker: NativeTimePicker,

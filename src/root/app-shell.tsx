@@ -2,6 +2,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { ContentContext } from '../content/content-context';
+import { AudioProvider } from '../features/audio';
 import { SavedItemsPreloader } from '../features/saved-items';
 import type { Services } from '../services/services';
 import { ServicesContext } from '../services/services-context';
@@ -44,7 +45,9 @@ export function AppShell({ services, children }: { services: Services; children:
         <UserDataContext value={startup.stores.userData}>
           <SavedItemsPreloader />
           <SettingsThemeProvider>
-            <SnackbarProvider>{children}</SnackbarProvider>
+            <SnackbarProvider>
+              <AudioProvider>{children}</AudioProvider>
+            </SnackbarProvider>
           </SettingsThemeProvider>
         </UserDataContext>
       </ContentContext>

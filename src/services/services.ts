@@ -1,5 +1,6 @@
 import type { HashFunction, RxStorage } from 'rxdb';
 
+import type { AudioPlayer, AudioRecordings } from './audio-player';
 import type { FileTransfer } from './file-transfer';
 import type { Notifications } from './notifications';
 import type { SqlDatabase } from './sql-database';
@@ -35,6 +36,8 @@ export interface Haptics {
 export interface Services {
   openContentDatabase(): Promise<SqlDatabase>;
   userDataStorage: UserDataStorage;
+  audioPlayer: AudioPlayer;
+  audioRecordings: AudioRecordings;
   clock: Clock;
   notifications: Notifications;
   TimePicker: TimePicker;

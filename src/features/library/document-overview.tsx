@@ -9,6 +9,7 @@ import { DocumentCover } from '../../ui/document-cover';
 import { getPassageHref } from '../../ui/navigation/hrefs';
 import { Heading, Text } from '../../ui/text';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
+import { PlayButton } from '../audio';
 import { CompareButton } from '../compare';
 import type { DocumentContents } from './use-document-contents';
 import { useLastReadPassage } from './use-last-read-passage';
@@ -39,6 +40,7 @@ export function DocumentOverview({ document, contents }: DocumentOverviewProps) 
       </Text>
       <View style={styles.buttons}>
         <ReadButton document={document} contents={contents} />
+        <PlayButton document={document} style={styles.button} />
         <CompareButton documentId={document.id} style={styles.button} />
       </View>
       <Text variant="caption" color="textSecondary">

@@ -10,6 +10,7 @@ import { getDocumentHref } from '../../ui/navigation/hrefs';
 import { HeaderTitle, ScreenHeader } from '../../ui/screen-header';
 import { Sheet } from '../../ui/sheet';
 import { Touchable } from '../../ui/touchable';
+import { ListenButton } from '../audio';
 import { PracticeButton } from '../learn';
 import { AppearanceControls } from '../settings';
 import { PassageShareButton } from './passage-share-button';
@@ -30,6 +31,7 @@ export function ReaderHeader({ document, passage }: { document: LibraryDocument;
         }
         actions={
           <>
+            <ListenButton document={document} passageId={passage.id} />
             <PracticeButton passage={passage} />
             <IconButton icon={ALargeSmall} label="Font size and theme" onPress={() => setIsAppearanceSheetOpen(true)} />
             <PassageShareButton document={document} passage={passage} />

@@ -31,6 +31,10 @@ export const CREDIT_SECTIONS: { heading: string; credits: Credit[] }[] = [
   {
     heading: 'Credits',
     credits: [
+      {
+        title: 'Voice',
+        text: 'The catechisms are read by a synthetic voice, which can mispronounce a word. It is the RMS voice of Flite, © 1999–2017 Language Technologies Institute, Carnegie Mellon University, used under its BSD-style license.',
+      },
       { title: 'Type', text: 'Literata by TypeTogether and Inter by Rasmus Andersson. SIL Open Font License 1.1.' },
       { title: 'Icons', text: 'Lucide. ISC License.' },
       {

@@ -19,6 +19,10 @@ export function getVerseHref(reference: ScriptureReference, highlightedReference
   return { pathname: '/verse/[referenceId]', params: { referenceId: formatReferenceId(reference), ...highlight } };
 }
 
+export function getPlayerHref(documentId: string): Href {
+  return { pathname: '/listen/[documentId]', params: { documentId } };
+}
+
 export function getBookHref(bookCode: string): Href {
   return { pathname: '/scripture/[bookCode]', params: { bookCode } };
 }

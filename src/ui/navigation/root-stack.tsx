@@ -15,7 +15,10 @@ export function RootStack() {
           // iOS 26 makes the whole screen a back swipe, which would take over the screens' horizontal gestures.
           fullScreenGestureEnabled: false,
         }}
-      />
+      >
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="listen/[documentId]" options={{ animation: 'slide_from_bottom' }} />
+      </Stack>
     </GestureHandlerRootView>
   );
 }
