@@ -1,1 +1,1 @@
-export { SearchScreen } from './search-screen';
+export { DocumentSearchScreen, SearchScreen } from './search-screen';

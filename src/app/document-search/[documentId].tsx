@@ -1,0 +1,1 @@
+export { DocumentSearchScreen as default } from '../../features/search';

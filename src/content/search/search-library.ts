@@ -1,0 +1,69 @@
+import type { LibraryDocument } from '../../domain/library/document';
+import type { PassageSummary } from '../../domain/library/passage';
+import type { Topic } from '../../domain/library/topic';
+import type { ScriptureReference } from '../../domain/scripture/reference';
+import { EMPTY_MATCH_PATTERN } from '../../domain/search/find-matches';
+import { MAX_RESULT_COUNT } from '../../domain/search/rank-passages';
+import { MAX_QUERY_LENGTH } from '../../domain/search/search-query';
+import type { Content } from '../content';
+import { listCitations } from '../scripture-queries';
+import { findTopic } from '../topic-queries';
+import { detectCitation } from './detect-citation';
+import { detectVerses } from './detect-verses';
+import { type PassageSearch, searchPassages } from './search-passages';
+
+/** Something that the text names, which is offered above the passages. */
+export type Shortcut =
+  | { type: 'verse'; reference: ScriptureReference }
+  | { type: 'passage'; passage: PassageSummary }
+  | { type: 'document'; document: LibraryDocument }
+  | { type: 'topic'; topic: Topic };
+
+export interface SearchOutcome extends Omit<PassageSearch, 'topicIds'> {
+  /** How the text was read. The passages match its words, cite its verses, or are the ones that it cites. */
+  kind: 'words' | 'verses' | 'citation';
+  shortcuts: Shortcut[];
+  /** Why a typed verse or citation does not exist. */
+  problems: string[];
+}
+
+const NO_WORD_MATCHES = { correctedText: null, matchPattern: EMPTY_MATCH_PATTERN };
+
+/** Answers whatever was typed into Search. `documentId` is the document filter, or null for all documents. */
+export function searchLibrary(content: Content, typedText: string, documentId: string | null): SearchOutcome {
+  const { database } = content;
+  const text = typedText.slice(0, MAX_QUERY_LENGTH);
+
+  const citation = detectCitation(content, text, documentId);
+  if (citation.passageGroups.length > 0) {
+    const shortcuts = citation.passageGroups.map(([passage]): Shortcut => ({ type: 'passage', passage }));
+    const passageIds = citation.passageGroups.flat().map((passage) => passage.id);
+    return { kind: 'citation', shortcuts, problems: [], passageIds, ...NO_WORD_MATCHES };
+  }
+
+  const { references, problems } = detectVerses(database, text);
+  if (references.length > 0 || problems.length > 0) {
+    const shortcuts = references.map((reference): Shortcut => ({ type: 'verse', reference }));
+    const passageIds = listCitingPassageIds(content, references, documentId);
+    return { kind: 'verses', shortcuts, problems: [...new Set(problems)], passageIds, ...NO_WORD_MATCHES };
+  }
+  if (citation.problems.length > 0) {
+    return { kind: 'citation', shortcuts: [], problems: citation.problems, passageIds: [], ...NO_WORD_MATCHES };
+  }
+
+  const { topicIds, ...passageSearch } = searchPassages(content, text, documentId);
+  const topics = citation.documents.length > 0 ? [] : topicIds.flatMap((topicId) => findTopic(database, topicId) ?? []);
+  const shortcuts = [
+    ...citation.documents.map((document): Shortcut => ({ type: 'document', document })),
+    ...topics.map((topic): Shortcut => ({ type: 'topic', topic })),
+  ];
+  return { kind: 'words', shortcuts, problems: [], ...passageSearch };
+}
+
+function listCitingPassageIds({ database }: Content, references: ScriptureReference[], documentId: string | null) {
+  const passageIds = references
+    .flatMap((reference) => listCitations(database, reference))
+    .filter(({ passage }) => documentId === null || passage.documentId === documentId)
+    .map(({ passage }) => passage.id);
+  return [...new Set(passageIds)].slice(0, MAX_RESULT_COUNT);
+}

@@ -1,0 +1,61 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useContent } from '../../content/content-context';
+import { findPassage } from '../../content/passage-queries';
+import { createSnippet } from '../../domain/search/create-snippet';
+import { findMatches, type MatchPattern } from '../../domain/search/find-matches';
+import { DocumentMark } from '../../ui/document-cover';
+import { EditorialHeading } from '../../ui/editorial-heading';
+import { HighlightedText } from '../../ui/highlighted-text';
+import { ListRow } from '../../ui/list-row';
+import { Text } from '../../ui/text';
+import { useIsWideLayout } from '../../ui/theme/layout';
+import { RejectionLabel } from '../../ui/warning-label';
+
+const SNIPPET_LENGTHS = { narrow: 110, wide: 220 };
+
+interface ResultRowProps {
+  passageId: string;
+  matchPattern: MatchPattern;
+  onPress: () => void;
+}
+
+/** Reads its own passage, so that a keystroke loads and highlights only the visible results. */
+export function ResultRow({ passageId, matchPattern, onPress }: ResultRowProps) {
+  const { database, getDocument } = useContent();
+  const passage = useMemo(() => findPassage(database, passageId), [database, passageId]);
+  const snippetLength = SNIPPET_LENGTHS[useIsWideLayout() ? 'wide' : 'narrow'];
+  if (!passage) return null;
+
+  const document = getDocument(passage.documentId);
+  const title = passage.title ?? passage.sectionTitle;
+  const highlightMatches = (text: string) => <HighlightedText text={text} ranges={findMatches(text, matchPattern)} />;
+  return (
+    <ListRow testID="search-result" trailing={null} onPress={onPress}>
+      <View style={styles.source}>
+        <DocumentMark document={document} />
+        <Text variant="overline" color="textSecondary" style={styles.citation}>
+          {passage.label === '' ? document.name : `${document.name} · ${passage.label}`}
+        </Text>
+      </View>
+      {title !== null && (
+        <Text variant="title" numberOfLines={passage.title === null ? 1 : 3}>
+          {highlightMatches(title)}
+        </Text>
+      )}
+      {passage.editorialHeading !== null && (
+        <EditorialHeading>{highlightMatches(passage.editorialHeading)}</EditorialHeading>
+      )}
+      {passage.isRejection && <RejectionLabel />}
+      <Text variant="excerpt" color="textSecondary">
+        <HighlightedText {...createSnippet(passage.body, matchPattern, snippetLength)} />
+      </Text>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  source: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingBottom: 2 },
+  citation: { flexShrink: 1 },
+});

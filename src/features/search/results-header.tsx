@@ -1,0 +1,60 @@
+import type { Href } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import type { SearchOutcome } from '../../content/search/search-library';
+import { MAX_RESULT_COUNT } from '../../domain/search/rank-passages';
+import { MAX_QUERY_LENGTH } from '../../domain/search/search-query';
+import { formatCount } from '../../domain/text/format-count';
+import { Notice } from '../../ui/notice';
+import { Span, Text } from '../../ui/text';
+import { SCREEN_COLUMN } from '../../ui/theme/layout';
+import { FONTS } from '../../ui/theme/typography';
+import { ShortcutCard } from './shortcut-card';
+
+interface ResultsHeaderProps {
+  outcome: SearchOutcome;
+  /** Whether the typed text is longer than the part that was searched. */
+  isTruncated: boolean;
+  onOpen: (href: Href) => void;
+}
+
+/** What precedes the passages: the shortcuts, and how the text was understood. */
+export function ResultsHeader({ outcome, isTruncated, onOpen }: ResultsHeaderProps) {
+  const { kind, shortcuts, problems, correctedText, passageIds } = outcome;
+  return (
+    <View style={[SCREEN_COLUMN, styles.header]}>
+      {shortcuts.map((shortcut, index) => (
+        <ShortcutCard key={index} shortcut={shortcut} onOpen={onOpen} />
+      ))}
+      <View aria-live="polite" style={styles.status}>
+        {problems.map((problem) => (
+          <Notice key={problem} title={kind === 'verses' ? 'No such verse' : 'No such passage'} message={problem} />
+        ))}
+        {isTruncated && <Text color="textSecondary">Only the first {MAX_QUERY_LENGTH} characters were searched.</Text>}
+        {correctedText !== null && passageIds.length > 0 && (
+          <Text color="textSecondary">
+            Showing results for <Span style={styles.correction}>{correctedText}</Span>
+          </Text>
+        )}
+        {passageIds.length > 0 && (
+          <Text variant="caption" color="textSecondary">
+            {formatResultCount(outcome)}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+function formatResultCount({ kind, passageIds }: SearchOutcome): string {
+  const passageCount = formatCount(passageIds.length, 'passage');
+  const isCapped = passageIds.length === MAX_RESULT_COUNT;
+  if (kind === 'verses') return `Cited in ${isCapped ? 'at least ' : ''}${passageCount}`;
+  return isCapped ? `The best ${passageCount}` : passageCount;
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 8, paddingTop: 8 },
+  status: { gap: 6, paddingTop: 2 },
+  correction: { fontFamily: FONTS.sansBold },
+});
