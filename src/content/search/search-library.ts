@@ -4,7 +4,7 @@ import type { Topic } from '../../domain/library/topic';
 import type { ScriptureReference } from '../../domain/scripture/reference';
 import { EMPTY_MATCH_PATTERN } from '../../domain/search/find-matches';
 import { MAX_RESULT_COUNT } from '../../domain/search/rank-passages';
-import { MAX_QUERY_LENGTH } from '../../domain/search/search-query';
+import { truncateQuery } from '../../domain/search/search-query';
 import type { Content } from '../content';
 import { listCitations } from '../scripture-queries';
 import { findTopic } from '../topic-queries';
@@ -32,7 +32,7 @@ const NO_WORD_MATCHES = { correctedText: null, matchPattern: EMPTY_MATCH_PATTERN
 /** Answers whatever was typed into Search. `documentId` is the document filter, or null for all documents. */
 export function searchLibrary(content: Content, typedText: string, documentId: string | null): SearchOutcome {
   const { database } = content;
-  const text = typedText.slice(0, MAX_QUERY_LENGTH);
+  const text = truncateQuery(typedText);
 
   const citation = detectCitation(content, text, documentId);
   if (citation.passageGroups.length > 0) {

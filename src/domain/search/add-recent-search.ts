@@ -1,10 +1,10 @@
-import { MAX_QUERY_LENGTH } from './search-query';
+import { truncateQuery } from './search-query';
 
 export const MAX_RECENT_SEARCH_COUNT = 6;
 
 /** Returns `recentSearches` with `text` first, and without an earlier search that differs only in case. */
 export function addRecentSearch(recentSearches: string[], text: string): string[] {
-  const search = text.slice(0, MAX_QUERY_LENGTH).replace(/\s+/g, ' ').trim();
+  const search = truncateQuery(text).replace(/\s+/g, ' ').trim();
   const otherSearches = recentSearches.filter((other) => other.toLowerCase() !== search.toLowerCase());
   return [search, ...otherSearches].slice(0, MAX_RECENT_SEARCH_COUNT);
 }

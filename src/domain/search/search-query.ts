@@ -27,9 +27,14 @@ export function isSearchableText(text: string): boolean {
   return text.trim().length >= MIN_QUERY_LENGTH;
 }
 
+/** Cuts `text` to `MAX_QUERY_LENGTH`, without leaving half of a surrogate pair, which a URL cannot encode. */
+export function truncateQuery(text: string): string {
+  return text.slice(0, MAX_QUERY_LENGTH).replace(/[\ud800-\udbff]$/, '');
+}
+
 /** Only words and double quotation marks have a meaning; every other character separates words. */
 export function parseSearchQuery(typedText: string): SearchQuery {
-  const text = typedText.slice(0, MAX_QUERY_LENGTH);
+  const text = truncateQuery(typedText);
   const tokens = tokenizeText(text).map((token) => ({
     ...token,
     isPrefix: token.end === text.length,

@@ -25,6 +25,7 @@ const SPELLING_RULES: [pattern: RegExp, replacement: string][] = [
   [/^shew/, 'show'],
   [/^stedfast/, 'steadfast'],
   [/^throughly/, 'thoroughly'],
+  [/^afterwards$/, 'afterward'],
   [/^connexion/, 'connection'],
 ];
 

@@ -6,7 +6,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
 import { searchLibrary } from '../../content/search/search-library';
-import { MAX_QUERY_LENGTH } from '../../domain/search/search-query';
+import { MAX_QUERY_LENGTH, truncateQuery } from '../../domain/search/search-query';
 import { MessageView } from '../../ui/message-view';
 import { getPassageHref } from '../../ui/navigation/hrefs';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
@@ -33,7 +33,7 @@ export const SearchResults = memo(function SearchResults({ text, documentId, onC
     router.push(href);
   }
 
-  const readerOptions = outcome.kind === 'words' ? { query: text.slice(0, MAX_QUERY_LENGTH) } : {};
+  const readerOptions = outcome.kind === 'words' ? { query: truncateQuery(text) } : {};
   const isAnswered = outcome.shortcuts.length > 0 || outcome.problems.length > 0;
   const isFilterHidingResults = documentId !== null && outcome.kind === 'words';
   const noMatchesView = (
