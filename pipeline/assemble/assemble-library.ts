@@ -6,6 +6,7 @@ import type { TextSource } from '../read/text-source';
 import { assertUniqueValues } from '../validate/assert-unique';
 import { assembleDocument } from './assemble-document';
 import { assembleRelatedPassageIds } from './assemble-related-passage-ids';
+import { assembleSearchLexicon } from './assemble-search-lexicon';
 import { assembleTopicLinks } from './assemble-topic-links';
 import { assembleTopics } from './assemble-topics';
 import type { Library } from './library';
@@ -44,6 +45,7 @@ export function assembleLibrary({ textSource, readEditorialFile }: LibraryInput)
     topics,
     ...assembleTopicLinks({ linkFiles, topicsFile, topics, passagesById }),
     relatedPassageIds: assembleRelatedPassageIds(readEditorialFile('parallels.tsv'), passagesById),
+    searchLexicon: assembleSearchLexicon({ readEditorialFile, documentIds, topics, passagesById }),
     ...assembleComparison({ manifestFile, readEditorialFile, documents, passagesById }),
   };
 }

@@ -3,6 +3,7 @@ import type { LibraryDocument, Section } from '../../src/domain/library/document
 import type { Passage, Proof } from '../../src/domain/library/passage';
 import type { Topic, TopicLink } from '../../src/domain/library/topic';
 import type { Bible } from '../parse/parse-bible';
+import type { SearchLexicon } from './assemble-search-lexicon';
 
 export interface AssembledPassage extends Omit<Passage, 'editorialHeading'> {
   proofs: Proof[];
@@ -25,6 +26,7 @@ export interface Library {
   passagesById: PassagesById;
   topics: Topic[];
   topicLinks: TopicLink[];
+  searchLexicon: SearchLexicon;
   editorialHeadings: ReadonlyMap<string, string>;
   relatedPassageIds: ReadonlyMap<string, string[]>;
   chapterPairs: ChapterPair[];

@@ -5,6 +5,7 @@ import { writeComparisonTables } from './write-comparison-tables';
 import { writeDocumentTables } from './write-document-tables';
 import { writeDrillTable } from './write-drill-table';
 import { writeScriptureTables } from './write-scripture-tables';
+import { writeSearchTables } from './write-search-tables';
 import { writeTopicTables } from './write-topic-tables';
 
 /** Returns the bytes of the content database. The same library always gives the same bytes. */
@@ -14,6 +15,7 @@ export function writeDatabase(library: Library): Buffer {
     writeDocumentTables(database, library);
     writeScriptureTables(database, library);
     writeTopicTables(database, library);
+    writeSearchTables(database, library);
     writeDrillTable(database, library);
     writeComparisonTables(database, library);
   })();

@@ -1,12 +1,13 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import Grip from 'lucide-react-native/icons/grip';
+import Search from 'lucide-react-native/icons/search';
 import { useRef, useState } from 'react';
 
 import { useContent } from '../../content/content-context';
 import type { LibraryDocument, Section } from '../../domain/library/document';
 import { IconButton } from '../../ui/icon-button';
-import { getPassageHref } from '../../ui/navigation/hrefs';
+import { getDocumentSearchHref, getPassageHref } from '../../ui/navigation/hrefs';
 import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
@@ -39,8 +40,17 @@ function DocumentView({ document }: { document: LibraryDocument }) {
     void listRef.current?.scrollToIndex({ index });
   }
 
-  const actions = document.passageCount >= MIN_PASSAGE_COUNT_FOR_JUMP && (
-    <IconButton icon={Grip} label="Jump to" onPress={() => setIsJumpSheetOpen(true)} />
+  const actions = (
+    <>
+      <IconButton
+        icon={Search}
+        label="Search this document"
+        onPress={() => router.push(getDocumentSearchHref(document.id))}
+      />
+      {document.passageCount >= MIN_PASSAGE_COUNT_FOR_JUMP && (
+        <IconButton icon={Grip} label="Jump to" onPress={() => setIsJumpSheetOpen(true)} />
+      )}
+    </>
   );
   return (
     <Screen header={<ScreenHeader actions={actions} />}>

@@ -17,6 +17,8 @@ import { ProofSheet } from './proof-sheet';
 
 /** The lowest point, as a fraction of the window height, at which tapped words stay clear of the proof sheet. */
 const MAX_TAP_POSITION = 0.32;
+/** The lowest point, as a fraction of the window height, at which a search match needs no scrolling. */
+const MAX_MATCH_POSITION = 0.55;
 
 export function PassagePage({ document, passage }: { document: LibraryDocument; passage: Passage }) {
   const { database } = useContent();
@@ -30,6 +32,11 @@ export function PassagePage({ document, passage }: { document: LibraryDocument; 
     setSelectedProof(proof);
     const overlap = (event?.nativeEvent.pageY ?? 0) - windowHeight * MAX_TAP_POSITION;
     if (overlap > 0) scrollViewRef.current?.scrollTo({ y: scrollOffsetRef.current + overlap });
+  }
+
+  function revealSearchMatch(y: number) {
+    const isOutOfView = scrollOffsetRef.current === 0 && y > windowHeight * MAX_MATCH_POSITION;
+    if (isOutOfView) scrollViewRef.current?.scrollTo({ y: y - windowHeight * MAX_TAP_POSITION, animated: false });
   }
 
   return (
@@ -47,6 +54,7 @@ export function PassagePage({ document, passage }: { document: LibraryDocument; 
             proofs={proofs}
             selectedProof={selectedProof}
             onSelectProof={selectProofSpan}
+            onLayoutBestMatch={revealSearchMatch}
           />
           {document.credit && (
             <Text variant="caption" color="textSecondary" style={styles.credit}>

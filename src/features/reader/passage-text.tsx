@@ -1,14 +1,16 @@
 import Ban from 'lucide-react-native/icons/ban';
-import { type GestureResponderEvent, View } from 'react-native';
+import { type GestureResponderEvent, type LayoutChangeEvent, View } from 'react-native';
 
 import { type Passage, type PassageField, type Proof, REJECTION_LABEL } from '../../domain/library/passage';
 import { formatProofMarker, segmentProofText } from '../../domain/library/segment-proof-text';
 import { containsRange, getParagraphRanges, type TextRange } from '../../domain/text/text-range';
 import { EditorialHeading } from '../../ui/editorial-heading';
+import { HighlightedText } from '../../ui/highlighted-text';
 import { Notice } from '../../ui/notice';
 import { Heading, Span, Text } from '../../ui/text';
 import { createStylesHook } from '../../ui/theme/theme';
 import { FONTS } from '../../ui/theme/typography';
+import { useSearchMatches } from './use-search-matches';
 
 interface PassageTextProps {
   passage: Passage;
@@ -16,19 +18,28 @@ interface PassageTextProps {
   selectedProof: Proof | undefined;
   /** `event` is missing when an accessibility service activates the words. */
   onSelectProof: (proof: Proof, event?: GestureResponderEvent) => void;
+  /** Receives the approximate distance from the top to the best match of the search that opened the passage. */
+  onLayoutBestMatch: (y: number) => void;
 }
 
 /** The label, title and body of a passage, with proof markers and tappable proof spans. */
-export function PassageText({ passage, proofs, selectedProof, onSelectProof }: PassageTextProps) {
+export function PassageText({ passage, proofs, selectedProof, onSelectProof, onLayoutBestMatch }: PassageTextProps) {
   const styles = useStyles();
+  const matches = useSearchMatches(passage);
 
   function renderRange(field: PassageField, text: string, range: TextRange) {
     const fieldProofs = proofs.filter((proof) => proof.field === field);
-    return segmentProofText(range, fieldProofs, []).map(({ proof, markerNumbers, ...segment }) => {
+    return segmentProofText(range, fieldProofs, matches[field]).map(({ proof, markerNumbers, ...segment }) => {
       const isSelected = selectedProof?.field === field && containsRange(selectedProof.proofSpan, segment);
+      const isMatch = matches[field].some((match) => containsRange(match, segment));
       const onPress = proof && ((event?: GestureResponderEvent) => onSelectProof(proof, event));
       return [
-        <Span key={segment.start} onPress={onPress} style={isSelected && styles.highlight}>
+        <Span
+          key={segment.start}
+          testID={isMatch ? 'highlight' : undefined}
+          onPress={onPress}
+          style={(isSelected || isMatch) && styles.highlight}
+        >
           {text.slice(segment.start, segment.end)}
         </Span>,
         markerNumbers.length > 0 && (
@@ -38,6 +49,14 @@ export function PassageText({ passage, proofs, selectedProof, onSelectProof }: P
         ),
       ];
     });
+  }
+
+  // Nested text has no layout event, so the match's position is interpolated within its paragraph.
+  function createLayoutHandler({ start, end }: TextRange) {
+    const { bestOffset } = matches;
+    if (bestOffset === undefined || bestOffset < start || bestOffset >= end) return undefined;
+    return ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+      onLayoutBestMatch(layout.y + (layout.height * (bestOffset - start)) / (end - start));
   }
 
   return (
@@ -50,13 +69,17 @@ export function PassageText({ passage, proofs, selectedProof, onSelectProof }: P
         )}
         {(passage.title ?? passage.sectionTitle) && (
           <Heading variant="passageTitle">
-            {passage.title
-              ? renderRange('title', passage.title, { start: 0, end: passage.title.length })
-              : passage.sectionTitle}
+            {passage.title ? (
+              renderRange('title', passage.title, { start: 0, end: passage.title.length })
+            ) : (
+              <HighlightedText text={passage.sectionTitle ?? ''} ranges={matches.title} />
+            )}
           </Heading>
         )}
         {passage.editorialHeading && (
-          <EditorialHeading color="textSecondary">{passage.editorialHeading}</EditorialHeading>
+          <EditorialHeading color="textSecondary">
+            <HighlightedText text={passage.editorialHeading} ranges={matches.editorialHeading} />
+          </EditorialHeading>
         )}
       </View>
       {passage.isRejection && (
@@ -67,7 +90,7 @@ export function PassageText({ passage, proofs, selectedProof, onSelectProof }: P
         />
       )}
       {getParagraphRanges(passage.body).map((paragraph) => (
-        <Text key={paragraph.start} variant="passage">
+        <Text key={paragraph.start} variant="passage" onLayout={createLayoutHandler(paragraph)}>
           {renderRange('body', passage.body, paragraph)}
         </Text>
       ))}

@@ -72,7 +72,7 @@ function Sidebar({ passage }: { passage: Passage }) {
 
 /** Changes the passage of the current route, so that paging adds nothing to the back stack. */
 function showPassage(passageId: string): void {
-  router.setParams({ passageId });
+  router.setParams({ passageId, query: undefined });
 }
 
 function useRecordLastRead(passageId: string): void {

@@ -8,6 +8,10 @@ export function getDocumentHref(documentId: string): Href {
   return { pathname: '/document/[documentId]', params: { documentId } };
 }
 
+export function getDocumentSearchHref(documentId: string): Href {
+  return { pathname: '/document-search/[documentId]', params: { documentId } };
+}
+
 /** `query` is a search whose matches the Reader highlights. */
 export function getPassageHref(passageId: string, options: { query?: string } = {}): Href {
   return { pathname: '/passage/[passageId]', params: { passageId, ...options } };
