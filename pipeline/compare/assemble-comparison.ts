@@ -29,8 +29,9 @@ export function assembleComparison({
   const chapterPairs = chapters.map(({ sections }, index) => {
     const pairs = comparePairs.filter((pair) => pair.chapterPairNumber === index + 1);
     const hasSide = { base: sections.base !== null, revision: sections.revision !== null };
-    const diff = pairs.flatMap((pair) => pair.diff);
-    return { number: index + 1, sections, ...summarizeChanges(diff, hasSide) };
+    const titleDiff = diffTexts(sections.base?.title ?? '', sections.revision?.title ?? '');
+    const diff = [...titleDiff, ...pairs.flatMap((pair) => pair.diff)];
+    return { number: index + 1, sections, titleDiff, ...summarizeChanges(diff, hasSide) };
   });
   return { chapterPairs, comparePairs };
 }

@@ -17,6 +17,7 @@ export interface ChapterPair extends ChangeSummary {
   /** One-based position in the comparison. */
   number: number;
   sections: Record<ComparisonSide, Section | null>;
+  titleDiff: DiffSegment[];
 }
 
 /** Aligned paragraphs. A side has several after a split or a merge, and none after an addition or an omission. */

@@ -1,12 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useMemo, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 
 import { listComparePairs } from '../../content/comparison-queries';
 import { useContent } from '../../content/content-context';
 import type { ChapterPair, ComparedDocuments } from '../../domain/compare/comparison';
 import { Notice } from '../../ui/notice';
 import { SCREEN_COLUMN, SCREEN_MARGIN } from '../../ui/theme/layout';
+import { MergedTitle, SideBySideTitles } from './chapter-titles';
 import { STATUS_LABELS } from './compare-labels';
 import { MergedPair, SideBySidePair } from './compare-pair';
 import { DiffLegend } from './diff-text';
@@ -21,7 +21,7 @@ interface ChapterChangesProps extends UnchangedFilterProps {
   footer: ReactElement;
 }
 
-/** The diff of one chapter pair, paragraph by paragraph. */
+/** The diff of one chapter pair, paragraph by paragraph. A chapter is short enough to render whole. */
 export function ChapterChanges({
   documents,
   chapterPair,
@@ -33,36 +33,39 @@ export function ChapterChanges({
   const { database } = useContent();
   const pairs = useMemo(() => listComparePairs(database, chapterPair.number), [database, chapterPair.number]);
   const listedPairs = pairs.filter(({ status }) => !unchangedFilter.isHidingUnchanged || status !== 'unchanged');
-  const linkedIndex = listedPairs.findIndex(({ id }) => id === linkedPairId);
-  const columnStyle = isSideBySide ? styles.wideColumn : SCREEN_COLUMN;
   const Pair = isSideBySide ? SideBySidePair : MergedPair;
+  const columnStyle = isSideBySide ? styles.wideColumn : SCREEN_COLUMN;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const hasScrolledToLinkRef = useRef(false);
+
+  // The first pair is in view already, with the legend above it.
+  function scrollToLinkedPair({ nativeEvent }: LayoutChangeEvent) {
+    if (hasScrolledToLinkRef.current || linkedPairId === pairs[0]?.id) return;
+    hasScrolledToLinkRef.current = true;
+    scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+  }
 
   return (
-    <FlashList
-      data={listedPairs}
-      keyExtractor={(pair) => String(pair.id)}
-      initialScrollIndex={linkedIndex > 0 ? linkedIndex : undefined}
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={
-        <View style={[columnStyle, styles.header]}>
-          <View style={styles.legendRow}>
-            <DiffLegend documents={documents} />
-            <UnchangedToggle
-              itemNoun="paragraph"
-              hiddenCount={pairs.length - listedPairs.length}
-              {...unchangedFilter}
-            />
-          </View>
-          <ChapterNotice documents={documents} chapterPair={chapterPair} />
+    <ScrollView ref={scrollViewRef}>
+      <View style={[columnStyle, styles.header]}>
+        <View style={styles.legendRow}>
+          <DiffLegend documents={documents} />
+          <UnchangedToggle itemNoun="paragraph" hiddenCount={pairs.length - listedPairs.length} {...unchangedFilter} />
         </View>
-      }
-      ListFooterComponent={footer}
-      renderItem={({ item }) => (
-        <View style={columnStyle}>
-          <Pair documents={documents} pair={item} />
+        <ChapterNotice documents={documents} chapterPair={chapterPair} />
+        {isSideBySide ? (
+          <SideBySideTitles documents={documents} chapterPair={chapterPair} />
+        ) : (
+          <MergedTitle chapterPair={chapterPair} />
+        )}
+      </View>
+      {listedPairs.map((pair) => (
+        <View key={pair.id} onLayout={pair.id === linkedPairId ? scrollToLinkedPair : undefined} style={columnStyle}>
+          <Pair documents={documents} pair={pair} />
         </View>
-      )}
-    />
+      ))}
+      {footer}
+    </ScrollView>
   );
 }
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ChapterPair, ComparedDocuments } from '../../domain/compare/comparison';
+import { formatCount } from '../../domain/text/format-count';
 import { TouchableCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
@@ -57,7 +58,12 @@ export function ChapterPicker({
       </TouchableCard>
       {isSheetOpen && (
         <Sheet title="Chapters" onClose={() => setIsSheetOpen(false)}>
-          <UnchangedToggle itemNoun="chapter" {...toggleProps} />
+          <View style={styles.sheetHeader}>
+            <Text variant="caption" color="textSecondary">
+              {formatCount(listedChapterPairs.length, 'chapter')}
+            </Text>
+            <UnchangedToggle itemNoun="chapter" {...toggleProps} />
+          </View>
           {listedChapterPairs.map((listedPair) => (
             <ChapterRow
               key={listedPair.number}
@@ -101,6 +107,7 @@ function ChapterRow({ documents, chapterPair, isCurrent, onPress }: ChapterRowPr
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
   names: { flex: 1, gap: 2 },
+  sheetHeader: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   row: { paddingVertical: 10 },
   change: { minWidth: 88, maxWidth: '40%', gap: 6 },
 });

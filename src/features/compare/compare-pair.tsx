@@ -9,6 +9,7 @@ import { createStylesHook } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/touchable';
 import { formatPassageNumbers } from './compare-labels';
 import { DiffText } from './diff-text';
+import { SideBySide } from './side-by-side';
 import { StatusLabel } from './status-label';
 
 interface PairProps {
@@ -43,9 +44,10 @@ export function MergedPair({ documents, pair }: PairProps) {
 export function SideBySidePair({ documents, pair }: PairProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.pair, styles.sides]}>
-      {COMPARISON_SIDES.map((side) => (
-        <View key={side} style={styles.side}>
+    <SideBySide
+      style={styles.pair}
+      renderSide={(side) => (
+        <>
           <View style={styles.labels}>
             <View style={styles.links}>
               <ReaderLink documents={documents} pair={pair} side={side} />
@@ -57,9 +59,9 @@ export function SideBySidePair({ documents, pair }: PairProps) {
           ) : (
             <Text color="textSecondary">No matching paragraph in the {documents[side].name}</Text>
           )}
-        </View>
-      ))}
-    </View>
+        </>
+      )}
+    />
   );
 }
 
@@ -87,6 +89,4 @@ const useStyles = createStylesHook(({ colors }) => ({
   labels: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: 12, paddingTop: 4 },
   links: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   link: { maxWidth: '100%', justifyContent: 'center' },
-  sides: { flexDirection: 'row', gap: 40 },
-  side: { flex: 1 },
 }));

@@ -4,12 +4,13 @@ import type { ComparedDocuments } from '../../domain/compare/comparison';
 import { type DiffSegment, formatSpokenDiff } from '../../domain/compare/diff-segment';
 import { Span, Text } from '../../ui/text';
 import { createStylesHook } from '../../ui/theme/theme';
+import type { TextVariant } from '../../ui/theme/typography';
 
 /** The changes are announced in the label of the whole text, because a nested span's label is not read on a phone. */
-export function DiffText({ diff }: { diff: DiffSegment[] }) {
+export function DiffText({ diff, variant = 'compactPassage' }: { diff: DiffSegment[]; variant?: TextVariant }) {
   const styles = useStyles();
   return (
-    <Text role="group" aria-label={formatSpokenDiff(diff)} variant="compactPassage">
+    <Text role="group" aria-label={formatSpokenDiff(diff)} variant={variant}>
       {diff.map(({ op, text }, index) => {
         const words = text.trimEnd();
         // The last word of one document has no whitespace after it, but the other document may continue.

@@ -28,7 +28,7 @@ export function RelatedPassages({ passageId }: { passageId: string }) {
     <View>
       <SectionHeading>In other documents</SectionHeading>
       <Text variant="caption" color="textSecondary">
-        These address the same point. They do not always agree.
+        On the same point, not always in agreement.
       </Text>
       {(isCollapsed ? passages.slice(0, COLLAPSED_LIST_LENGTH) : passages).map((passage) => (
         <RelatedPassageRow key={passage.id} passage={passage} />

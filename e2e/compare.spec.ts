@@ -1,0 +1,24 @@
+import { expect, press, test } from './fixtures';
+
+test('acceptance 3: insertions are green and underlined, and deletions red and struck through', async ({ page }) => {
+  await page.goto('/document/wcf');
+  await press(page, 'Compare');
+  await press(page, /choose a chapter/);
+  await press(page, /Of the Church/);
+
+  const insertion = page.getByText(/^\(with respect to the internal work/);
+  await expect(insertion).toHaveCSS('color', 'rgb(29, 99, 53)');
+  await expect(insertion).toHaveCSS('text-decoration-line', 'underline');
+
+  const deletion = page.getByRole('group').getByText(/^The visible Church.*all those,$/);
+  await expect(deletion).toHaveCSS('color', 'rgb(165, 40, 31)');
+  await expect(deletion).toHaveCSS('text-decoration-line', 'line-through');
+});
+
+test('opens Compare from the Reader, scrolled to that paragraph', async ({ page }) => {
+  await page.goto('/passage/lbc.26.4');
+
+  await press(page, /^Compare with Westminster/);
+
+  await expect(page.getByRole('button', { name: 'Read Westminster Confession 25.6' })).toBeInViewport();
+});

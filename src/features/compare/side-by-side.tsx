@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { COMPARISON_SIDES, type ComparisonSide } from '../../domain/compare/diff-segment';
+
+interface SideBySideProps {
+  renderSide: (side: ComparisonSide) => ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Two equal columns, with the base on the left. */
+export function SideBySide({ renderSide, style }: SideBySideProps) {
+  return (
+    <View style={[styles.sides, style]}>
+      {COMPARISON_SIDES.map((side) => (
+        <View key={side} style={styles.side}>
+          {renderSide(side)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sides: { flexDirection: 'row', gap: 40 },
+  side: { flex: 1 },
+});
