@@ -13,6 +13,9 @@ const FUNCTION_WORDS = new Set(
   ),
 );
 
+/** A run of only these words never separates two changes. */
+const NEGLIGIBLE_WORDS = ['the', 'of'];
+
 // An unchanged run is a coincidence when its weight is at most the word count of each of the two changes around it.
 const FUNCTION_WORD_WEIGHT = 0.5;
 const CONTENT_WORD_WEIGHT = 3;
@@ -45,10 +48,11 @@ function mergeHunks(hunks: Hunk[], tokens: TokenPair): Hunk[] {
 
 function shouldMerge(first: Hunk, second: Hunk, tokens: TokenPair): boolean {
   const unchangedTokens = tokens.base.slice(first.base.end, second.base.start);
-  // Merging two insertions, or two deletions, would show the words between them as both deleted and inserted.
+  // Merging two insertions, or two deletions, usually shows the words between them as both deleted and inserted.
   const isOneSided = (side: ComparisonSide) => countTokens(first, side) + countTokens(second, side) === 0;
   if (isOneSided('base') || isOneSided('revision')) {
-    return unchangedTokens.length === 0 || isOneRunAfterTrimming(joinHunks(first, second), tokens);
+    const isNegligibleRun = unchangedTokens.every(({ key }) => NEGLIGIBLE_WORDS.includes(key));
+    return isNegligibleRun || isOneRunAfterTrimming(joinHunks(first, second), tokens);
   }
   const weight = unchangedTokens.reduce(
     (sum, { key }) => sum + (FUNCTION_WORDS.has(key) ? FUNCTION_WORD_WEIGHT : CONTENT_WORD_WEIGHT),

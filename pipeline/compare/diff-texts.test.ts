@@ -67,6 +67,18 @@ it('does not mark the words between two insertions as deleted', () => {
   expect(formatDiff('faith and love', 'faith alone and true love')).toBe('faith {+alone+} and {+true+} love');
 });
 
+it('joins two insertions when the word between them also follows them', () => {
+  const diff = formatDiff('we trust in Christ', 'we trust wholly in God and in Christ');
+
+  expect(diff).toBe('we trust {+wholly in God and+} in Christ');
+});
+
+it('does not leave a lone article between two deletions', () => {
+  expect(formatDiff('and of the church and for peace', 'and the peace')).toBe(
+    'and [-of the church and for-] {+the+} peace',
+  );
+});
+
 it('ends an insertion at the end of a clause where it can', () => {
   expect(formatDiff('faith, and love', 'faith, and hope, and love')).toBe('faith, {+and hope,+} and love');
 });

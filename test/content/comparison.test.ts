@@ -61,15 +61,9 @@ it('keeps the shared phrase of the rewritten paragraph on the visible church', (
   expect(unchangedSegments?.map(({ text }) => text.trim())).toEqual(['throughout the world,']);
 });
 
-it('leaves no lone "the" or "of" between two replacements', () => {
+it('leaves no lone "the" or "of" between two changes', () => {
   const isolatedWords = pairs.flatMap(({ diff }) =>
-    diff.filter(
-      ({ op, text }, index) =>
-        op === 'eq' &&
-        /^(the|of|of the)\W*$/i.test(text) &&
-        diff[index - 1]?.op === 'ins' &&
-        diff[index + 1]?.op === 'del',
-    ),
+    diff.slice(1, -1).filter(({ op, text }) => op === 'eq' && /^(the|of|of the)\W*$/i.test(text)),
   );
 
   expect(isolatedWords).toEqual([]);

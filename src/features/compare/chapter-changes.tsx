@@ -5,11 +5,12 @@ import { listComparePairs } from '../../content/comparison-queries';
 import { useContent } from '../../content/content-context';
 import type { ChapterPair, ComparedDocuments } from '../../domain/compare/comparison';
 import { Notice } from '../../ui/notice';
-import { SCREEN_COLUMN, SCREEN_MARGIN } from '../../ui/theme/layout';
+import { SCREEN_COLUMN } from '../../ui/theme/layout';
 import { MergedTitle, SideBySideTitles } from './chapter-titles';
 import { STATUS_LABELS } from './compare-labels';
 import { MergedPair, SideBySidePair } from './compare-pair';
 import { DiffLegend } from './diff-text';
+import { WIDE_COLUMN } from './side-by-side';
 import { type UnchangedFilterProps, UnchangedToggle } from './unchanged-toggle';
 
 interface ChapterChangesProps extends UnchangedFilterProps {
@@ -34,7 +35,7 @@ export function ChapterChanges({
   const pairs = useMemo(() => listComparePairs(database, chapterPair.number), [database, chapterPair.number]);
   const listedPairs = pairs.filter(({ status }) => !unchangedFilter.isHidingUnchanged || status !== 'unchanged');
   const Pair = isSideBySide ? SideBySidePair : MergedPair;
-  const columnStyle = isSideBySide ? styles.wideColumn : SCREEN_COLUMN;
+  const columnStyle = isSideBySide ? WIDE_COLUMN : SCREEN_COLUMN;
   const scrollViewRef = useRef<ScrollView>(null);
   const hasScrolledToLinkRef = useRef(false);
 
@@ -85,7 +86,6 @@ function ChapterNotice({ documents, chapterPair }: Pick<ChapterChangesProps, 'do
 }
 
 const styles = StyleSheet.create({
-  wideColumn: { paddingHorizontal: 2 * SCREEN_MARGIN },
   header: { gap: 8, paddingTop: 2 },
   legendRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
 });

@@ -35,7 +35,7 @@ export function ChapterText({ document, section, footer }: ChapterTextProps) {
           {section ? (
             <>
               <Text variant="overline" color="textSecondary">
-                {document.name} · {section.label}
+                {section.label}
               </Text>
               <Heading variant="headline">{section.title ?? section.label}</Heading>
             </>

@@ -14,11 +14,11 @@ export function formatPassageNumbers(passages: { number: string }[]): string {
   return passages.map((passage) => passage.number).join(', ');
 }
 
-/** Returns "Westminster ch. 25 · 1689 ch. 26". */
+/** Returns "Westminster ch. 25 · 1689 ch. 26", with no-break spaces that keep each half on one line. */
 export function formatChapterNumbers({ sections }: ChapterPair, documents: ComparedDocuments): string {
   return COMPARISON_SIDES.flatMap((side) => {
     const section = sections[side];
-    return section ? `${documents[side].shortName} ch. ${section.number}` : [];
+    return section ? `${documents[side].shortName}\u00A0ch.\u00A0${section.number}` : [];
   }).join(' · ');
 }
 

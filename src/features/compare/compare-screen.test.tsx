@@ -76,16 +76,18 @@ describe('one document alone', () => {
 });
 
 describe('chapters', () => {
-  it.each([/Of Scripture.*Unchanged/, /Of Providence.*\d+% changed/, /Of the Gospel.*Added/, /Of Councils.*Omitted/])(
-    'lists %s in the picker',
-    async (expectedName) => {
-      await renderApp('/compare');
+  it.each([
+    { title: /Of Scripture$/, expectedChange: /Unchanged$/ },
+    { title: /Of Providence$/, expectedChange: /\d+% changed$/ },
+    { title: /Of the Gospel$/, expectedChange: /Added$/ },
+    { title: /Of Councils$/, expectedChange: /Omitted$/ },
+  ])('shows $expectedChange for $title in the picker', async ({ title, expectedChange }) => {
+    await renderApp(CHURCH_URL);
 
-      await press(/choose a chapter/);
+    await press(/choose a chapter/);
 
-      expect(screen.getByRole('button', { name: expectedName })).toBeVisible();
-    },
-  );
+    expect(screen.getByRole('button', { name: title })).toHaveTextContent(expectedChange);
+  });
 
   it('shows the picked chapter', async () => {
     await renderApp('/compare');
@@ -152,7 +154,7 @@ describe('entry points', () => {
   it('opens from the Reader at the chapter of the paragraph', async () => {
     await renderApp('/passage/revised.4.2');
 
-    await press(/^Compare with First.*First Sample Confession 3\.1/);
+    await press('Revised · First Sample Confession 3.1');
 
     expect(screen.getByText('First ch. 3 · Revised ch. 4')).toBeVisible();
   });

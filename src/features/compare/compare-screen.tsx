@@ -15,6 +15,7 @@ import { ChapterChanges } from './chapter-changes';
 import { ChapterNavigation } from './chapter-navigation';
 import { ChapterPicker } from './chapter-picker';
 import { ChapterText } from './chapter-text';
+import { WIDE_COLUMN } from './side-by-side';
 
 type CompareMode = 'sideBySide' | 'changes' | 'base' | 'revision';
 
@@ -41,7 +42,8 @@ function CompareView({ documents, linkedPair }: CompareViewProps) {
   const chapterPairs = useMemo(() => listChapterPairs(database), [database]);
   const [chapterPairNumber, setChapterPairNumber] = useState(linkedPair?.chapterPairNumber ?? 1);
   const [isHidingUnchanged, setIsHidingUnchanged] = useState(false);
-  const { mode, modeOptions, setMode } = useCompareMode(documents);
+  const isWideLayout = useIsWideLayout();
+  const { mode, modeOptions, setMode } = useCompareMode(documents, isWideLayout);
 
   const chapterPair = chapterPairs.find(({ number }) => number === chapterPairNumber);
   if (!chapterPair) return <NotFoundScreen />;
@@ -54,16 +56,21 @@ function CompareView({ documents, linkedPair }: CompareViewProps) {
 
   return (
     <Screen header={<ScreenHeader title={`${documents.base.shortName} and ${documents.revision.shortName}`} />}>
-      <View style={[SCREEN_COLUMN, styles.controls]}>
-        <ChapterPicker
-          documents={documents}
-          chapterPair={chapterPair}
-          listedChapterPairs={listedChapterPairs}
-          hiddenCount={chapterPairs.length - listedChapterPairs.length}
-          onSelect={setChapterPairNumber}
-          {...unchangedFilter}
-        />
-        <SegmentedControl label="View" options={modeOptions} value={mode} onChange={setMode} />
+      <View style={[isWideLayout ? WIDE_COLUMN : SCREEN_COLUMN, styles.controls]}>
+        <View style={styles.control}>
+          {' '}
+          <ChapterPicker
+            documents={documents}
+            chapterPair={chapterPair}
+            listedChapterPairs={listedChapterPairs}
+            hiddenCount={chapterPairs.length - listedChapterPairs.length}
+            onSelect={setChapterPairNumber}
+            {...unchangedFilter}
+          />
+        </View>
+        <View style={styles.control}>
+          <SegmentedControl label="View" options={modeOptions} value={mode} onChange={setMode} />
+        </View>
       </View>
       {mode === 'base' || mode === 'revision' ? (
         <ChapterText
@@ -88,8 +95,7 @@ function CompareView({ documents, linkedPair }: CompareViewProps) {
 }
 
 /** The mode starts as the first that the window offers, and returns to it when a rotation withdraws the chosen one. */
-function useCompareMode(documents: ComparedDocuments) {
-  const isWideLayout = useIsWideLayout();
+function useCompareMode(documents: ComparedDocuments, isWideLayout: boolean) {
   const [chosenMode, setMode] = useState<CompareMode>('sideBySide');
   const modeOptions: { value: CompareMode; label: string }[] = [
     ...(isWideLayout ? [{ value: 'sideBySide', label: 'Side by side' } as const] : []),
@@ -100,4 +106,15 @@ function useCompareMode(documents: ComparedDocuments) {
   return { mode, modeOptions, setMode };
 }
 
-const styles = StyleSheet.create({ controls: { gap: 10, paddingBottom: 6 } });
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    rowGap: 10,
+    columnGap: 40,
+    paddingBottom: 6,
+  },
+  // Both controls share a row where the window is wide enough.
+  control: { flexGrow: 1, flexShrink: 1, flexBasis: 400 },
+});

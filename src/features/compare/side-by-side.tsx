@@ -3,6 +3,11 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { COMPARISON_SIDES, type ComparisonSide } from '../../domain/compare/diff-segment';
 
+const GUTTER = 40;
+
+/** The full width of a tablet, with margins as wide as the gutter. */
+export const WIDE_COLUMN: ViewStyle = { paddingHorizontal: GUTTER };
+
 interface SideBySideProps {
   renderSide: (side: ComparisonSide) => ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -22,6 +27,6 @@ export function SideBySide({ renderSide, style }: SideBySideProps) {
 }
 
 const styles = StyleSheet.create({
-  sides: { flexDirection: 'row', gap: 40 },
+  sides: { flexDirection: 'row', gap: GUTTER },
   side: { flex: 1 },
 });

@@ -26,9 +26,11 @@ export function UnchangedToggle({
   return (
     <View style={styles.row}>
       <View style={styles.labels}>
-        <Text variant="captionBold">{LABEL}</Text>
+        <Text variant="captionBold" style={styles.label}>
+          {LABEL}
+        </Text>
         {isHidingUnchanged && (
-          <Text variant="caption" color="textSecondary" aria-live="polite">
+          <Text variant="caption" color="textSecondary" aria-live="polite" style={styles.label}>
             {formatCount(hiddenCount, itemNoun)} hidden
           </Text>
         )}
@@ -39,6 +41,7 @@ export function UnchangedToggle({
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 10 },
-  labels: { flexShrink: 1, alignItems: 'flex-end' },
+  row: { flexGrow: 1, flexBasis: 148, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  labels: { flex: 1 },
+  label: { textAlign: 'right' },
 });

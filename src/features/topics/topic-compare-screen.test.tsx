@@ -94,7 +94,7 @@ it('opens a key verse', async () => {
   const { getPathname } = await renderApp('/topic/authority-of-scripture');
   await press('Key verses');
 
-  await press(/^2 Timothy 3:16.*3 documents/);
+  await press('2 Timothy 3:16');
 
   expect(getPathname()).toBe('/verse/2TI.3.16');
 });

@@ -20,7 +20,7 @@ it('filters by alias and shows the alias that matched', async () => {
 
   await typeFilter('sola fi');
 
-  expect(screen.getByRole('button', { name: /^Justification.*Matches “sola fide”/ })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Justification' })).toHaveTextContent(/Matches “sola fide”/);
   expect(screen.queryByText('Providence')).toBeNull();
 });
 
