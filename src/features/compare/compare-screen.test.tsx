@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { press, renderApp } from '../../../test/render-app';
 import { PHONE_WINDOW, setWindowSize, TABLET_WINDOW } from '../../../test/set-window-size';
@@ -77,16 +77,17 @@ describe('one document alone', () => {
 
 describe('chapters', () => {
   it.each([
-    { title: /Of Scripture$/, expectedChange: /Unchanged$/ },
-    { title: /Of Providence$/, expectedChange: /\d+% changed$/ },
-    { title: /Of the Gospel$/, expectedChange: /Added$/ },
-    { title: /Of Councils$/, expectedChange: /Omitted$/ },
+    { title: 'Of Scripture', expectedChange: /Unchanged$/ },
+    { title: 'Of Providence', expectedChange: /\d+% changed$/ },
+    { title: 'Of the Gospel', expectedChange: /Added$/ },
+    { title: 'Of Councils', expectedChange: /Omitted$/ },
   ])('shows $expectedChange for $title in the picker', async ({ title, expectedChange }) => {
     await renderApp(CHURCH_URL);
 
     await press(/choose a chapter/);
 
-    expect(screen.getByRole('button', { name: title })).toHaveTextContent(expectedChange);
+    const row = within(screen.getByLabelText('Chapters')).getByRole('button', { name: title });
+    expect(row).toHaveTextContent(expectedChange);
   });
 
   it('shows the picked chapter', async () => {

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
 import { listRelatedPassages } from '../../content/topic-queries';
 import { formatCitation, type PassageSummary } from '../../domain/library/passage';
-import { Button } from '../../ui/button';
 import { DocumentMark } from '../../ui/document-cover';
+import { ExpandButton } from '../../ui/expand-button';
 import { ListRow } from '../../ui/list-row';
 import { getPassageHref } from '../../ui/navigation/hrefs';
 import { SectionHeading } from '../../ui/section-heading';
@@ -34,13 +33,7 @@ export function RelatedPassages({ passageId }: { passageId: string }) {
         <RelatedPassageRow key={passage.id} passage={passage} />
       ))}
       {isCollapsed && (
-        <Button
-          variant="text"
-          icon={ChevronDown}
-          label={`Show all ${passages.length} passages`}
-          onPress={() => setIsCollapsed(false)}
-          style={styles.expandButton}
-        />
+        <ExpandButton label={`Show all ${passages.length} passages`} onPress={() => setIsCollapsed(false)} />
       )}
     </View>
   );
@@ -67,5 +60,4 @@ function RelatedPassageRow({ passage }: { passage: PassageSummary }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 10 },
-  expandButton: { alignSelf: 'flex-start' },
 });

@@ -1,22 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { screen } from '@testing-library/react-native';
 
-import { flushUpdates, press, renderApp } from '../../../test/render-app';
+import { press, renderApp } from '../../../test/render-app';
 import { PHONE_WINDOW, setWindowSize, TABLET_WINDOW } from '../../../test/set-window-size';
+import { swipe } from '../../../test/swipe';
 
 beforeEach(() => setWindowSize(PHONE_WINDOW));
-
-async function swipeColumns(translationX: number) {
-  await act(async () =>
-    fireGestureHandler(getByGestureTestId('column-swipe'), [
-      { state: State.BEGAN },
-      { state: State.ACTIVE, translationX },
-      { state: State.END, translationX, velocityX: 0 },
-    ]),
-  );
-  await flushUpdates();
-}
 
 describe('columns', () => {
   it('exposes only the column in view on a phone', async () => {
@@ -50,7 +38,7 @@ describe('columns', () => {
   ])('selects $expectedLabel after a swipe of $translationX points', async ({ translationX, expectedLabel }) => {
     await renderApp('/topic/justification');
 
-    await swipeColumns(translationX);
+    await swipe('column-swipe', translationX);
 
     expect(screen.getByRole('tab', { name: expectedLabel })).toBeSelected();
   });

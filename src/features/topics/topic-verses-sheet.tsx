@@ -5,14 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { useContent } from '../../content/content-context';
 import { listTopicVerses } from '../../content/topic-queries';
 import type { Topic } from '../../domain/library/topic';
-import { createVerseReference, formatReference } from '../../domain/scripture/reference';
-import type { Verse } from '../../domain/scripture/verse';
+import type { ScriptureReference } from '../../domain/scripture/reference';
 import { formatCount } from '../../domain/text/format-count';
-import { ListRow } from '../../ui/list-row';
 import { getVerseHref } from '../../ui/navigation/hrefs';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { TranslationToggle, VerseText } from '../scripture';
+import { RankedVerseRow, TranslationToggle } from '../scripture';
 
 const VERSE_COUNT = 10;
 
@@ -20,9 +18,9 @@ export function TopicVersesSheet({ topic, onClose }: { topic: Topic; onClose: ()
   const { database } = useContent();
   const verses = useMemo(() => listTopicVerses(database, topic.id, VERSE_COUNT), [database, topic.id]);
 
-  function openVerse(verse: Verse) {
+  function openVerse(reference: ScriptureReference) {
     onClose();
-    router.push(getVerseHref(createVerseReference(verse)));
+    router.push(getVerseHref(reference));
   }
 
   return (
@@ -36,15 +34,12 @@ export function TopicVersesSheet({ topic, onClose }: { topic: Topic; onClose: ()
         {verses.length > 0 && <TranslationToggle />}
       </View>
       {verses.map((verse) => (
-        <ListRow key={verse.key} onPress={() => openVerse(verse)}>
-          <View style={styles.citation}>
-            <Text variant="label">{formatReference(createVerseReference(verse))}</Text>
-            <Text variant="caption" color="textSecondary">
-              {formatCount(verse.documentCount, 'document')}
-            </Text>
-          </View>
-          <VerseText verse={verse} variant="excerpt" />
-        </ListRow>
+        <RankedVerseRow
+          key={verse.key}
+          verse={verse}
+          countLabel={formatCount(verse.documentCount, 'document')}
+          onSelect={openVerse}
+        />
       ))}
     </Sheet>
   );
@@ -53,5 +48,4 @@ export function TopicVersesSheet({ topic, onClose }: { topic: Topic; onClose: ()
 const styles = StyleSheet.create({
   introduction: { flexDirection: 'row', alignItems: 'center', gap: 16, paddingBottom: 4 },
   explanation: { flex: 1 },
-  citation: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
 });
