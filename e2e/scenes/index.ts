@@ -1,3 +1,4 @@
 import { READING_SCENES } from './reading-scenes';
+import { TOPICS_SCENES } from './topics-scenes';
 
-export const SCENES = [...READING_SCENES];
+export const SCENES = [...READING_SCENES, ...TOPICS_SCENES];

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Proof } from '../../domain/library/passage';
 import { formatReference, formatShortReference } from '../../domain/scripture/reference';
-import { Button } from '../../ui/button';
 import { Chip, ChipGroup } from '../../ui/chip';
+import { ExpandButton } from '../../ui/expand-button';
 import { getVerseHref } from '../../ui/navigation/hrefs';
 import { SectionHeading } from '../../ui/section-heading';
 import { Text } from '../../ui/text';
@@ -34,15 +33,7 @@ export function ProofList({ proofs, onSelectProof }: ProofListProps) {
       {visibleProofs.map((proof) => (
         <ProofRow key={proof.number} proof={proof} hasExcerpt={isLong} onPress={() => onSelectProof(proof)} />
       ))}
-      {isCollapsed && (
-        <Button
-          variant="text"
-          icon={ChevronDown}
-          label={`Show all ${proofs.length} proofs`}
-          onPress={() => setIsCollapsed(false)}
-          style={styles.expandButton}
-        />
-      )}
+      {isCollapsed && <ExpandButton label={`Show all ${proofs.length} proofs`} onPress={() => setIsCollapsed(false)} />}
     </View>
   );
 }
@@ -86,5 +77,4 @@ const styles = StyleSheet.create({
   number: { height: MIN_TOUCH_TARGET, justifyContent: 'center', marginLeft: -18, paddingLeft: 18 },
   references: { flex: 1 },
   excerpt: { paddingTop: 10 },
-  expandButton: { alignSelf: 'flex-start' },
 });

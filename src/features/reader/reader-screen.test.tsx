@@ -1,20 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { flushUpdates, press, renderApp } from '../../../test/render-app';
+import { press, renderApp } from '../../../test/render-app';
+import { swipe } from '../../../test/swipe';
 import { COLORS } from '../../ui/theme/colors';
-
-async function swipePage(translationX: number) {
-  await act(async () =>
-    fireGestureHandler(getByGestureTestId('page-swipe'), [
-      { state: State.BEGAN },
-      { state: State.ACTIVE, translationX },
-      { state: State.END, translationX, velocityX: 0 },
-    ]),
-  );
-  await flushUpdates();
-}
 
 describe('passage', () => {
   it('shows each proof marker after the words that it supports', async () => {
@@ -111,7 +99,7 @@ describe('paging', () => {
   ])('shows $expectedId after a swipe of $translationX points', async ({ translationX, expectedId }) => {
     const { getPathname } = await renderApp('/passage/catechism.2');
 
-    await swipePage(translationX);
+    await swipe('page-swipe', translationX);
 
     expect(getPathname()).toBe(`/passage/${expectedId}`);
   });
