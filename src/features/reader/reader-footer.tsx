@@ -50,7 +50,7 @@ function PagingButton({ direction, passage, onSelectPassage }: PagingButtonProps
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', paddingHorizontal: 14, paddingVertical: 5 },
-  actions: { flex: 1.7, flexDirection: 'row', justifyContent: 'space-around' },
+  actions: { flexGrow: 0.6, flexDirection: 'row', justifyContent: 'space-around' },
   pagingButton: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 2 },
   nextButton: { flexDirection: 'row-reverse' },
   number: { flexShrink: 1 },

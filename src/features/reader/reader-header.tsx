@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { LibraryDocument } from '../../domain/library/document';
 import type { Passage } from '../../domain/library/passage';
@@ -11,11 +11,13 @@ import { HeaderTitle, ScreenHeader } from '../../ui/screen-header';
 import { Sheet } from '../../ui/sheet';
 import { Touchable } from '../../ui/touchable';
 import { ListenButton } from '../audio';
-import { PracticeButton } from '../learn';
 import { AppearanceControls } from '../settings';
 import { PassageShareButton } from './passage-share-button';
 
+const MIN_WIDTH_FOR_FULL_NAME = 375;
+
 export function ReaderHeader({ document, passage }: { document: LibraryDocument; passage: Passage }) {
+  const { width, fontScale } = useWindowDimensions();
   const [isAppearanceSheetOpen, setIsAppearanceSheetOpen] = useState(false);
   return (
     <>
@@ -26,13 +28,12 @@ export function ReaderHeader({ document, passage }: { document: LibraryDocument;
             onPress={() => router.push(getDocumentHref(document.id))}
             style={styles.title}
           >
-            <HeaderTitle title={document.name} />
+            <HeaderTitle title={width / fontScale < MIN_WIDTH_FOR_FULL_NAME ? document.shortName : document.name} />
           </Touchable>
         }
         actions={
           <>
             <ListenButton document={document} passageId={passage.id} />
-            <PracticeButton passage={passage} />
             <IconButton icon={ALargeSmall} label="Font size and theme" onPress={() => setIsAppearanceSheetOpen(true)} />
             <PassageShareButton document={document} passage={passage} />
           </>

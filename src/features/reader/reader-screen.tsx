@@ -12,6 +12,7 @@ import { useReportFailure } from '../../ui/snackbar';
 import { useIsWideLayout } from '../../ui/theme/layout';
 import { createStylesHook } from '../../ui/theme/theme';
 import { useUserData } from '../../user-data/user-data-context';
+import { PracticeButton } from '../learn';
 import { TableOfContents, useDocumentContents } from '../library';
 import { BookmarkButton, NoteButton, ReadingListButton } from '../saved-items';
 import { PassagePage } from './passage-page';
@@ -43,6 +44,7 @@ function ReaderView({ passage }: { passage: Passage }) {
           <BookmarkButton target={createPassageTarget(passage.id)} />
           <NoteButton target={createPassageTarget(passage.id)} />
           <ReadingListButton passageIds={[passage.id]} />
+          <PracticeButton passage={passage} />
         </ReaderFooter>
       }
       isFooterRaised
