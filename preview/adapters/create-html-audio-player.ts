@@ -13,13 +13,9 @@ export function createHtmlAudioPlayer(): AudioPlayer {
     });
 
   return {
-    async load(assetId) {
-      // Seeking in a URL needs range requests, which Metro does not serve, so the file is played from memory.
-      const response = await fetch(Asset.fromModule(assetId).uri);
-      const file = await response.blob();
-      URL.revokeObjectURL(audio.src);
-      audio.src = URL.createObjectURL(file);
-      await waitForEvent('canplay');
+    load(assetId) {
+      audio.src = Asset.fromModule(assetId).uri;
+      return waitForEvent('canplay');
     },
     // The promise rejects when a pause overtakes it. A real failure arrives as an error event.
     play: () => void audio.play().catch(() => undefined),

@@ -29,7 +29,7 @@ export const STATUS_INTERVAL_MS = 100;
 
 /** Plays one audio file at a time. */
 export interface AudioPlayer {
-  /** Replaces the file, and resolves when the player is paused and ready to seek. Call it before the rest. */
+  /** Replaces the file, and resolves when the player is paused and ready to seek. Only `pause` may precede it. */
   load(assetId: number): Promise<void>;
   /** Throws when the system refuses to play, as iOS does during a call. */
   play(): void;

@@ -19,6 +19,10 @@ export interface Playhead {
   phase: 'question' | 'recital' | 'answer';
 }
 
+export function createInitialPlayhead(tracks: AudioTrack[]): Playhead {
+  return { tracks, trackIndex: 0, offsetMs: 0, phase: 'question', repeatRange: null, isAnswerDelayEnabled: false };
+}
+
 export function getTrack({ tracks, trackIndex }: Playhead, index = trackIndex): AudioTrack {
   const track = tracks[index];
   if (!track) throw new Error(`Track index ${index} is outside the ${tracks.length} tracks`);

@@ -73,7 +73,8 @@ function TimeLabel({ text }: { text: string }) {
 }
 
 const styles = StyleSheet.create({
-  slider: { height: MIN_TOUCH_TARGET },
+  // The style goes to the slider's container. In a row, the native view stretches to the container's height.
+  slider: { height: MIN_TOUCH_TARGET, flexDirection: 'row' },
   times: { flexDirection: 'row', justifyContent: 'space-between', marginTop: -10, pointerEvents: 'none' },
   time: { fontVariant: ['tabular-nums'] },
 });

@@ -1,4 +1,10 @@
-import { isAtEnd, moveToPosition, moveToTrack, type Playhead } from '../../../domain/audio/playhead';
+import {
+  createInitialPlayhead,
+  isAtEnd,
+  moveToPosition,
+  moveToTrack,
+  type Playhead,
+} from '../../../domain/audio/playhead';
 import { isDocumentOpen, type PlaybackDependencies, type PlaybackRequest, type PlaybackState } from './playback-state';
 
 /** Returns the playhead at which `request` starts, or null when the document's audio is not bundled. */
@@ -12,14 +18,7 @@ export function createPlayhead(
 
   // Choosing another question of the open document keeps its repeat and answer delay.
   const openPlayhead = mode !== 'single' && isDocumentOpen(state, documentId) ? state.playhead : null;
-  const playhead: Playhead = openPlayhead ?? {
-    tracks,
-    trackIndex: 0,
-    offsetMs: 0,
-    phase: 'question',
-    repeatRange: null,
-    isAnswerDelayEnabled: false,
-  };
+  const playhead = openPlayhead ?? createInitialPlayhead(tracks);
 
   const position = passageId ? { passageId, offsetMs: 0 } : preferences.getPosition(documentId);
   const track = tracks.find((candidate) => candidate.passageId === position?.passageId);

@@ -59,9 +59,8 @@ export class PlaybackController {
   }
 
   pause(): void {
-    if (this.store.getState().status !== 'playing') return;
     this.dependencies.player.pause();
-    this.store.update({ status: 'paused' });
+    if (this.store.getState().status === 'playing') this.store.update({ status: 'paused' });
   }
 
   /** Stops and hides the mini player. The lock screen can still resume, which shows it again. */
@@ -133,7 +132,7 @@ export class PlaybackController {
   }
 
   private handleStatus({ positionMs, isPlaying, hasEnded, hasFailed }: AudioStatus): void {
-    // A status can predate the latest command, so only a change of `isPlaying` is taken as news.
+    // A status can predate the latest command, so `isPlaying` is applied only when it changes.
     const hasPlayingChanged = isPlaying !== this.wasPlaying;
     this.wasPlaying = isPlaying;
     if (!this.loadedDocumentId) return;
@@ -141,6 +140,7 @@ export class PlaybackController {
     if (this.pendingSeekCount > 0) return;
 
     this.applyPosition(positionMs);
+    // A seek for a repeat or an answer resumes playback, even from the end of the file.
     if (this.pendingSeekCount > 0) return;
     if (hasEnded) this.pause();
     else if (hasPlayingChanged) this.applyExternalPlayState(isPlaying);
