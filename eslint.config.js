@@ -69,6 +69,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // An ambient module declaration can name a project type only through `import()`.
+    files: ['*.d.ts'],
+    rules: { '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }] },
+  },
+  {
     files: ['src/**'],
     ignores: [...TEST_FILES, 'src/ui/theme/**'],
     rules: {

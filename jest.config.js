@@ -7,6 +7,9 @@ const ES_MODULE_PACKAGES = [
   '@shopify/flash-list',
   'stemmer',
   '@bjorn3/browser_wasi_shim',
+  'mpg123-decoder',
+  '@wasm-audio-decoders',
+  'simple-yenc',
 ];
 
 // A zone with daylight saving time. Workers inherit it; inside a test, setting TZ has no effect.
