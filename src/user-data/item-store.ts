@@ -37,7 +37,10 @@ export function createItemStore<Item extends object>(
       if (!state.value.items) state.next({ status: 'failed' });
       throw error;
     });
-    if (state.value.items && records === loadedRecords) return state.value.items;
+    // RxDB keeps one object for each revision of a record.
+    const isUnchanged =
+      records.length === loadedRecords.length && records.every((record, index) => record === loadedRecords[index]);
+    if (state.value.items && isUnchanged) return state.value.items;
 
     loadedRecords = records;
     const items = new Map(records.map(getEntry));

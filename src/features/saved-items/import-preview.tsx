@@ -43,8 +43,8 @@ export function ImportPreview({ plan }: { plan: ImportPlan }) {
       </View>
       {plan.oversizedNotes.length > 0 && <OversizedNotesNotice notes={plan.oversizedNotes} />}
       <Text variant="caption" color="textSecondary">
-        Nothing here is removed.
-        {plan.extendedNotes.length > 0 && ' Where you already have a note, the imported text goes below yours.'}
+        Importing never removes anything of yours.
+        {plan.extendedNotes.length > 0 && ' Where you already have a note, the imported text goes below it.'}
       </Text>
     </>
   );

@@ -1,11 +1,9 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ExportData } from '../../domain/saved-items/export-format';
 import { hasChanges } from '../../domain/saved-items/plan-import';
 import { Button } from '../../ui/button';
-import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
 import { useShowSnackbar } from '../../ui/snackbar';
 import { Heading, Text } from '../../ui/text';
@@ -40,37 +38,24 @@ export function ImportSheet({ pickedImport, onClose }: { pickedImport: PickedImp
 function ImportButton({ data, onImported }: { data: ExportData; onImported: () => void }) {
   const { exports } = useUserData();
   const showSnackbar = useShowSnackbar();
-  const [status, setStatus] = useState<'idle' | 'running' | 'failed'>('idle');
+  const [isRunning, setIsRunning] = useState(false);
 
   async function importData() {
-    setStatus('running');
+    setIsRunning(true);
     try {
       await exports.importData(data);
       onImported();
       showSnackbar({ message: 'Import complete' });
     } catch {
-      setStatus('failed');
+      setIsRunning(false);
+      showSnackbar({
+        message: 'The import didn’t finish. Nothing was lost.',
+        action: { label: 'Try again', onPress: () => void importData() },
+      });
     }
   }
 
-  return (
-    <>
-      {status === 'failed' && (
-        <View role="alert">
-          <Notice
-            icon={TriangleAlert}
-            title="The import didn’t finish"
-            message="Nothing was lost. If your phone is low on storage, free some, then import again to add the rest."
-          />
-        </View>
-      )}
-      <Button
-        label={status === 'running' ? 'Importing…' : 'Import'}
-        disabled={status === 'running'}
-        onPress={() => void importData()}
-      />
-    </>
-  );
+  return <Button label={isRunning ? 'Importing…' : 'Import'} disabled={isRunning} onPress={() => void importData()} />;
 }
 
 const styles = StyleSheet.create({ content: { gap: 14 } });

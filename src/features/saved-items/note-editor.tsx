@@ -42,7 +42,7 @@ export function NoteEditor({ target }: { target: Target }) {
   const [initialVersion] = useState(latestVersion);
   const { body, changeBody, flushDraft } = useDraftBody(target, initialVersion?.body ?? '');
   const isClosingRef = useRef(false);
-  const hasTargetRow = height / fontScale >= MIN_HEIGHT_FOR_TARGET_ROW;
+  const hasTargetRow = description.excerpt !== null && height / fontScale >= MIN_HEIGHT_FOR_TARGET_ROW;
 
   /** Runs `write` and closes the editor if it succeeds. A second press while it runs does nothing. */
   async function closeAfter(write: () => Promise<boolean>) {
@@ -71,6 +71,11 @@ export function NoteEditor({ target }: { target: Target }) {
   function discardChanges() {
     changeBody(note?.body ?? '');
     showSnackbar({ message: 'Changes discarded', action: { label: 'Undo', onPress: () => changeBody(body) } });
+  }
+
+  /** Closes the editor too: one left in the stack would hold stale text if the note were edited above it. */
+  function openTarget() {
+    router.dismissTo(getTargetHref(target));
   }
 
   if (description.excerpt === null && !initialVersion) return <NotFoundScreen />;
@@ -102,7 +107,7 @@ export function NoteEditor({ target }: { target: Target }) {
       >
         <View style={[SCREEN_COLUMN, styles.fill]}>
           {hasTargetRow && (
-            <ListRow disabled={description.excerpt === null} onPress={() => router.push(getTargetHref(target))}>
+            <ListRow onPress={openTarget}>
               <TargetSummary description={description} lineCount={1} />
             </ListRow>
           )}

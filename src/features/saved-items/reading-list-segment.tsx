@@ -17,7 +17,7 @@ import { useRemoveWithUndo } from './use-remove-with-undo';
 
 const EMPTY_STATE = {
   icon: ListPlus,
-  message: 'Tap the list under any passage, or beside a chapter in a table of contents, to read it later.',
+  message: 'Tap the list under any passage or beside any chapter to read it later.',
 };
 
 export function ReadingListSegment({ items }: { items: ItemsByKey<ReadingListItem> }) {

@@ -1,5 +1,5 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { memo, type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
+import { memo, type ReactNode, useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { type NativeScrollEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams, type SortableGridRenderItem } from 'react-native-sortables';
@@ -14,8 +14,10 @@ import type { ReadingListEntry } from './saved-entries';
 import { LIST_BOTTOM_PADDING } from './segment-list';
 
 const TYPICAL_ROW_HEIGHT = 96;
+/** How many screenfuls of rows are kept mounted below the viewport, which is as far as one drag reaches. */
+const LOOKAHEAD_PAGE_COUNT = 3;
 
-/** The sortable grid is not virtualized, so it gets one screenful of rows at first, and another as its end nears. */
+/** The sortable grid is not virtualized, so its first render has one screenful of rows, and more follow as it scrolls. */
 export function SortableReadingList({ entries, header }: { entries: ReadingListEntry[]; header: ReactNode }) {
   const { readingList } = useUserData();
   const { haptics } = useServices();
@@ -23,14 +25,18 @@ export function SortableReadingList({ entries, header }: { entries: ReadingListE
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const isDraggingRef = useRef(false);
   const pageSize = Math.ceil(useWindowDimensions().height / TYPICAL_ROW_HEIGHT);
-  const [rowCount, setRowCount] = useState(pageSize);
+  const lookaheadRowCount = LOOKAHEAD_PAGE_COUNT * pageSize;
+  const [targetRowCount, setTargetRowCount] = useState(pageSize + lookaheadRowCount);
+  const rowCount = useDeferredValue(targetRowCount, pageSize);
   // The grid keeps the dropped order itself, so only a new key returns it to the stored order.
   const [failedMoveCount, setFailedMoveCount] = useState(0);
-  const mountedEntries = useMemo(() => entries.slice(0, Math.max(rowCount, pageSize)), [entries, pageSize, rowCount]);
+  const mountedEntries = useMemo(() => entries.slice(0, rowCount), [entries, rowCount]);
 
   function mountRowsNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
-    const isNearEnd = contentOffset.y + 3 * layoutMeasurement.height > contentSize.height;
-    if (isNearEnd && !isDraggingRef.current) setRowCount(mountedEntries.length + pageSize);
+    const isNearEnd = contentOffset.y + (LOOKAHEAD_PAGE_COUNT + 1) * layoutMeasurement.height > contentSize.height;
+    // New data would reset the order of a drag in progress.
+    if (isNearEnd && !isDraggingRef.current)
+      setTargetRowCount((count) => Math.max(count, mountedEntries.length + pageSize));
   }
 
   const movePassage = useCallback(
@@ -51,6 +57,7 @@ export function SortableReadingList({ entries, header }: { entries: ReadingListE
 
   function endDrag({ data, fromIndex, toIndex }: SortableGridDragEndParams<ReadingListEntry>) {
     isDraggingRef.current = false;
+    setTargetRowCount((count) => Math.max(count, toIndex + lookaheadRowCount));
     const entry = data[toIndex];
     if (entry && fromIndex !== toIndex) movePassage(entry.target.targetId, toIndex);
   }
