@@ -1,0 +1,126 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { flushUpdates, press, renderApp } from '../../../test/render-app';
+import { renderWithSavedItems } from '../../../test/render-with-saved-items';
+import { createBookmark, createExportData, createNote } from '../../../test/saved-item-factories';
+import { type ExportData, formatExport } from '../../domain/saved-items/export-format';
+
+const createExportText = (data: Partial<ExportData>) => formatExport(createExportData(data), new Date());
+
+async function pickFile(text: string | undefined, localData: Partial<ExportData> = {}) {
+  const app = await renderWithSavedItems('/settings', localData);
+  app.services.fileTransfer.textToPick = text;
+  await press(/^Import data/);
+  return app;
+}
+
+describe('export', () => {
+  it('shares a dated JSON file', async () => {
+    const bookmarks = [createBookmark({ targetId: 'savoy.1' })];
+    const { services } = await renderWithSavedItems('/settings', { bookmarks });
+
+    await press(/^Export data/);
+
+    const [file] = services.fileTransfer.sharedFiles;
+    expect(file?.name).toBe('confessions-export-2027-01-13.json');
+    expect(JSON.parse(file!.text)).toMatchObject({ version: 1, bookmarks });
+  });
+
+  it('says when sharing fails', async () => {
+    const { services } = await renderApp('/settings');
+    services.fileTransfer.shareError = new Error('Failed to share the file');
+
+    await press(/^Export data/);
+
+    expect(screen.getByText('Export failed, try again')).toBeVisible();
+  });
+
+  it('shares the notes in library order, with full citations', async () => {
+    const notes = [
+      createNote({ targetType: 'verse', targetId: 'GEN.1.1' }),
+      createNote({ targetId: 'canons.1.r1' }),
+      createNote({ targetId: 'catechism.2' }),
+    ];
+    const { services } = await renderWithSavedItems('/settings', { notes });
+
+    await press(/^Export notes/);
+
+    expect(services.fileTransfer.sharedFiles[0]?.text.match(/^## .*/gm)).toEqual([
+      expect.stringMatching(/Catechism 2$/),
+      expect.stringContaining('(Rejection of errors)'),
+      '## Genesis 1:1',
+    ]);
+  });
+
+  it('says when there are no notes to export', async () => {
+    await renderApp('/settings');
+
+    await press(/^Export notes/);
+
+    expect(screen.getByText('You have no saved notes yet')).toBeVisible();
+  });
+});
+
+describe('import', () => {
+  it('previews the changes without writing them', async () => {
+    const notes = [createNote({ body: 'Theirs' }), createNote({ targetId: 'catechism.2' })];
+
+    const { userData } = await pickFile(createExportText({ notes }), { notes: [createNote({ body: 'Mine' })] });
+
+    expect(screen.getByText('1 new, 1 extended')).toBeVisible();
+    expect((await userData.exports.readExportData()).notes).toMatchObject([{ body: 'Mine' }]);
+  });
+
+  it('writes the changes on confirmation', async () => {
+    const bookmarks = [createBookmark()];
+    const { userData } = await pickFile(createExportText({ bookmarks }));
+
+    await press('Import');
+
+    expect(screen.getByText('Import complete')).toBeVisible();
+    expect((await userData.exports.readExportData()).bookmarks).toEqual(bookmarks);
+  });
+
+  it('names a note that would pass the limit', async () => {
+    await pickFile(createExportText({ notes: [createNote({ body: 'x'.repeat(10_000) })] }), { notes: [createNote()] });
+
+    expect(screen.getByText(/yours stays as it is: Sample Catechism 1/)).toBeVisible();
+  });
+
+  it('turns an imported reminder off without permission', async () => {
+    const settings = { ...createExportData().settings, reminderOn: true, newPerDay: 20 };
+    const { userData } = await pickFile(createExportText({ settings }));
+
+    await press('Import');
+
+    expect(userData.settings.getValue()).toMatchObject({ reminderOn: false, newPerDay: 20 });
+  });
+
+  it('can be tried again after a failed write', async () => {
+    const { services } = await pickFile(createExportText({ bookmarks: [createBookmark()] }));
+    services.userDataStorage.setReadOnly(true);
+    await press('Import');
+    services.userDataStorage.setReadOnly(false);
+
+    // The sheet shows the snackbar above the screen's own copy.
+    fireEvent.press(screen.getAllByRole('button', { name: 'Try again' })[0]!);
+    await flushUpdates();
+
+    expect(screen.getByText('Import complete')).toBeVisible();
+  });
+
+  it.each([
+    ['is not an export', () => 'Sermon outline', /not an export from this app/],
+    ['is over the size limit', () => ' '.repeat(50_000_001), /larger than the 50 MB/],
+  ])('names the cause when the file %s', async (_, createText, expectedMessage) => {
+    await pickFile(createText());
+
+    expect(screen.getByText(expectedMessage)).toBeVisible();
+  });
+
+  it('shows nothing when the picker is cancelled', async () => {
+    await pickFile(undefined);
+
+    expect(screen.queryByRole('heading', { name: 'Import data' })).toBeNull();
+  });
+});
