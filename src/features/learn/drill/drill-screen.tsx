@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useContent } from '../../../content/content-context';
 import { getDrillEvidence, listDrillCandidates } from '../../../content/drill-queries';
 import { listTopics } from '../../../content/topic-queries';
-import { createDrillRound, type DrillItem } from '../../../domain/learn/drill';
+import { createDrillRound } from '../../../domain/learn/drill';
 import { useServices } from '../../../services/services-context';
 import { SessionHeader } from '../session/session-header';
 import { DrillQuestion } from './drill-question';
@@ -23,17 +23,15 @@ export function DrillScreen() {
   /** Whether each finished item was answered correctly. */
   const [results, setResults] = useState<boolean[]>([]);
 
-  function startRound(roundItems: DrillItem[]) {
-    setItems(roundItems);
+  function startRound() {
+    setItems(createRound());
     setResults([]);
   }
 
   const item = items[results.length];
   if (!item) {
     const missedItems = items.filter((_, index) => !results[index]);
-    return (
-      <DrillSummary itemCount={items.length} missedItems={missedItems} onNewRound={() => startRound(createRound())} />
-    );
+    return <DrillSummary itemCount={items.length} missedItems={missedItems} onNewRound={startRound} />;
   }
   return (
     <DrillQuestion

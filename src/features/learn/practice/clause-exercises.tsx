@@ -14,7 +14,7 @@ export function ClausesExercise(exercise: ExerciseProps) {
     <RecitationScreen
       exercise={exercise}
       isAnswerShown={reveal.isComplete}
-      isFollowingEnd={reveal.isPartial}
+      isFollowingEnd={reveal.isStepwise}
       cue={<RevealedAnswer reveal={reveal} />}
       cueButtons={
         <>

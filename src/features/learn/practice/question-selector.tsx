@@ -8,6 +8,7 @@ import { Text } from '../../../ui/text';
 import { NumberPicker } from './number-picker';
 import type { usePracticeSetup } from './use-practice-setup';
 
+const MAX_PREVIEW_COUNT = 3;
 const SCOPE_OPTIONS = [
   { value: 'thisWeek', label: 'This week' },
   { value: 'section', label: 'Lord’s Day' },
@@ -18,7 +19,8 @@ const SCOPE_OPTIONS = [
 export function QuestionSelector({ form }: { form: ReturnType<typeof usePracticeSetup> }) {
   const { setup, document, sections, section, selectedPassages, updateSetup } = form;
   const summary = [section?.label, formatCount(selectedPassages.length, 'question')].filter(Boolean).join(' · ');
-  const previewPassages = selectedPassages.filter((_, index) => index === 0 || index === selectedPassages.length - 1);
+  const previewPassages = selectedPassages.slice(0, MAX_PREVIEW_COUNT);
+  const remainingCount = selectedPassages.length - previewPassages.length;
 
   return (
     <Card style={styles.card}>
@@ -60,11 +62,12 @@ export function QuestionSelector({ form }: { form: ReturnType<typeof usePractice
             <Text variant="captionBold" color="textSecondary" style={styles.label}>
               {passage.label}
             </Text>
-            <Text variant="excerpt" numberOfLines={2} style={styles.title}>
+            <Text variant="excerpt" numberOfLines={1} style={styles.title}>
               {passage.title}
             </Text>
           </View>
         ))}
+        {remainingCount > 0 && <Text variant="caption" color="textSecondary">{`and ${remainingCount} more`}</Text>}
       </View>
     </Card>
   );

@@ -56,7 +56,7 @@ export function ReviewCard({ header, cardState, now, onGrade }: ReviewCardProps)
 
   return (
     <Screen header={header} footer={footer}>
-      <CardPage isFollowingEnd={reveal.isPartial}>
+      <CardPage isFollowingEnd={reveal.isStepwise}>
         <QuestionHeading passage={passage} />
         <RevealedAnswer reveal={reveal} />
         {reveal.isComplete && <AnswerLinks passageId={passage.id} />}

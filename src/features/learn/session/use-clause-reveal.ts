@@ -5,8 +5,8 @@ import { splitClauses } from '../../../domain/text/split-clauses';
 
 export interface ClauseReveal {
   revealedText: string;
-  /** Some clauses are revealed, and some are not. */
-  isPartial: boolean;
+  /** Whether the latest reveal was of one clause, which should then be scrolled into view. */
+  isStepwise: boolean;
   isComplete: boolean;
   revealClause: () => void;
   revealAll: () => void;
@@ -15,17 +15,17 @@ export interface ClauseReveal {
 /** Reveals `answer` from its start, and reads each newly revealed clause to a screen reader. */
 export function useClauseReveal(answer: string): ClauseReveal {
   const clauses = useMemo(() => splitClauses(answer), [answer]);
-  const [revealedCount, setRevealedCount] = useState(0);
+  const [{ revealedCount, isStepwise }, setProgress] = useState({ revealedCount: 0, isStepwise: false });
   const nextClause = clauses[revealedCount];
   return {
     revealedText: answer.slice(0, clauses[revealedCount - 1]?.end ?? 0),
-    isPartial: revealedCount > 0 && nextClause !== undefined,
+    isStepwise,
     isComplete: !nextClause,
     revealClause() {
       if (!nextClause) return;
       AccessibilityInfo.announceForAccessibility(answer.slice(nextClause.start, nextClause.end));
-      setRevealedCount(revealedCount + 1);
+      setProgress({ revealedCount: revealedCount + 1, isStepwise: true });
     },
-    revealAll: () => setRevealedCount(clauses.length),
+    revealAll: () => setProgress({ revealedCount: clauses.length, isStepwise: false }),
   };
 }

@@ -1,0 +1,79 @@
+import * as ExpoNotifications from 'expo-notifications';
+
+import { createNotifications } from './create-notifications';
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5 },
+  PermissionStatus: { GRANTED: 'granted' },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+const expo = jest.mocked(ExpoNotifications);
+const REMINDER = { time: new Date(2027, 0, 14, 8), title: 'Title', body: 'Body' };
+const getCallOrder = (mock: { mock: { invocationCallOrder: number[] } }) => mock.mock.invocationCallOrder[0]!;
+
+beforeEach(() => Object.values(expo).forEach((value) => jest.isMockFunction(value) && value.mockReset()));
+
+it('creates the Android channel before it requests permission', async () => {
+  expo.requestPermissionsAsync.mockResolvedValue({ status: 'granted' } as never);
+
+  await createNotifications().requestPermission();
+
+  expect(getCallOrder(expo.setNotificationChannelAsync)).toBeLessThan(getCallOrder(expo.requestPermissionsAsync));
+});
+
+it.each([
+  { status: 'granted', granted: true, expected: true },
+  { status: 'denied', granted: true, expected: false },
+  { status: 'undetermined', granted: false, expected: false },
+])('reads the status $status as $expected', async ({ expected, ...response }) => {
+  expo.getPermissionsAsync.mockResolvedValue(response as never);
+
+  expect(await createNotifications().hasPermission()).toBe(expected);
+});
+
+it('schedules a reminder with a one-off date trigger on its channel', async () => {
+  await createNotifications().replaceReminders([REMINDER]);
+
+  const [channelId] = expo.setNotificationChannelAsync.mock.calls[0]!;
+  expect(expo.scheduleNotificationAsync).toHaveBeenCalledWith({
+    content: { title: 'Title', body: 'Body', sound: true },
+    trigger: { type: 'date', date: REMINDER.time, channelId },
+  });
+});
+
+it('cancels the pending reminders before it schedules new ones', async () => {
+  await createNotifications().replaceReminders([REMINDER]);
+
+  expect(getCallOrder(expo.cancelAllScheduledNotificationsAsync)).toBeLessThan(
+    getCallOrder(expo.scheduleNotificationAsync),
+  );
+});
+
+it('reports the tap that launched the app, and clears it', () => {
+  expo.getLastNotificationResponse.mockReturnValue({} as never);
+  const listener = jest.fn();
+
+  createNotifications().subscribeToTaps(listener);
+
+  expect(listener).toHaveBeenCalledTimes(1);
+  expect(expo.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+it('reports a tap while the app is running', () => {
+  const listener = jest.fn();
+  createNotifications().subscribeToTaps(listener);
+
+  expo.addNotificationResponseReceivedListener.mock.calls[0]![0]({} as never);
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
