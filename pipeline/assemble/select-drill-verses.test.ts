@@ -1,5 +1,5 @@
-import { assembleSampleLibrary } from '../../test/assemble-sample-library';
 import { encodeVerseKey } from '../../src/domain/scripture/verse-key';
+import { assembleSampleLibrary } from '../../test/assemble-sample-library';
 import { selectDrillVerses } from './select-drill-verses';
 
 const drillVerses = selectDrillVerses(assembleSampleLibrary());
