@@ -14,7 +14,7 @@ const CELL_PATH = 'm2 0h6q2 0 2 2v6q0 2-2 2h-6q-2 0-2-2v-6q0-2 2-2z';
 
 const LEGEND: { maturity: CardMaturity; label: string; opacity: number }[] = [
   { maturity: 'mature', label: 'Known', opacity: 1 },
-  { maturity: 'young', label: 'Learning', opacity: 0.45 },
+  { maturity: 'young', label: 'Learning', opacity: 0.55 },
   { maturity: 'new', label: 'Not started', opacity: 1 },
 ];
 

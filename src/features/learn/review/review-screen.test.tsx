@@ -27,6 +27,15 @@ it('reveals one clause for a hint', async () => {
   expect(screen.getByText('God made the heavens and the earth, …')).toBeVisible();
 });
 
+it('offers the audio and the proofs with the answer', async () => {
+  await renderApp('/review');
+
+  await pressButtons('Show answer');
+
+  expect(screen.getByRole('button', { name: 'Listen' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Hebrews 11:3' })).toBeVisible();
+});
+
 it('shows the next interval on each grade button', async () => {
   await renderOneDueCard();
 

@@ -7,6 +7,7 @@ import { listProofs } from '../../../content/passage-queries';
 import { formatReference, formatShortReference } from '../../../domain/scripture/reference';
 import { Chip, ChipGroup } from '../../../ui/chip';
 import { getPassageHref, getVerseHref } from '../../../ui/navigation/hrefs';
+import { ListenChip } from '../../audio';
 
 const MAX_REFERENCE_COUNT = 5;
 
@@ -20,6 +21,7 @@ export function AnswerLinks({ passageId }: { passageId: string }) {
   const shownReferences = references.filter((cited) => !cited.isSuspectedMisprint).slice(0, MAX_REFERENCE_COUNT);
   return (
     <ChipGroup>
+      <ListenChip passageId={passageId} />
       {shownReferences.map((reference, index) => (
         <Chip
           key={index}
