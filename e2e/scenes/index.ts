@@ -1,5 +1,6 @@
 import { AUDIO_SCENES } from './audio-scenes';
+import { LEARN_SCENES } from './learn-scenes';
 import { READING_SCENES } from './reading-scenes';
 import { TOPICS_SCENES } from './topics-scenes';
 
-export const SCENES = [...READING_SCENES, ...AUDIO_SCENES, ...TOPICS_SCENES];
+export const SCENES = [...READING_SCENES, ...LEARN_SCENES, ...AUDIO_SCENES, ...TOPICS_SCENES];

@@ -45,9 +45,9 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  track: { flexDirection: 'row', borderRadius: 13, backgroundColor: colors.surfaceVariant },
-  target: { flexGrow: 1, flexShrink: 1, padding: 3 },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 10, borderRadius: 10 },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: 13, backgroundColor: colors.surfaceVariant },
+  target: { flexGrow: 1, flexShrink: 1, minWidth: 52, padding: 3 },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 4, borderRadius: 10 },
   selectedSegment: { backgroundColor: colors.surfaceRaised, boxShadow: `0 1px 2px ${colors.scrim}` },
   label: { fontFamily: FONTS.sansBold, textAlign: 'center' },
 }));
