@@ -32,6 +32,15 @@ test('swipes to the next document of a topic without opening a passage', async (
   await expect(page).toHaveURL('/topic/justification');
 });
 
+test('opens a passage of a picked document in the Reader', async ({ page }) => {
+  await page.goto('/topic/justification');
+  await press(page, /^Shorter/, 'tab');
+
+  await press(page, /^Q\. 33 /);
+
+  await expect(page).toHaveURL('/passage/wsc.33');
+});
+
 test('shows several documents of a topic side by side on a tablet', async ({ page }) => {
   await page.setViewportSize({ width: 1024, height: 1366 });
 

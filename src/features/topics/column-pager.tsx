@@ -13,11 +13,17 @@ const SNAP_ANIMATION = { duration: ANIMATION_DURATION_MS, easing: Easing.out(Eas
 /** The share of a column's width that a swipe must cover to turn to the next one. */
 const COMMIT_FRACTION = 0.25;
 
+export interface ColumnState {
+  /** A column that is out of view must keep its controls out of the tab order. */
+  isVisible: boolean;
+  /** A press while the columns are moving belongs to the swipe, and must be ignored. */
+  isPagerAtRest: () => boolean;
+}
+
 interface ColumnPagerProps {
   layout: PagerLayout;
   onSelect: (index: number) => void;
-  /** A column that is out of view must keep its controls out of the tab order. */
-  renderColumn: (index: number, isVisible: boolean) => ReactNode;
+  renderColumn: (index: number, state: ColumnState) => ReactNode;
 }
 
 /** A row of cards that snaps to whole columns. Only the columns in view and their two neighbors have content. */
@@ -32,6 +38,7 @@ export function ColumnPager({ layout, onSelect, renderColumn }: ColumnPagerProps
   const position = useSharedValue(firstVisibleIndex);
   const dragStartPosition = useSharedValue(0);
   useEffect(() => position.set(withTiming(firstVisibleIndex, SNAP_ANIMATION)), [position, firstVisibleIndex]);
+  const isPagerAtRest = () => Number.isInteger(position.get());
 
   const pan = createPagingGesture()
     .withTestId('column-swipe')
@@ -68,7 +75,7 @@ export function ColumnPager({ layout, onSelect, renderColumn }: ColumnPagerProps
             const distance = getDistanceFromViewport(index, layout);
             return (
               <Card key={index} aria-hidden={distance > 0} style={[styles.column, { width: columnWidth }]}>
-                {distance <= maxMountedDistance && renderColumn(index, distance === 0)}
+                {distance <= maxMountedDistance && renderColumn(index, { isVisible: distance === 0, isPagerAtRest })}
               </Card>
             );
           })}

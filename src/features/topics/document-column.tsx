@@ -11,10 +11,16 @@ import { Heading, Text } from '../../ui/text';
 import { createStylesHook } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/touchable';
 import { RejectionLabel } from '../../ui/warning-label';
+import type { ColumnState } from './column-pager';
 
 /** One document's passages on a topic, in full. */
-export function DocumentColumn({ column, isVisible }: { column: TopicColumn; isVisible: boolean }) {
+export function DocumentColumn({ column, isVisible, isPagerAtRest }: ColumnState & { column: TopicColumn }) {
   const styles = useStyles();
+
+  function openPassage(passageId: string) {
+    if (isPagerAtRest()) router.push(getPassageHref(passageId));
+  }
+
   return (
     <FlashList
       data={column.passages}
@@ -24,7 +30,7 @@ export function DocumentColumn({ column, isVisible }: { column: TopicColumn; isV
       renderItem={({ item, index }) => (
         <Touchable
           tabIndex={isVisible ? 0 : -1}
-          onPress={() => router.push(getPassageHref(item.id))}
+          onPress={() => openPassage(item.id)}
           style={[styles.passage, index > 0 && styles.passageRule]}
         >
           <PassageContent passage={item} />

@@ -16,7 +16,7 @@ import { ScreenHeader } from '../../ui/screen-header';
 import { useReportFailure } from '../../ui/snackbar';
 import { Heading, Text } from '../../ui/text';
 import { SCREEN_MARGIN } from '../../ui/theme/layout';
-import { ColumnPager } from './column-pager';
+import { ColumnPager, type ColumnState } from './column-pager';
 import { ColumnPicker } from './column-picker';
 import { DocumentColumn } from './document-column';
 import { TopicToolbar } from './topic-toolbar';
@@ -56,10 +56,10 @@ function TopicCompareView({ topic }: { topic: Topic }) {
     reportFailure(textSharing.shareText(formatTopicText(topic, comparison)), 'Couldn’t share, try again');
   }
 
-  function renderColumn(index: number, isVisible: boolean) {
+  function renderColumn(index: number, state: ColumnState) {
     const column = columns[index];
-    if (!column) return <UnlinkedDocumentsColumn documents={unlinkedDocuments} isVisible={isVisible} />;
-    return <DocumentColumn column={column} isVisible={isVisible} />;
+    if (!column) return <UnlinkedDocumentsColumn documents={unlinkedDocuments} isVisible={state.isVisible} />;
+    return <DocumentColumn column={column} {...state} />;
   }
 
   return (
