@@ -3,6 +3,7 @@ const FIELDS = [
   { name: 'title', weight: 3, lengthEffect: 0.5 },
   { name: 'heading', weight: 2, lengthEffect: 0.3 },
   { name: 'sectionTitle', weight: 1, lengthEffect: 0.7 },
+  { name: 'documentName', weight: 1, lengthEffect: 0 },
   { name: 'body', weight: 1, lengthEffect: 0.5 },
 ] as const;
 

@@ -4,6 +4,7 @@ import { type CitationName, normalizeCitationText } from '../../src/domain/searc
 import { encodePostings } from '../../src/domain/search/search-index';
 import { listTerms } from '../../src/domain/search/tokenize-text';
 import { BASE_WORDS } from '../../src/domain/search/word-forms';
+import { REJECTION_HEADING_PREFIX } from '../assemble/assemble-topic-links';
 import type { Library } from '../assemble/library';
 import type { FieldName, IndexedPassage } from '../index/get-term-frequencies';
 import { indexConcepts } from '../index/index-concepts';
@@ -47,7 +48,10 @@ type PassageTextRow = Record<FieldName, string | null> & { ordinal: number; id: 
 export function writeSearchTables(database: Database, library: Library): void {
   const rows = database
     .prepare<[], PassageTextRow>(
-      'SELECT ordinal, id, isRejection, title, editorialHeading AS heading, sectionTitle, body FROM passages ORDER BY 1',
+      `SELECT ordinal, passages.id, isRejection, title, sectionTitle, body,
+         replace(editorialHeading, '${REJECTION_HEADING_PREFIX}', '') AS heading,
+         concat_ws(' ', json ->> 'abbreviation', json ->> iif(json ->> 'kind' = 'creed', 'name', 'shortName')) AS documentName
+       FROM passages JOIN documents ON documents.id = documentId ORDER BY ordinal`,
     )
     .all();
   const passages = rows.map(createIndexedPassage);
@@ -80,6 +84,7 @@ function createIndexedPassage({ ordinal, isRejection, ...row }: PassageTextRow):
     title: listTerms(row.title ?? ''),
     heading: listTerms(row.heading ?? ''),
     sectionTitle: listTerms(row.sectionTitle ?? ''),
+    documentName: listTerms(row.documentName ?? ''),
     body: listTerms(row.body ?? ''),
   };
   return { ordinal, isRejection: isRejection === 1, terms };

@@ -14,6 +14,7 @@ import {
 
 /** A text with more unknown words than this is not a misspelled query, and correcting them all would be slow. */
 const MAX_CORRECTION_COUNT = 3;
+const MIN_SENTENCE_WORD_COUNT = 4;
 
 export interface ResolvedQuery {
   query: SearchQuery;
@@ -33,7 +34,8 @@ export function resolveQuery(database: SqlDatabase, text: string): ResolvedQuery
     if (!typedKeywords.includes(token)) return token;
     const completions = token.isPrefix ? listCompletionTerms(database, token.word) : [];
     if (!unknownWords.includes(token.word)) return { ...token, completions };
-    return completions[0] ? { ...token, term: completions[0], completions } : correctToken(database, token);
+    if (completions[0]) return { ...token, term: completions[0], completions };
+    return isCorrectable(token, typedQuery) ? correctToken(database, token) : token;
   });
   const query = { ...typedQuery, tokens };
   const terms = listKeywords(query).flatMap(({ term, completions }) => [term, ...completions]);
@@ -46,9 +48,14 @@ export function getMatchPattern(database: SqlDatabase, text: string): MatchPatte
   return createMatchPattern(query, indexedTerms);
 }
 
+/** A short unknown word in a sentence is more often a modern word, such as "talk", than a misspelling. */
+function isCorrectable({ word, term }: QueryToken, { tokens }: SearchQuery): boolean {
+  const minLength = MIN_CORRECTED_WORD_LENGTH + (tokens.length >= MIN_SENTENCE_WORD_COUNT ? 1 : 0);
+  return word.length >= minLength && !/\d/.test(word) && !isStopTerm(term);
+}
+
 function correctToken(database: SqlDatabase, token: QueryToken): QueryToken {
   const { word, term, isPrefix } = token;
-  if (word.length < MIN_CORRECTED_WORD_LENGTH || /\d/.test(word) || isStopTerm(term)) return token;
   // "Pardons" is spelled correctly even if the documents have only "pardoneth".
   if (isInflectedWord(word) && getIndexedTerms(database, [term]).has(term)) return token;
 

@@ -1,5 +1,6 @@
 import { getQuestionType } from './question-type';
 import { listKeywords, listQuotedPhrases, type QueryToken, type SearchQuery } from './search-query';
+import { isStopTerm } from './tokenize-text';
 
 /** An FTS5 match expression, and what a passage gains by matching it. */
 export interface PhraseRule {
@@ -15,19 +16,21 @@ const BOOSTS = {
   phrase: 1,
   /** Added for a phrase of `LONG_PHRASE_LENGTH` words, which rarely occurs by chance. */
   longPhrase: 1.5,
+  partialPhrase: 0.7,
   phraseInTitle: 0.3,
-  titleStart: 0.3,
+  titleStart: 0.6,
   /** For a question that opens with the query's first word, such as "why". */
-  questionWord: 0.15,
+  questionWord: 0.25,
   /** Shared among the pairs of neighboring keywords. */
   keywordPairs: 0.5,
   nearKeywords: 0.25,
 };
 const LONG_PHRASE_LENGTH = 3;
+const PARTIAL_PHRASE_LENGTH = 4;
 /** The number of other words that may lie among keywords that count as near, for each keyword. */
 const NEAR_DISTANCE_PER_KEYWORD = 3;
 /** Longer queries are selective enough without the rules that grow with their length. */
-const MAX_PAIR_COUNT = 8;
+const MAX_WINDOW_COUNT = 8;
 
 /** Returns the rules that rank words in the order typed above the same words scattered. */
 export function createPhraseRules(query: SearchQuery): PhraseRule[] {
@@ -43,10 +46,19 @@ export function createPhraseRules(query: SearchQuery): PhraseRule[] {
     ...quotationRules,
     createOptionalRule(phrase, BOOSTS.phrase + (query.tokens.length >= LONG_PHRASE_LENGTH ? BOOSTS.longPhrase : 0)),
     createOptionalRule(`title: ${phrase}`, BOOSTS.phraseInTitle),
-    createOptionalRule(`title: ^${phrase}`, BOOSTS.titleStart),
+    createOptionalRule(`title: ^${formatOpenPhrase(query.tokens)}`, BOOSTS.titleStart),
+    ...createPartialPhraseRules(query.tokens),
     ...createQuestionRules(query.tokens),
-    ...createProximityRules(listKeywords(query).slice(0, MAX_PAIR_COUNT + 1)),
+    ...createProximityRules(listKeywords(query)),
   ];
+}
+
+/** A quotation from memory is rarely exact from end to end. */
+function createPartialPhraseRules(tokens: QueryToken[]): PhraseRule[] {
+  if (tokens.length <= PARTIAL_PHRASE_LENGTH) return [];
+  return listWindows(tokens, PARTIAL_PHRASE_LENGTH)
+    .filter((phrase) => phrase.filter((token) => !isStopTerm(token.term)).length >= 2)
+    .map((phrase) => createOptionalRule(`body: ${formatPhrase(phrase)}`, BOOSTS.partialPhrase));
 }
 
 function createQuestionRules([firstToken]: QueryToken[]): PhraseRule[] {
@@ -56,11 +68,17 @@ function createQuestionRules([firstToken]: QueryToken[]): PhraseRule[] {
 
 function createProximityRules(keywords: QueryToken[]): PhraseRule[] {
   if (keywords.length < 2) return [];
-  const pairs = keywords.slice(1).map((_, index) => keywords.slice(index, index + 2));
+  const pairs = listWindows(keywords, 2);
   return [
     ...pairs.map((pair) => createOptionalRule(formatNearGroup(pair, 2), BOOSTS.keywordPairs / pairs.length)),
     createOptionalRule(formatNearGroup(keywords, NEAR_DISTANCE_PER_KEYWORD * keywords.length), BOOSTS.nearKeywords),
   ];
+}
+
+/** Returns the first runs of `length` neighboring tokens. */
+function listWindows(tokens: QueryToken[], length: number): QueryToken[][] {
+  const windowCount = Math.min(MAX_WINDOW_COUNT, tokens.length - length + 1);
+  return Array.from({ length: windowCount }, (_, index) => tokens.slice(index, index + length));
 }
 
 function createOptionalRule(expression: string, boost: number): PhraseRule {
@@ -69,6 +87,12 @@ function createOptionalRule(expression: string, boost: number): PhraseRule {
 
 function formatPhrase(tokens: QueryToken[]): string {
   return tokens.map(formatToken).join(' + ');
+}
+
+/** Lets a last word that is complete in itself continue: "what is just" opens "What is justification?". */
+function formatOpenPhrase(tokens: QueryToken[]): string {
+  const phrase = formatPhrase(tokens);
+  return tokens.at(-1)?.isPrefix && !phrase.endsWith('*') ? `${phrase}*` : phrase;
 }
 
 function formatNearGroup(tokens: QueryToken[], distance: number): string {

@@ -81,9 +81,13 @@ function mergePostings({ term, completions }: QueryToken, indexedTerms: SearchEv
 
   const postingsByOrdinal = new Map(postings.map((posting) => [posting.ordinal, posting]));
   for (const otherTerm of otherTerms) {
-    for (const { ordinal, weight } of indexedTerms.get(otherTerm)?.postings ?? []) {
+    for (const { ordinal, weight, titleShare } of indexedTerms.get(otherTerm)?.postings ?? []) {
       if (postingsByOrdinal.has(ordinal)) continue;
-      postingsByOrdinal.set(ordinal, { ordinal, weight: weight * COMPLETION_WEIGHT, titleShare: 0 });
+      postingsByOrdinal.set(ordinal, {
+        ordinal,
+        weight: weight * COMPLETION_WEIGHT,
+        titleShare: titleShare * COMPLETION_WEIGHT,
+      });
     }
   }
   return [...postingsByOrdinal.values()];

@@ -1,8 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type Href, router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useLayoutEffect, useMemo, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { memo, useMemo } from 'react';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
 import { searchLibrary } from '../../content/search/search-library';
@@ -14,6 +13,9 @@ import { ResultRow } from './result-row';
 import { ResultsHeader } from './results-header';
 import { useRecordSearch } from './use-record-search';
 
+const INITIAL_ROW_COUNT = 6;
+const RENDERED_SCREEN_COUNT = 7;
+
 interface SearchResultsProps {
   text: string;
   documentId: string | null;
@@ -24,8 +26,6 @@ export const SearchResults = memo(function SearchResults({ text, documentId, onC
   const content = useContent();
   const outcome = useMemo(() => searchLibrary(content, text, documentId), [content, text, documentId]);
   const recordSearch = useRecordSearch();
-  const listRef = useRef<FlashListRef<string>>(null);
-  useLayoutEffect(() => listRef.current?.scrollToTop({ animated: false }), [outcome]);
 
   function openResult(href: Href) {
     Keyboard.dismiss();
@@ -50,9 +50,13 @@ export const SearchResults = memo(function SearchResults({ text, documentId, onC
   );
 
   return (
-    <FlashList
-      ref={listRef}
+    <FlatList
+      // Each search is a new list, which starts at the top and renders one screenful before the next keystroke.
+      key={`${documentId} ${text}`}
       data={outcome.passageIds}
+      keyExtractor={(passageId) => passageId}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={RENDERED_SCREEN_COUNT}
       renderItem={({ item: passageId }) => (
         <View style={SCREEN_COLUMN}>
           <ResultRow
@@ -66,7 +70,6 @@ export const SearchResults = memo(function SearchResults({ text, documentId, onC
         <ResultsHeader outcome={outcome} isTruncated={text.length > MAX_QUERY_LENGTH} onOpen={openResult} />
       }
       ListEmptyComponent={isFilterHidingResults || !isAnswered ? noMatchesView : null}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={styles.list}

@@ -1,0 +1,127 @@
+import { array, assert, constantFrom, oneof, property, string } from 'fast-check';
+
+import { openSqlDatabase } from '../../../test/open-sql-database';
+import { formatReferenceId } from '../../domain/scripture/reference';
+import { createSnippet } from '../../domain/search/create-snippet';
+import { loadContent } from '../content';
+import { searchLibrary } from './search-library';
+
+const content = loadContent(openSqlDatabase());
+const search = (text: string, documentId: string | null = null) => searchLibrary(content, text, documentId);
+const listShortcutIds = (text: string, documentId?: string) =>
+  search(text, documentId).shortcuts.map((shortcut) => {
+    if (shortcut.type === 'verse') return formatReferenceId(shortcut.reference);
+    if (shortcut.type === 'passage') return shortcut.passage.id;
+    return shortcut.type === 'document' ? shortcut.document.id : shortcut.topic.id;
+  });
+
+describe('verses', () => {
+  it.each([
+    ['Rom 8:28', ['ROM.8.28']],
+    ['rom 8 v 28', ['ROM.8.28']],
+    ['Rom 8:', ['ROM.8']],
+    ['Rom. 8:28–30', ['ROM.8.28-ROM.8.30']],
+    ['John 3:16, 18', ['JHN.3.16', 'JHN.3.18']],
+    ['Psalm xxiii', ['PSA.23']],
+    ['Jn iii 16', ['JHN.3.16']],
+    ['Rom. iii. 23; vi. 23', ['ROM.3.23', 'ROM.6.23']],
+    ['I Cor. x. 31; II Tim. iii. 16', ['1CO.10.31', '2TI.3.16']],
+    ['Apoc. 1:5', ['REV.1.5']],
+    ['Jude 20', ['JUD.1.20']],
+  ])('opens "%s"', (text, expectedIds) => {
+    expect(listShortcutIds(text)).toEqual(expectedIds);
+  });
+
+  it.each(['am I', 'mark of the beast', 'what is 1 faith'])('searches the words of "%s"', (text) => {
+    expect(search(text).kind).toBe('words');
+  });
+
+  it.each([
+    ['Rom 17:1', 'Romans has 16 chapters'],
+    ['John 3:37', 'John 3 has 36 verses'],
+    ['Jude 30', 'Jude has 25 verses'],
+    ['Rom 16:1-Gal 1:1', 'A range must stay within one book'],
+  ])('explains why "%s" cannot be opened', (text, expectedProblem) => {
+    expect(search(text)).toMatchObject({ shortcuts: [], problems: [expectedProblem] });
+  });
+
+  it('lists the passages of the filtered document that cite the verse', () => {
+    expect(search('Rom 8:28', 'first').passageIds).toEqual(['first.2.1']);
+  });
+});
+
+describe('citations', () => {
+  it.each([
+    ['SCA 7', 'catechism.7'],
+    ['sca q7', 'catechism.7'],
+    ['question 7 of the Sample Catechism', 'catechism.7'],
+    ['FSC III.2', 'first.3.2'],
+    ['old confession ch. 3, para 2', 'first.3.2'],
+    ['FSC 2', 'first.2.1'],
+    ['Canons 1 rejection 1', 'canons.1.r1'],
+    ['Canons conclusion', 'canons.conclusion'],
+    ['Lord’s Day 2', 'catechism.4'],
+    ['LD2', 'catechism.4'],
+  ])('opens "%s"', (text, expectedId) => {
+    expect(listShortcutIds(text)).toEqual([expectedId]);
+  });
+
+  it('lists every passage of a cited Lord’s Day', () => {
+    expect(search('LD 2').passageIds).toEqual(['catechism.4', 'catechism.5', 'catechism.6']);
+  });
+
+  it('reads a number alone as a citation of the filtered document', () => {
+    expect(listShortcutIds('3.2', 'first')).toEqual(['first.3.2']);
+  });
+
+  it('offers a document that is named without a number', () => {
+    expect(listShortcutIds('sample primer')).toEqual(['primer']);
+  });
+
+  it.each([
+    ['SCA 13', 'Sample Catechism has 12 questions'],
+    ['LD 5', 'Sample Catechism has 4 Lord’s Days'],
+    ['FSC 2.3', 'First Sample Confession 2 ends at 2.2'],
+    ['FSC preface', 'First Sample Confession has no preface'],
+    ['SCR 2', 'Sample Creed has no numbered parts'],
+  ])('explains why "%s" cannot be opened', (text, expectedProblem) => {
+    expect(search(text)).toMatchObject({ shortcuts: [], problems: [expectedProblem] });
+  });
+});
+
+describe('bad input', () => {
+  it.each(['birds*', '(birds)', '^birds', '-birds', 'birds 🙏', "birds'; --", '""birds'])(
+    'reads %s as a word',
+    (text) => {
+      expect(search(text).passageIds).toEqual(['catechism.2']);
+    },
+  );
+
+  it('reads NOT as a word instead of an operator', () => {
+    expect(search('birds NOT hairs').passageIds[0]).toBe('catechism.2');
+  });
+
+  it('ignores the text past 200 characters', () => {
+    expect(search(`birds${' '.repeat(200)}households`).passageIds).toEqual(['catechism.2']);
+  });
+
+  it('answers any text without an error', () => {
+    const fragments = `" “ ” * ( ) : ; ^ + - . , / ' AND OR NOT NEAR NEAR( title: 🙏 \\ % \0 constructor __proto__
+      god sin the Rom Jude ii 0 1 8:28 999999999999 ff SCA LD r`.split(/\s+/);
+    const fragment = oneof(constantFrom(' ', ' ', '\n', ...fragments), constantFrom(' '), string({ unit: 'binary' }));
+    const text = oneof(
+      array(fragment, { maxLength: 8 }),
+      array(constantFrom(' ', ...fragments), { maxLength: 6 }),
+      array(fragment, { minLength: 300, maxLength: 400 }),
+    ).map((parts) => parts.join(''));
+
+    assert(
+      property(text, constantFrom(null, 'first'), (typedText, documentId) => {
+        const { passageIds, matchPattern } = search(typedText, documentId);
+        createSnippet('Sin is the breaking of God’s law.', matchPattern, 20);
+        expect(new Set(passageIds).size).toBe(passageIds.length);
+      }),
+      { seed: 1647, numRuns: 2000 },
+    );
+  });
+});
