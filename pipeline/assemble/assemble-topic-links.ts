@@ -9,7 +9,7 @@ import { isNamedLocator } from './locator';
 
 const COLUMNS = ['passage', 'heading', 'primary_topics', 'other_topics'] as const;
 const HEADING_WORD_COUNT = { min: 2, max: 6 };
-const REJECTION_HEADING_PREFIX = 'Rejected:';
+export const REJECTION_HEADING_PREFIX = 'Rejected:';
 
 type LinkRow = TsvRow<(typeof COLUMNS)[number]>;
 

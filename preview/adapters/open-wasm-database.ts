@@ -1,7 +1,8 @@
 import type initializeSqlite from '@sqlite.org/sqlite-wasm';
 import { Asset } from 'expo-asset';
 
-import type { SqlDatabase, SqlParameter } from '../../src/services/sql-database';
+import { createSqlDatabase } from '../../src/services/create-sql-database';
+import type { SqlDatabase } from '../../src/services/sql-database';
 
 // expo-sqlite's web build lacks FTS5. Metro cannot bundle sqlite-wasm, so it is served from preview/public.
 const SQLITE_MODULE_URL = '/sqlite3.mjs';
@@ -13,10 +14,16 @@ export async function openWasmDatabase(assetId: number): Promise<SqlDatabase> {
   database.checkRc(
     capi.sqlite3_deserialize(database, 'main', pointer, bytes.length, bytes.length, capi.SQLITE_DESERIALIZE_READONLY),
   );
-  return {
-    getAll: <Row>(sql: string, parameters: SqlParameter[] = []) =>
-      database.selectObjects(sql, parameters.length > 0 ? parameters : undefined) as Row[],
-  };
+  return createSqlDatabase((sql) => {
+    const statement = database.prepare(sql);
+    return (parameters) => {
+      statement.reset(true);
+      if (parameters.length > 0) statement.bind(parameters);
+      const rows: unknown[] = [];
+      while (statement.step()) rows.push(statement.get({}));
+      return rows;
+    };
+  });
 }
 
 async function loadSqlite() {

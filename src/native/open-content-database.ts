@@ -1,5 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { createSqlDatabase } from '../services/create-sql-database';
 import type { SqlDatabase } from '../services/sql-database';
 import { type BundledContent, installContentDatabase } from './install-content-database';
 
@@ -12,5 +13,9 @@ export async function openContentDatabase(bundledContent: BundledContent): Promi
     file.parentDirectory.uri,
   );
   await database.execAsync('PRAGMA query_only = ON');
-  return { getAll: (sql, parameters = []) => database.getAllSync(sql, parameters) };
+  return createSqlDatabase((sql) => {
+    const statement = database.prepareSync(sql);
+    // The native side resets the statement and clears its bindings at each execution.
+    return (parameters) => statement.executeSync(parameters).getAllSync();
+  });
 }
