@@ -1,6 +1,6 @@
 import type { Passage, PassageField } from '../library/passage';
 import { splitClauses } from '../text/split-clauses';
-import type { TextRange } from '../text/text-range';
+import { containsRange, type TextRange } from '../text/text-range';
 
 /** The silence between a question and its answer, in which the player mutes for the answer delay. */
 export const SILENCE_BEFORE_ANSWER_MS = 900;
@@ -17,14 +17,19 @@ export interface AudioTrack {
   clauseOffsetsMs: number[];
 }
 
-export interface SpokenClause extends TextRange {
+/** A range of the question or of the answer. */
+export interface FieldRange extends TextRange {
   field: PassageField;
 }
 
 /** Returns the clauses of the question, then those of the answer. */
-export function listSpokenClauses({ title, body }: Pick<Passage, 'title' | 'body'>): SpokenClause[] {
+export function listSpokenClauses({ title, body }: Pick<Passage, 'title' | 'body'>): FieldRange[] {
   const splitField = (field: PassageField, text: string) => splitClauses(text).map((range) => ({ ...range, field }));
   return [...splitField('title', title ?? ''), ...splitField('body', body)];
+}
+
+export function containsClause(paragraph: FieldRange, clause: FieldRange): boolean {
+  return paragraph.field === clause.field && containsRange(paragraph, clause);
 }
 
 /** Returns the index of the clause that is spoken at `offsetMs`, or -1 before the first. */

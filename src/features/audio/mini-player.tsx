@@ -31,7 +31,7 @@ function MiniPlayerBar({ documentId }: { documentId: string }) {
   const hasFailed = usePlayback(({ status }) => status === 'failed');
   const playToggle = usePlayToggle();
   const title = passage?.title ?? document.name;
-  const caption = hasFailed ? 'Couldn’t play the audio' : `${document.name} · ${passage?.label}`;
+  const caption = hasFailed ? 'Couldn’t play the audio' : `${passage?.label} · ${document.name}`;
 
   return (
     <View style={styles.margins}>

@@ -1,7 +1,7 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { formatTrackRange } from '../../domain/audio/track-range';
 import { Chip } from '../../ui/chip';
@@ -10,6 +10,9 @@ import { usePlayback, usePlaybackController } from './playback-context';
 import { RepeatSheet } from './repeat-sheet';
 import { SpeedSheet } from './speed-sheet';
 
+/** In a narrower window the three chips fit only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 360;
+
 /** The speed, repeat and answer delay chips. They scroll sideways, so that large text does not crowd out the answer. */
 export function PlaybackOptions() {
   const controller = usePlaybackController();
@@ -17,6 +20,7 @@ export function PlaybackOptions() {
   const repeatRange = usePlayback(({ playhead }) => playhead?.repeatRange ?? null);
   const isAnswerDelayEnabled = usePlayback(({ playhead }) => playhead?.isAnswerDelayEnabled ?? false);
   const [openSheet, setOpenSheet] = useState<'speed' | 'repeat' | null>(null);
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const closeSheet = () => setOpenSheet(null);
 
   return (
@@ -29,14 +33,14 @@ export function PlaybackOptions() {
       >
         <Chip label={`${rate}×`} aria-label={`Speed, ${rate}×`} onPress={() => setOpenSheet('speed')} />
         <Chip
-          icon={Repeat}
+          icon={hasIcons ? Repeat : undefined}
           label={repeatRange ? formatTrackRange(repeatRange) : 'Repeat'}
           aria-label={`Repeat, ${repeatRange ? formatTrackRange(repeatRange) : 'off'}`}
           isSelected={repeatRange !== null}
           onPress={() => setOpenSheet('repeat')}
         />
         <Chip
-          icon={Hourglass}
+          icon={hasIcons ? Hourglass : undefined}
           label="Pause to answer"
           role="switch"
           aria-checked={isAnswerDelayEnabled}

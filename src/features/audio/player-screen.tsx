@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import List from 'lucide-react-native/icons/list';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
 import type { LibraryDocument } from '../../domain/library/document';
@@ -22,6 +22,9 @@ import { Scrubber } from './scrubber';
 import { SpokenText } from './spoken-text';
 import { TransportControls } from './transport-controls';
 
+/** In a shorter window, which is a phone in landscape, the controls go beside the text. */
+const MIN_STACKED_HEIGHT = 480;
+
 export function PlayerScreen() {
   const { documentId } = useLocalSearchParams<{ documentId: string }>();
   const document = useContent().findDocument(documentId);
@@ -33,6 +36,7 @@ function PlayerView({ document }: { document: LibraryDocument }) {
   const playingPassage = usePlayingPassage();
   const hasFailed = usePlayback(({ status }) => status === 'failed');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isShortWindow = useWindowDimensions().height < MIN_STACKED_HEIGHT;
   const passage = !hasFailed && playingPassage?.documentId === document.id ? playingPassage : undefined;
 
   // A link opens the screen without starting playback.
@@ -64,17 +68,17 @@ function PlayerView({ document }: { document: LibraryDocument }) {
           }
         />
       }
-      footer={
-        passage && (
-          <View style={[READING_COLUMN, styles.controls]}>
+    >
+      {passage && (
+        <View style={[styles.body, isShortWindow && styles.sideBySideBody]}>
+          <SpokenText key={passage.id} document={document} passage={passage} />
+          <View style={[READING_COLUMN, styles.controls, isShortWindow && styles.sideControls]}>
             <Scrubber />
             <TransportControls />
             <PlaybackOptions />
           </View>
-        )
-      }
-    >
-      {passage && <SpokenText key={passage.id} document={document} passage={passage} />}
+        </View>
+      )}
       {hasFailed && (
         <MessageView
           icon={VolumeX}
@@ -90,5 +94,8 @@ function PlayerView({ document }: { document: LibraryDocument }) {
 
 const styles = StyleSheet.create({
   title: { alignItems: 'center' },
+  body: { flex: 1 },
+  sideBySideBody: { flexDirection: 'row' },
   controls: { gap: 8, paddingBottom: 12 },
+  sideControls: { width: 360 },
 });

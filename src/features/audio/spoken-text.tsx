@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView } from 'react-native';
 
-import { findClauseIndex, listSpokenClauses, type SpokenClause } from '../../domain/audio/audio-track';
+import { containsClause, type FieldRange, findClauseIndex, listSpokenClauses } from '../../domain/audio/audio-track';
 import { getTrack } from '../../domain/audio/playhead';
 import type { LibraryDocument } from '../../domain/library/document';
 import type { Passage } from '../../domain/library/passage';
-import { containsRange, getParagraphRanges, type TextRange } from '../../domain/text/text-range';
+import { getParagraphRanges } from '../../domain/text/text-range';
 import { Heading, Span, Text } from '../../ui/text';
 import { READING_COLUMN } from '../../ui/theme/layout';
 import { createStylesHook } from '../../ui/theme/theme';
@@ -22,24 +22,23 @@ export function SpokenText({ document, passage }: { document: LibraryDocument; p
   );
   const isAnswerHidden = usePlayback(({ playhead }) => playhead?.isAnswerDelayEnabled && playhead.phase !== 'answer');
   const clause = clauses[clauseIndex];
-  const answerClause = clause?.field === 'body' ? clause : undefined;
-  const { scrollViewProps, recordParagraphLayout } = useClauseScroll(answerClause);
+  const { scrollViewProps, recordParagraphLayout } = useClauseScroll(clause);
   const title = passage.title ?? '';
+
+  const createParagraphProps = (text: string, paragraph: FieldRange) => ({
+    onLayout: ({ nativeEvent }: LayoutChangeEvent) => recordParagraphLayout(paragraph, nativeEvent.layout),
+    children: <ClauseSpans text={text} paragraph={paragraph} clause={clause} />,
+  });
 
   return (
     <ScrollView {...scrollViewProps} tabIndex={0} contentContainerStyle={[READING_COLUMN, styles.column]}>
-      <View style={styles.question}>
-        <Text variant="overline" color="primary">
-          {`Question ${passage.number} of ${document.passageCount}`}
-        </Text>
-        <Heading variant="passageTitle">
-          <ClauseSpans
-            text={title}
-            range={{ start: 0, end: title.length }}
-            clause={answerClause ? undefined : clause}
-          />
-        </Heading>
-      </View>
+      <Text variant="overline" color="primary" style={styles.overline}>
+        {`Question ${passage.number} of ${document.passageCount}`}
+      </Text>
+      <Heading
+        variant="passageTitle"
+        {...createParagraphProps(title, { field: 'title', start: 0, end: title.length })}
+      />
       {isAnswerHidden ? (
         <RecitalCard />
       ) : (
@@ -48,33 +47,31 @@ export function SpokenText({ document, passage }: { document: LibraryDocument; p
             key={range.start}
             variant="passage"
             color="textSecondary"
-            onLayout={({ nativeEvent }) => recordParagraphLayout(range, nativeEvent.layout)}
-          >
-            <ClauseSpans text={passage.body} range={range} clause={answerClause} />
-          </Text>
+            {...createParagraphProps(passage.body, { ...range, field: 'body' })}
+          />
         ))
       )}
     </ScrollView>
   );
 }
 
-/** The `range` of `text`, with `clause` highlighted if it lies inside. */
-function ClauseSpans({ text, range, clause }: { text: string; range: TextRange; clause?: SpokenClause }) {
+/** One paragraph of `text`, with `clause` highlighted if it lies inside. */
+function ClauseSpans({ text, paragraph, clause }: { text: string; paragraph: FieldRange; clause?: FieldRange }) {
   const styles = useStyles();
-  if (!clause || !containsRange(range, clause)) return text.slice(range.start, range.end);
+  if (!clause || !containsClause(paragraph, clause)) return text.slice(paragraph.start, paragraph.end);
   return (
     <>
-      {text.slice(range.start, clause.start)}
+      {text.slice(paragraph.start, clause.start)}
       <Span testID="spoken-clause" style={styles.spokenClause}>
         {text.slice(clause.start, clause.end)}
       </Span>
-      {text.slice(clause.end, range.end)}
+      {text.slice(clause.end, paragraph.end)}
     </>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  column: { gap: 14, paddingTop: 20, paddingBottom: 24 },
-  question: { gap: 10, marginBottom: 4 },
+  column: { gap: 16, paddingTop: 20, paddingBottom: 24 },
+  overline: { marginBottom: -6 },
   spokenClause: { color: colors.text, backgroundColor: colors.highlight },
 }));

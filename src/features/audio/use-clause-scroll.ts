@@ -2,18 +2,18 @@ import { useEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent, LayoutRectangle, ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { containsRange, type TextRange } from '../../domain/text/text-range';
+import { containsClause, type FieldRange } from '../../domain/audio/audio-track';
 
 /** How far down the viewport the middle of the spoken clause is kept. */
 const CLAUSE_VIEWPORT_FRACTION = 0.45;
 
-type ParagraphLayouts = Record<number, { range: TextRange; layout: LayoutRectangle }>;
+type ParagraphLayouts = Record<string, { range: FieldRange; layout: LayoutRectangle }>;
 
 /**
- * Scrolls `clause` into view, or to the top without one. A nested span has no layout on the phone, so its height is
+ * Scrolls `clause` into view, or to the top without one. A nested span has no layout on the phone, so its position is
  * interpolated from its character offset in the paragraph, which is right to about a line.
  */
-export function useClauseScroll(clause: TextRange | undefined) {
+export function useClauseScroll(clause: FieldRange | undefined) {
   const scrollViewRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
   const [viewportHeight, setViewportHeight] = useState(0);
@@ -30,13 +30,13 @@ export function useClauseScroll(clause: TextRange | undefined) {
       onLayout: ({ nativeEvent }: LayoutChangeEvent) => setViewportHeight(nativeEvent.layout.height),
     },
     /** `layout` must be relative to the scroll view's content. */
-    recordParagraphLayout: (range: TextRange, layout: LayoutRectangle) =>
-      setParagraphs((previous) => ({ ...previous, [range.start]: { range, layout } })),
+    recordParagraphLayout: (range: FieldRange, layout: LayoutRectangle) =>
+      setParagraphs((previous) => ({ ...previous, [`${range.field}:${range.start}`]: { range, layout } })),
   };
 }
 
-function getClauseMiddleY(clause: TextRange | undefined, paragraphs: ParagraphLayouts): number {
-  const paragraph = clause && Object.values(paragraphs).find(({ range }) => containsRange(range, clause));
+function getClauseMiddleY(clause: FieldRange | undefined, paragraphs: ParagraphLayouts): number {
+  const paragraph = clause && Object.values(paragraphs).find(({ range }) => containsClause(range, clause));
   if (!paragraph) return 0;
   const { range, layout } = paragraph;
   const fraction = ((clause.start + clause.end) / 2 - range.start) / (range.end - range.start);
