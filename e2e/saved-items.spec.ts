@@ -76,6 +76,17 @@ test('acceptance 12: Undo restores a bookmark that was swiped away', async ({ pa
   await expect(page.getByRole('button', { name: /^Shorter Catechism 33/ })).toBeInViewport();
 });
 
+test('does not open a row that the mouse swipes away', async ({ page }) => {
+  await seedSavedItems(page, { bookmarks: [createBookmark({ targetId: 'wsc.33' })] }, '/saved');
+  await page.getByRole('button', { name: /^Shorter Catechism 33/ }).hover({ position: { x: 300, y: 40 } });
+
+  await page.mouse.down();
+  await page.mouse.move(120, 225, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(getVisibleText(page, 'Nothing saved yet')).toBeVisible();
+});
+
 test('keeps saved items through a reload', async ({ page }) => {
   await saveAllThree(page);
 
@@ -99,7 +110,7 @@ test('stores the order of a reading list of 300 after a drag', async ({ page }) 
   const readingList = createReadingList([...createPassageIds('wsc', 107), ...createPassageIds('wlc', 193)]);
   await seedSavedItems(page, { readingList }, '/saved?segment=readingList');
   // The grid ignores touches until it has measured its rows and positioned them absolutely.
-  const handle = page.locator('[style*="position: absolute"][style*="translate"]').getByTestId('drag-handle').first();
+  const handle = page.locator('[style*="position: absolute"][style*="scale"]').getByTestId('drag-handle').first();
 
   await dragByTouch(page, handle, { x: 0, y: 210 });
   // Writes are stored in order, so the drag is stored once this mark shows.

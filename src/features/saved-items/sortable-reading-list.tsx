@@ -13,7 +13,7 @@ import { ReadingListRow } from './reading-list-row';
 import type { ReadingListEntry } from './saved-entries';
 import { LIST_BOTTOM_PADDING } from './segment-list';
 
-const TYPICAL_ROW_HEIGHT = 96;
+const TYPICAL_ROW_HEIGHT = 112;
 /** How many screenfuls of rows are kept mounted below the viewport, which is as far as one drag reaches. */
 const LOOKAHEAD_PAGE_COUNT = 3;
 
