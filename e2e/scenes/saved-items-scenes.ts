@@ -6,7 +6,6 @@ import {
   createReadingListItem,
   createReviewedCardState,
 } from '../../test/saved-item-factories';
-import { press } from '../fixtures';
 import { createExportText, pickImportFile, seedSavedItems, swipeRowAway } from '../saved-items-actions';
 import type { Scene } from './scene';
 

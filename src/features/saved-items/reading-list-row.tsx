@@ -65,7 +65,7 @@ export function ReadingListRow({ passageId, done, filter, dragHandle, moveAction
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  checkbox: { alignSelf: 'stretch', justifyContent: 'center' },
+  checkbox: { alignSelf: 'stretch', justifyContent: 'center', marginLeft: -6, paddingLeft: 6 },
   circle: {
     width: 26,
     height: 26,

@@ -1,5 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import Database from 'better-sqlite3';
 
+import { createTestServices } from '../../../test/create-test-services';
+import { createTestStorage } from '../../../test/create-test-storage';
 import { flushUpdates, press, renderApp } from '../../../test/render-app';
 import { renderWithSavedItems } from '../../../test/render-with-saved-items';
 import { createBookmark, createNote, createReadingListItem } from '../../../test/saved-item-factories';
@@ -25,6 +28,16 @@ it.each(['bookmarks', 'notes', 'readingList'])('explains how to save when %s is 
 
   expect(await screen.findByRole('heading', { name: 'Nothing saved yet' })).toBeVisible();
   expect(screen.getByText(/^Tap the/)).toBeVisible();
+});
+
+it('says when the saved items cannot be read', async () => {
+  const connection = new Database(':memory:');
+  const services = { ...createTestServices(), userDataStorage: createTestStorage(connection) };
+  const corruptBookmarks = async () => connection.exec(`INSERT INTO "bookmarks-0" VALUES ('a', '1-a', 0, 0, '{')`);
+
+  await renderApp('/saved', { services, seedUserData: corruptBookmarks });
+
+  expect(await screen.findByRole('heading', { name: 'Couldn’t read your saved items' })).toBeVisible();
 });
 
 describe('bookmarks', () => {

@@ -118,7 +118,7 @@ const SortableRow = memo(function SortableRow({ passageId, done, index, onMove }
         { label: 'Move down', onActivate: () => onMove(passageId, index + 1) },
       ]}
       dragHandle={
-        <Sortable.Handle>
+        <Sortable.Handle style={styles.handleFrame}>
           <View testID="drag-handle" style={styles.handle}>
             <Icon icon={GripVertical} size={20} color="textSecondary" />
           </View>
@@ -130,5 +130,6 @@ const SortableRow = memo(function SortableRow({ passageId, done, index, onMove }
 
 const styles = StyleSheet.create({
   list: { paddingBottom: LIST_BOTTOM_PADDING },
-  handle: { width: MIN_TOUCH_TARGET, height: 64, alignItems: 'flex-end', justifyContent: 'center' },
+  handleFrame: { marginRight: -14 },
+  handle: { width: MIN_TOUCH_TARGET, height: 64, alignItems: 'center', justifyContent: 'center' },
 });
