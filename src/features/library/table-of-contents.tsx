@@ -60,7 +60,9 @@ function SectionRow({ section, passages }: { section: Section; passages: Passage
         </Heading>
         {section.title && <Text variant="title">{section.title}</Text>}
       </View>
-      <ReadingListButton passageIds={passages.map((passage) => passage.id)} groupLabel={section.label} />
+      <View style={styles.sectionButton}>
+        <ReadingListButton passageIds={passages.map((passage) => passage.id)} groupLabel={section.label} />
+      </View>
     </View>
   );
 }
@@ -107,7 +109,8 @@ function PassageRow({ passage, isCurrent, onPress }: PassageRowProps) {
 
 const styles = StyleSheet.create({
   list: { paddingBottom: 32 },
-  section: { flexDirection: 'row', alignItems: 'flex-end', paddingTop: 12, paddingRight: 8 },
+  section: { flexDirection: 'row', alignItems: 'flex-end', paddingTop: 12 },
+  sectionButton: { marginRight: -12 },
   sectionTitles: { flex: 1, alignSelf: 'center', gap: 4, paddingVertical: 4 },
   passage: { alignItems: 'flex-start', gap: 8 },
   number: { fontSize: 15, lineHeight: 25 },
