@@ -17,8 +17,7 @@ const BOOSTS = {
   /** Added for a phrase of `LONG_PHRASE_LENGTH` words, which rarely occurs by chance. */
   longPhrase: 1.5,
   partialPhrase: 0.7,
-  phraseInTitle: 0.3,
-  titleStart: 0.6,
+  titleStart: 0.9,
   /** For a question that opens with the query's first word, such as "why". */
   questionWord: 0.25,
   /** Shared among the pairs of neighboring keywords. */
@@ -45,7 +44,6 @@ export function createPhraseRules(query: SearchQuery): PhraseRule[] {
   return [
     ...quotationRules,
     createOptionalRule(phrase, BOOSTS.phrase + (query.tokens.length >= LONG_PHRASE_LENGTH ? BOOSTS.longPhrase : 0)),
-    createOptionalRule(`title: ${phrase}`, BOOSTS.phraseInTitle),
     createOptionalRule(`title: ^${formatOpenPhrase(query.tokens)}`, BOOSTS.titleStart),
     ...createPartialPhraseRules(query.tokens),
     ...createQuestionRules(query.tokens),

@@ -27,9 +27,8 @@ const MIN_FULL_MATCH_COUNT = 10;
 const PARTIAL_MATCH_THRESHOLD = { strict: 0.5, relaxed: 0.12 };
 
 /** What the index holds for one query. A passage is identified by its ordinal, its position in the library. */
-export interface SearchEvidence extends Pick<ScoringInput, 'phraseMatches'> {
+export interface SearchEvidence extends Pick<ScoringInput, 'passageCount' | 'phraseMatches'> {
   query: SearchQuery;
-  passageCount: number;
   indexedTerms: ReadonlyMap<string, IndexedTerm>;
   conceptPhrases: { concept: Concept; phrase: QueryToken[] }[];
 }
@@ -43,7 +42,7 @@ export interface Ranking {
 
 /** Ranks the passages from `firstOrdinal` to `lastOrdinal`. */
 export function rankPassages(evidence: SearchEvidence, [firstOrdinal, lastOrdinal]: [number, number]): Ranking {
-  const { query, indexedTerms, phraseMatches } = evidence;
+  const { query, passageCount, indexedTerms, phraseMatches } = evidence;
   const keywords = weighKeywords(evidence);
   const questionType = getQuestionType(query.tokens.map((token) => token.term));
   const conceptMatches = evidence.conceptPhrases.map(({ concept, phrase }) => ({
@@ -54,7 +53,7 @@ export function rankPassages(evidence: SearchEvidence, [firstOrdinal, lastOrdina
   const paraphraseMatches = matchParaphrases(keywords, questionType, indexedTerms);
 
   const quotationMatches = phraseMatches.filter(({ rule }) => rule.isRequired).map(({ ordinals }) => new Set(ordinals));
-  const passages = scorePassages({ keywords, conceptMatches, paraphraseMatches, phraseMatches }).filter(
+  const passages = scorePassages({ passageCount, keywords, conceptMatches, paraphraseMatches, phraseMatches }).filter(
     ({ ordinal }) =>
       firstOrdinal <= ordinal && ordinal <= lastOrdinal && quotationMatches.every((matches) => matches.has(ordinal)),
   );

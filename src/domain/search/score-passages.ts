@@ -13,6 +13,7 @@ const FULL_COVERAGE = 0.9999;
 
 /** A keyword's `weight` and a concept's `coverage` are shares of the query. */
 export interface ScoringInput {
+  passageCount: number;
   keywords: { weight: number; postings: Posting[] }[];
   conceptMatches: { concept: Concept; weight: number; coverage: number }[];
   paraphraseMatches: ParaphraseMatch[];
@@ -38,12 +39,8 @@ interface Candidate extends ScoredPassage {
 
 /** Scores every passage that has a keyword, concept or paraphrase of the query. docs/search.md explains the score. */
 export function scorePassages(input: ScoringInput): ScoredPassage[] {
-  const candidates = new Map<number, Candidate>();
-  const getCandidate = (ordinal: number) => {
-    let candidate = candidates.get(ordinal);
-    if (!candidate) candidates.set(ordinal, (candidate = createCandidate(ordinal)));
-    return candidate;
-  };
+  const candidatesByOrdinal = new Array<Candidate | undefined>(input.passageCount + 1);
+  const getCandidate = (ordinal: number) => (candidatesByOrdinal[ordinal] ??= createCandidate(ordinal));
 
   for (const { weight, postings } of input.keywords) {
     for (const posting of postings) addPosting(getCandidate(posting.ordinal), posting, weight);
@@ -63,13 +60,14 @@ export function scorePassages(input: ScoringInput): ScoredPassage[] {
   }
   for (const { rule, ordinals } of input.phraseMatches) {
     for (const ordinal of ordinals) {
-      const candidate = candidates.get(ordinal);
+      const candidate = candidatesByOrdinal[ordinal];
       if (candidate) candidate.phraseBoost += rule.boost;
     }
   }
 
-  for (const candidate of candidates.values()) candidate.score = getScore(candidate);
-  return [...candidates.values()];
+  const candidates = candidatesByOrdinal.filter((candidate) => candidate !== undefined);
+  for (const candidate of candidates) candidate.score = getScore(candidate);
+  return candidates;
 }
 
 function createCandidate(ordinal: number): Candidate {
