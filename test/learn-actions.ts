@@ -19,7 +19,8 @@ export function seedProgress(cardStates: CardState[], settings: Partial<Settings
 /** Moves the clock and the timers forward together. */
 export async function advanceTime({ clock }: TestServices, durationMs: number) {
   clock.now = new Date(clock.now.getTime() + durationMs);
-  await act(async () => jest.advanceTimersByTime(durationMs));
+  // The asynchronous form lets RxDB's periodic cleanup finish. Left pending, it would block closing the database.
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
   await flushUpdates();
 }
 
