@@ -14,6 +14,8 @@ interface RenderAppOptions {
   seedUserData?: (userData: UserData) => Promise<unknown>;
 }
 
+const IDLE_QUEUE_DRAIN_MS = 100;
+
 let mountedUserData: UserData | undefined;
 
 function UserDataProbe({ onMount }: { onMount: (userData: UserData) => void }) {
@@ -49,7 +51,8 @@ export async function renderApp(url: string, { services = createTestServices(), 
 export async function closeApp() {
   if (!mountedUserData) return;
   await cleanupAsync();
-  // RxDB waits on a timer while it closes.
+  // RxDB's idle queue never resumes if its fake timer is discarded, and closing waits on that queue and on a timer.
+  await jest.advanceTimersByTimeAsync(IDLE_QUEUE_DRAIN_MS);
   jest.useRealTimers();
   await mountedUserData.close();
   mountedUserData = undefined;
