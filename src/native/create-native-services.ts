@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { Share } from 'react-native';
+import { AndroidHaptics, impactAsync, ImpactFeedbackStyle, performAndroidHapticsAsync } from 'expo-haptics';
+import { Platform, Share } from 'react-native';
 
 import type { Services } from '../services/services';
 import { systemClock } from '../services/system-clock';
@@ -32,6 +32,12 @@ export function createNativeServices(assets: BundledContent & Pick<Services, 'au
         await Share.share({ message: text });
       },
     },
-    haptics: { playLightImpact: () => void impactAsync(ImpactFeedbackStyle.Light) },
+    haptics: { playLightImpact },
   };
+}
+
+/** On Android, `impactAsync` runs the vibrator directly, which buzzes and ignores the system's touch feedback setting. */
+function playLightImpact(): void {
+  if (Platform.OS === 'android') void performAndroidHapticsAsync(AndroidHaptics.Virtual_Key);
+  else void impactAsync(ImpactFeedbackStyle.Light);
 }

@@ -1,6 +1,6 @@
-import Database from 'better-sqlite3';
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { createFakeExpoDatabase } from '../../test/fakes/create-fake-expo-database';
 import { openTestUserData } from '../../test/open-test-user-data';
 import { createPassageTarget } from '../domain/saved-items/target';
 import { createUserDataStorage } from './create-user-data-storage';
@@ -12,19 +12,8 @@ jest.mock('expo-crypto', () => ({
     jest.requireActual('node:crypto').createHash(algorithm).update(text).digest('hex'),
 }));
 
-/** The methods of expo-sqlite's database that the storage calls, on better-sqlite3. */
 function mockExpoDatabase() {
-  const connection = new Database(':memory:');
-  const database = {
-    execAsync: jest.fn(async (sql: string) => void connection.exec(sql)),
-    async getAllAsync(sql: string, parameters: unknown[]) {
-      const statement = connection.prepare(sql);
-      if (statement.reader) return statement.all(parameters);
-      statement.run(parameters);
-      return [];
-    },
-    closeAsync: async () => undefined,
-  };
+  const database = createFakeExpoDatabase();
   jest.mocked(openDatabaseAsync).mockResolvedValue(database as never);
   return database;
 }
