@@ -1,4 +1,4 @@
-import { listQuotedPhrases, parseSearchQuery, truncateQuery } from './search-query';
+import { isSearchableText, listQuotedPhrases, parseSearchQuery, truncateQuery } from './search-query';
 
 const listPhrases = (text: string) =>
   listQuotedPhrases(parseSearchQuery(text)).map((phrase) => phrase.map((token) => token.word).join(' '));
@@ -17,4 +17,12 @@ it('treats a word before a final space as finished', () => {
 
 it('does not cut a long text inside an emoji', () => {
   expect(truncateQuery(`${'a'.repeat(199)}🙏`)).toBe('a'.repeat(199));
+});
+
+it.each([
+  { text: 'g', expected: false },
+  { text: ' g ', expected: false },
+  { text: 'go', expected: true },
+])('returns $expected for "$text" under the two-character minimum', ({ text, expected }) => {
+  expect(isSearchableText(text)).toBe(expected);
 });

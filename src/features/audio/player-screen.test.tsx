@@ -79,6 +79,14 @@ describe('during playback', () => {
     expect(player.positionMs).toBe(15_000);
   });
 
+  it('skips back 15 seconds into an earlier question', async () => {
+    await advance(22_000);
+
+    await press('Back 15 seconds');
+
+    expect(player.positionMs).toBe(7_000);
+  });
+
   it('goes to the next question', async () => {
     await press('Next question');
 
