@@ -1,3 +1,4 @@
+import { groupBy } from '../../src/domain/collections/group-by';
 import type { Topic, TopicLink } from '../../src/domain/library/topic';
 import { ContentError } from '../content-error';
 import { parseTsv, splitList, type TsvRow } from '../parse/parse-tsv';
@@ -7,7 +8,7 @@ import { getPassage } from './get-passage';
 import type { AssembledPassage, Library, PassagesById } from './library';
 import { isNamedLocator } from './locator';
 
-const COLUMNS = ['passage', 'heading', 'primary_topics', 'other_topics'] as const;
+const COLUMNS = ['passage', 'heading', 'lead_topics', 'primary_topics', 'other_topics'] as const;
 const HEADING_WORD_COUNT = { min: 2, max: 6 };
 export const REJECTION_HEADING_PREFIX = 'Rejected:';
 
@@ -36,6 +37,7 @@ export function assembleTopicLinks({
     validateHeading(row, passage);
     return createLinks(row, passage, topicIds);
   });
+  validateLeads(rows, passagesById);
 
   const listedPassageIds = new Set(rows.map((row) => row.passage));
   for (const { id, documentId } of passagesById.values()) {
@@ -50,7 +52,8 @@ export function assembleTopicLinks({
 }
 
 function createLinks(row: LinkRow, passage: AssembledPassage, knownTopicIds: Set<string>): TopicLink[] {
-  const primaryTopicIds = splitList(row.primary_topics);
+  const leadTopicIds = splitList(row.lead_topics);
+  const primaryTopicIds = [...leadTopicIds, ...splitList(row.primary_topics)];
   const topicIds = [...primaryTopicIds, ...splitList(row.other_topics)];
   assertUniqueValues(topicIds, 'topic', row.location);
 
@@ -63,8 +66,24 @@ function createLinks(row: LinkRow, passage: AssembledPassage, knownTopicIds: Set
   }
   return topicIds.map((topicId) => {
     if (!knownTopicIds.has(topicId)) throw new ContentError(`Unknown topic "${topicId}"`, row.location);
-    return { topicId, passageId: passage.id, isPrimary: primaryTopicIds.includes(topicId) };
+    return {
+      topicId,
+      passageId: passage.id,
+      isPrimary: primaryTopicIds.includes(topicId),
+      isLead: leadTopicIds.includes(topicId),
+    };
   });
+}
+
+/** Throws when two passages of one document have the same topic in `lead_topics`. */
+function validateLeads(rows: LinkRow[], passagesById: PassagesById): void {
+  const leads = rows.flatMap(({ passage, lead_topics, location }) => {
+    const { documentId } = getPassage(passagesById, passage, location);
+    return splitList(lead_topics).map((topicId) => ({ documentId, topicId, location }));
+  });
+  for (const documentLeads of groupBy(leads, (lead) => lead.documentId).values()) {
+    assertUnique(documentLeads, 'lead topic', (lead) => lead.topicId);
+  }
 }
 
 function validateHeading({ heading, location }: LinkRow, passage: AssembledPassage): void {

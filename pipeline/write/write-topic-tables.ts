@@ -11,6 +11,7 @@ const SCHEMA = `
     topicId TEXT NOT NULL REFERENCES topics,
     passageId TEXT NOT NULL REFERENCES passages (id),
     isPrimary INTEGER NOT NULL,
+    isLead INTEGER NOT NULL,
     PRIMARY KEY (topicId, passageId)
   ) STRICT;
   CREATE INDEX topicLinksByPassage ON topicLinks (passageId);

@@ -36,6 +36,20 @@ it('lists the primary passages of a topic before earlier ones', () => {
   expect(passageIds).toEqual(['catechism.5', 'canons.1.1', 'catechism.4']);
 });
 
+it('lists the lead passage of a topic before an earlier primary one', () => {
+  const edits = {
+    'passages/catechism.tsv': (text: string) => text.replace('\ttotal-depravity\n', 'total-depravity\t\n'),
+  };
+  const editedDatabase = openSqlDatabase(writeDatabase(assembleSampleLibrary(edits)));
+
+  const passages = listTopicPassages(editedDatabase, 'total-depravity');
+
+  expect(passages.slice(0, 2)).toMatchObject([
+    { id: 'catechism.5', isPrimary: true },
+    { id: 'catechism.4', isPrimary: true },
+  ]);
+});
+
 it('lists the parallels of a passage closest first', () => {
   expect(listIds(listRelatedPassages(database, 'catechism.7'))).toEqual(['revised.3.1', 'primer.2']);
 });

@@ -26,12 +26,12 @@ export function listPassageTopics(database: SqlDatabase, passageId: string): Top
   return selectTopics(database, clauses, [passageId]);
 }
 
-/** Returns the passages on a topic: the primary ones, then the others, then the rejections, each in library order. */
+/** Returns a topic's lead passages, other primary ones, remaining ones and then rejections, each in library order. */
 export function listTopicPassages(database: SqlDatabase, topicId: string): TopicPassage[] {
   return database
     .getAll<PassageRow<Passage> & { isPrimary: number }>(
       `SELECT ${PASSAGE_COLUMNS}, isPrimary FROM topicLinks JOIN passages ON passages.id = passageId
-       WHERE topicId = ? ORDER BY isPrimary DESC, isRejection, ordinal`,
+       WHERE topicId = ? ORDER BY isLead DESC, isPrimary DESC, isRejection, ordinal`,
       [topicId],
     )
     .map((row) => ({ ...decodePassageRow(row), isPrimary: row.isPrimary === 1 }));

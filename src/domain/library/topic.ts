@@ -12,4 +12,6 @@ export interface TopicLink {
   topicId: string;
   passageId: string;
   isPrimary: boolean;
+  /** The primary passage that comes first in its document on the topic. A document has at most one per topic. */
+  isLead: boolean;
 }
