@@ -32,12 +32,23 @@ test('jumps to the last chapter of the longest table of contents', async ({ page
   await expect(page.getByRole('heading', { name: 'Chapter 30' })).toBeInViewport();
 });
 
-test('scrolls to the verse when it is read in context', async ({ page }) => {
-  await page.goto('/verse/PSA.119.105');
+for (const verseId of ['PSA.119.105', 'PSA.119.176', 'MAT.26.75', 'JHN.6.71']) {
+  test(`scrolls to ${verseId} when it is read in context`, async ({ page }) => {
+    await page.goto(`/verse/${verseId}`);
 
-  await press(page, 'Read in context');
+    await press(page, 'Read in context');
 
-  await expect(getVisibleText(page, /^105\s/)).toBeInViewport();
+    await expect(page.getByRole('button').and(page.locator('[aria-current=true]'))).toBeInViewport();
+  });
+}
+
+test('keeps the current passage in view in the tablet sidebar', async ({ page }) => {
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await page.goto('/passage/wlc.151');
+
+  for (let sequence = 152; sequence <= 164; sequence++) await press(page, `Next, Q. ${sequence}`);
+
+  await expect(page.locator('[aria-current=true]')).toBeInViewport();
 });
 
 test('pages to the next passage with a swipe', async ({ page }) => {

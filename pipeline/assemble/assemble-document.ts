@@ -32,13 +32,16 @@ export function assembleDocument({ group, entry, text }: DocumentSource, bible: 
     if (entry.kind === 'catechism' && title.text === '') {
       throw new ContentError(`Passage "${source.locator}" has no question`, source.location);
     }
+    const labels = formatLocatorLabels(source.locator, entry);
+    const lordsDay = entry.hasWeeklyCycle ? source.section?.label : undefined;
     return {
       id: `${entry.id}.${source.locator}`,
       documentId: entry.id,
       sequence: index + 1,
       sectionNumber: source.section?.number ?? null,
       sectionTitle: source.section?.title ?? null,
-      ...formatLocatorLabels(source.locator, entry),
+      ...labels,
+      longLabel: lordsDay ? `${lordsDay} · ${labels.longLabel}` : labels.longLabel,
       title: title.text || null,
       excerpt: truncateText(body.text, MAX_EXCERPT_LENGTH),
       body: body.text,

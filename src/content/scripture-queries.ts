@@ -1,6 +1,6 @@
 import type { Citation } from '../domain/library/citation';
 import type { PassageSummary, ProofReference } from '../domain/library/passage';
-import type { ScriptureReference } from '../domain/scripture/reference';
+import { createChapterReference, type ScriptureReference } from '../domain/scripture/reference';
 import type { Verse } from '../domain/scripture/verse';
 import { decodeVerseKey, getEndpointVerseKeys, getVerseKeyRange } from '../domain/scripture/verse-key';
 import type { SqlDatabase } from '../services/sql-database';
@@ -32,6 +32,21 @@ export function listVerses(database: SqlDatabase, reference: ScriptureReference)
       getVerseKeyRange(reference),
     )
     .map((row) => ({ ...row, ...decodeVerseKey(row.key) }));
+}
+
+/** Returns the chapter of the verse before or after `reference`, which may be in another book. */
+export function findAdjacentChapter(
+  database: SqlDatabase,
+  reference: ScriptureReference,
+  direction: 'previous' | 'next',
+): ScriptureReference | undefined {
+  const [firstKey, lastKey] = getVerseKeyRange(reference);
+  const [row] =
+    direction === 'previous'
+      ? database.getAll<{ key: number }>('SELECT key FROM verses WHERE key < ? ORDER BY key DESC LIMIT 1', [firstKey])
+      : database.getAll<{ key: number }>('SELECT key FROM verses WHERE key > ? ORDER BY key LIMIT 1', [lastKey]);
+  const location = row && decodeVerseKey(row.key);
+  return location && createChapterReference(location.bookCode, location.chapter);
 }
 
 /** Returns every proof reference that overlaps `reference`, in library order. */

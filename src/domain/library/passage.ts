@@ -25,7 +25,7 @@ export interface PassageSummary {
 }
 
 export interface Passage extends PassageSummary {
-  /** "Question 33", "Chapter 11 · Paragraph 1". Empty in a one-passage document. */
+  /** "Question 33", "Lord’s Day 2 · Question 3", "Chapter 11 · Paragraph 1". Empty in a one-passage document. */
   longLabel: string;
   /** Paragraphs separated by one line feed, without proof markers. */
   body: string;

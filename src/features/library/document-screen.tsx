@@ -17,6 +17,8 @@ import { TableOfContents } from './table-of-contents';
 import { type ContentsEntry, useDocumentContents } from './use-document-contents';
 
 const MIN_PASSAGE_COUNT_FOR_JUMP = 12;
+/** Past this offset the overview's title has scrolled away, and the header shows the name. */
+const TITLE_SCROLL_OFFSET = 80;
 
 export function DocumentScreen() {
   const { documentId } = useLocalSearchParams<{ documentId: string }>();
@@ -27,6 +29,7 @@ export function DocumentScreen() {
 function DocumentView({ document }: { document: LibraryDocument }) {
   const contents = useDocumentContents(document.id);
   const listRef = useRef<FlashListRef<ContentsEntry>>(null);
+  const [isTitleHidden, setIsTitleHidden] = useState(false);
   const [isJumpSheetOpen, setIsJumpSheetOpen] = useState(false);
 
   function openPassage(passageId: string) {
@@ -53,9 +56,10 @@ function DocumentView({ document }: { document: LibraryDocument }) {
     </>
   );
   return (
-    <Screen header={<ScreenHeader actions={actions} />}>
+    <Screen header={<ScreenHeader title={isTitleHidden ? document.name : undefined} actions={actions} />}>
       <TableOfContents
-        ref={listRef}
+        listRef={listRef}
+        onScroll={({ nativeEvent }) => setIsTitleHidden(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)}
         entries={document.passageCount > 1 ? contents.entries : []}
         header={<DocumentOverview document={document} contents={contents} />}
         onSelectPassage={openPassage}

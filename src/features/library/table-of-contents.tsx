@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, type RefObject, useEffect, useState } from 'react';
+import { type ScrollViewProps, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Section } from '../../domain/library/document';
 import type { PassageSummary } from '../../domain/library/passage';
@@ -16,24 +16,43 @@ import type { ContentsEntry } from './use-document-contents';
 
 const NUMBER_COLUMN_WIDTH = 30;
 
-interface TableOfContentsProps {
+interface TableOfContentsProps extends Pick<ScrollViewProps, 'onScroll'> {
   entries: ContentsEntry[];
   header?: ReactElement;
-  /** Marked, and in view when the list first appears. */
+  /** Marked, and kept in view. */
   currentPassageId?: string;
   onSelectPassage: (passageId: string) => void;
-  ref?: Ref<FlashListRef<ContentsEntry>>;
+  listRef: RefObject<FlashListRef<ContentsEntry> | null>;
 }
 
-export function TableOfContents({ entries, header, currentPassageId, onSelectPassage, ref }: TableOfContentsProps) {
+export function TableOfContents({
+  entries,
+  header,
+  currentPassageId,
+  onSelectPassage,
+  onScroll,
+  listRef,
+}: TableOfContentsProps) {
   const currentIndex = entries.findIndex((entry) => entry.type === 'passage' && entry.passage.id === currentPassageId);
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  // `initialScrollIndex` leaves a gap after rows of uneven height in FlashList 2.0.2.
+  useEffect(() => {
+    const list = listRef.current;
+    if (!isLoaded || !list || currentIndex < 0) return;
+    const { startIndex, endIndex } = list.computeVisibleIndices();
+    const isInView = startIndex < currentIndex && currentIndex < endIndex;
+    if (!isInView) void list.scrollToIndex({ index: currentIndex, viewPosition: 0.3 });
+  }, [currentIndex, isLoaded, listRef]);
+
   return (
     <FlashList
-      ref={ref}
+      ref={listRef}
       data={entries}
       keyExtractor={(entry) => (entry.type === 'passage' ? entry.passage.id : entry.section.label)}
       getItemType={(entry) => entry.type}
-      initialScrollIndex={currentIndex > 2 ? currentIndex - 2 : undefined}
+      onLoad={() => setIsLoaded(true)}
+      onScroll={onScroll}
       ListHeaderComponent={header}
       contentContainerStyle={styles.list}
       renderItem={({ item }) =>

@@ -78,6 +78,7 @@ export function PassageText({ passage, proofs, selectedProof, onSelectProof, onL
         )}
         {passage.editorialHeading && (
           <EditorialHeading color="textSecondary">
+            <Span style={styles.headingPrefix}>In brief · </Span>
             <HighlightedText text={passage.editorialHeading} ranges={matches.editorialHeading} />
           </EditorialHeading>
         )}
@@ -101,6 +102,7 @@ export function PassageText({ passage, proofs, selectedProof, onSelectProof, onL
 const useStyles = createStylesHook(({ colors }) => ({
   passage: { gap: 14 },
   headings: { gap: 8 },
+  headingPrefix: { fontFamily: FONTS.sansBold },
   highlight: { backgroundColor: colors.highlight },
   marker: { fontFamily: FONTS.serifBold, color: colors.primary },
 }));

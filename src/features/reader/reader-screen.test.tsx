@@ -17,6 +17,12 @@ describe('passage', () => {
     expect(screen.getByRole('heading', { name: 'Who is the Saviour¹ of sinners?' })).toBeVisible();
   });
 
+  it('names the Lord’s Day of a question', async () => {
+    await renderApp('/passage/catechism.4');
+
+    expect(screen.getByText('Lord’s Day 2 · Question 4')).toBeVisible();
+  });
+
   it('labels a rejection of errors', async () => {
     await renderApp('/passage/canons.1.r1');
 

@@ -1,12 +1,13 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
 import { findPassage, findPassageBySequence } from '../../content/passage-queries';
-import type { Passage } from '../../domain/library/passage';
+import type { Passage, PassageSummary } from '../../domain/library/passage';
 import { createPassageTarget } from '../../domain/saved-items/target';
 import { NotFoundScreen } from '../../ui/not-found-screen';
+import { type AdjacentPage, PagingFooter } from '../../ui/paging-footer';
 import { Screen } from '../../ui/screen';
 import { useReportFailure } from '../../ui/snackbar';
 import { useIsWideLayout } from '../../ui/theme/layout';
@@ -16,7 +17,6 @@ import { PracticeButton } from '../learn';
 import { TableOfContents, useDocumentContents } from '../library';
 import { BookmarkButton, NoteButton, ReadingListButton } from '../saved-items';
 import { PassagePage } from './passage-page';
-import { ReaderFooter } from './reader-footer';
 import { ReaderHeader } from './reader-header';
 import { SwipeNavigator } from './swipe-navigator';
 
@@ -32,30 +32,26 @@ function ReaderView({ passage }: { passage: Passage }) {
   const { database, getDocument } = useContent();
   const document = getDocument(passage.documentId);
   const hasSidebar = useIsWideLayout() && document.passageCount > 1;
-  const previousPassage = findPassageBySequence(database, document.id, passage.sequence - 1);
-  const nextPassage = findPassageBySequence(database, document.id, passage.sequence + 1);
+  const previousPage = createPage(findPassageBySequence(database, document.id, passage.sequence - 1));
+  const nextPage = createPage(findPassageBySequence(database, document.id, passage.sequence + 1));
   useRecordLastRead(passage.id);
 
   return (
     <Screen
       header={<ReaderHeader document={document} passage={passage} />}
       footer={
-        <ReaderFooter previousPassage={previousPassage} nextPassage={nextPassage} onSelectPassage={showPassage}>
+        <PagingFooter previousPage={previousPage} nextPage={nextPage}>
           <BookmarkButton target={createPassageTarget(passage.id)} />
           <NoteButton target={createPassageTarget(passage.id)} />
           <ReadingListButton passageIds={[passage.id]} />
           <PracticeButton passage={passage} />
-        </ReaderFooter>
+        </PagingFooter>
       }
       isFooterRaised
     >
       <View style={styles.columns}>
         {hasSidebar && <Sidebar passage={passage} />}
-        <SwipeNavigator
-          key={passage.id}
-          onPrevious={previousPassage && (() => showPassage(previousPassage.id))}
-          onNext={nextPassage && (() => showPassage(nextPassage.id))}
-        >
+        <SwipeNavigator key={passage.id} onPrevious={previousPage?.onPress} onNext={nextPage?.onPress}>
           <PassagePage document={document} passage={passage} />
         </SwipeNavigator>
       </View>
@@ -65,11 +61,21 @@ function ReaderView({ passage }: { passage: Passage }) {
 
 function Sidebar({ passage }: { passage: Passage }) {
   const { entries } = useDocumentContents(passage.documentId);
+  const listRef = useRef(null);
   return (
     <View style={useStyles().sidebar}>
-      <TableOfContents entries={entries} currentPassageId={passage.id} onSelectPassage={showPassage} />
+      <TableOfContents
+        listRef={listRef}
+        entries={entries}
+        currentPassageId={passage.id}
+        onSelectPassage={showPassage}
+      />
     </View>
   );
+}
+
+function createPage(passage: PassageSummary | undefined): AdjacentPage | undefined {
+  return passage && { text: passage.number, label: passage.label, onPress: () => showPassage(passage.id) };
 }
 
 /** Changes the passage of the current route, so that paging adds nothing to the back stack. */

@@ -2,6 +2,8 @@ import { type Citation, type CitingDocument, type CitingPassage, groupCitations 
 import { isWholeChapter, type ScriptureReference } from '../../domain/scripture/reference';
 import type { Verse } from '../../domain/scripture/verse';
 
+const MIN_PASSAGE_COUNT_FOR_DOCUMENT_LINKS = 12;
+
 export interface CitingPassageRowData extends CitingPassage {
   type: 'citingPassage';
   isFirstOfDocument: boolean;
@@ -12,6 +14,7 @@ export type VerseDetailRow =
   | { type: 'verse'; verse: Verse }
   | { type: 'contextLink' }
   | { type: 'heading'; text: string }
+  | { type: 'documentLinks'; documents: CitingDocument[] }
   | { type: 'notCited' }
   | CitingPassageRowData;
 
@@ -22,17 +25,26 @@ export function createVerseDetailRows(
   citations: Citation[],
 ): VerseDetailRow[] {
   const { byVerse, byWholeChapter } = groupCitations(citations);
+  const hasDocumentLinks = byVerse.flatMap(({ passages }) => passages).length >= MIN_PASSAGE_COUNT_FOR_DOCUMENT_LINKS;
   const rows = verses.map((verse): VerseDetailRow => ({ type: 'verse', verse }));
   if (!isWholeChapter(reference)) rows.push({ type: 'contextLink' });
   if (citations.length === 0) rows.push({ type: 'notCited' });
   return [
     ...rows,
-    ...createCitationRows('Cited in these documents', byVerse),
+    ...createCitationRows(
+      'Cited in these documents',
+      byVerse,
+      hasDocumentLinks ? [{ type: 'documentLinks', documents: byVerse }] : [],
+    ),
     ...createCitationRows('Cited as a whole chapter', byWholeChapter),
   ];
 }
 
-function createCitationRows(heading: string, documents: CitingDocument[]): VerseDetailRow[] {
+function createCitationRows(
+  heading: string,
+  documents: CitingDocument[],
+  leadingRows: VerseDetailRow[] = [],
+): VerseDetailRow[] {
   const rows = documents.flatMap(({ passages }) =>
     passages.map((passage, index): VerseDetailRow => ({
       type: 'citingPassage',
@@ -41,5 +53,6 @@ function createCitationRows(heading: string, documents: CitingDocument[]): Verse
       isLastOfDocument: index === passages.length - 1,
     })),
   );
-  return rows.length > 0 ? [{ type: 'heading', text: heading }, ...rows] : [];
+  if (rows.length === 0) return [];
+  return [{ type: 'heading', text: heading }, ...leadingRows, ...rows];
 }

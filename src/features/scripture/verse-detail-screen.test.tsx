@@ -27,6 +27,14 @@ describe('verse text', () => {
     expect(getPathname()).toBe('/verse/GEN.1');
   });
 
+  it('pages from the last chapter of a book to the next book', async () => {
+    const { getPathname } = await renderApp('/verse/RUT.4');
+
+    await press('Next, 1 Samuel 1');
+
+    expect(getPathname()).toBe('/verse/1SA.1');
+  });
+
   it('is shared with its reference and translation', async () => {
     const { services } = await renderApp('/verse/ROM.8.28');
 

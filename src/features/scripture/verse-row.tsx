@@ -64,7 +64,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     marginHorizontal: -8,
     paddingHorizontal: 8,
     paddingVertical: 5,
-    borderRadius: 8,
   },
   highlightedRow: { backgroundColor: colors.highlight },
   text: { flex: 1 },
