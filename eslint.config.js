@@ -80,6 +80,15 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Use a color of the theme.' },
+        {
+          selector:
+            'JSXElement[openingElement.name.name=/View$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.raw=/^.\\s.$/])',
+          message: 'The phone renders a string only inside Text.',
+        },
+        {
+          selector: 'JSXAttribute[name.name="aria-live"]',
+          message: 'iOS has no live regions. Use useAnnounceChanges.',
+        },
         { selector: 'BinaryExpression > Literal[value="web"]', message: 'Pass the difference in as a service.' },
         {
           selector: 'MemberExpression[property.name=/^(toSorted|toReversed|toSpliced|groupBy|Segmenter|PluralRules)$/]',

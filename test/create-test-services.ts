@@ -24,6 +24,7 @@ export function createTestServices() {
       copyText: jest.fn(async (_text: string) => {}),
       shareText: jest.fn(async (_text: string) => {}),
     },
+    setColorScheme: jest.fn(),
     haptics: { playLightImpact: jest.fn() },
   } satisfies Services;
 }

@@ -79,3 +79,13 @@ it('installs the bundled database and opens the Library', async () => {
 
   expect(await screen.findByRole('button', { name: /^Sample Catechism/ })).toBeVisible();
 });
+
+it('opens the Library again when Android recreates the activity in the same runtime', async () => {
+  const { unmount } = render(<RootComponent />);
+  await screen.findByRole('button', { name: /^Sample Catechism/ });
+  unmount();
+
+  render(<RootComponent />);
+
+  expect(await screen.findByRole('button', { name: /^Sample Catechism/ })).toBeVisible();
+});

@@ -26,6 +26,7 @@ export function createPreviewServices(
     fileTransfer: previewFileTransfer,
     // Desktop browsers have no share sheet, so the clipboard stands in for it.
     textSharing: { copyText, shareText: copyText },
+    setColorScheme: () => undefined,
     haptics: { playLightImpact: () => undefined },
   };
 }

@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { AndroidHaptics, impactAsync, ImpactFeedbackStyle, performAndroidHapticsAsync } from 'expo-haptics';
-import { Platform, Share } from 'react-native';
+import { Appearance, Platform, Share } from 'react-native';
 
 import type { Services } from '../services/services';
 import { systemClock } from '../services/system-clock';
@@ -33,6 +33,7 @@ export function createNativeServices(assets: BundledContent & Pick<Services, 'au
       },
     },
     haptics: { playLightImpact },
+    setColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme),
   };
 }
 

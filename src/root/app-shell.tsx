@@ -9,7 +9,8 @@ import { ServicesContext } from '../services/services-context';
 import { ErrorScreen } from '../ui/error-screen';
 import { SnackbarProvider } from '../ui/snackbar';
 import { ThemeProvider } from '../ui/theme/theme-provider';
-import { useSettings, UserDataContext } from '../user-data/user-data-context';
+import { UserDataContext } from '../user-data/user-data-context';
+import { SettingsThemeProvider } from './settings-theme-provider';
 import { startApp, type Stores } from './start-app';
 
 type StartupState = { status: 'loading' } | { status: 'failed'; error: unknown } | { status: 'ready'; stores: Stores };
@@ -52,14 +53,5 @@ export function AppShell({ services, children }: { services: Services; children:
         </UserDataContext>
       </ContentContext>
     </ServicesContext>
-  );
-}
-
-function SettingsThemeProvider({ children }: { children: ReactNode }) {
-  const { theme, fontScale } = useSettings();
-  return (
-    <ThemeProvider preference={theme} fontScale={fontScale}>
-      {children}
-    </ThemeProvider>
   );
 }

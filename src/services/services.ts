@@ -32,6 +32,8 @@ export interface Haptics {
   playLightImpact(): void;
 }
 
+export type ColorScheme = 'light' | 'dark' | 'unspecified';
+
 /** Everything that differs between the phone, the browser preview and tests. An entry point supplies it. */
 export interface Services {
   openContentDatabase(): Promise<SqlDatabase>;
@@ -45,4 +47,6 @@ export interface Services {
   fileTransfer: FileTransfer;
   textSharing: TextSharing;
   haptics: Haptics;
+  /** Sets the scheme of system dialogs and pickers. `unspecified` follows the device. */
+  setColorScheme: (colorScheme: ColorScheme) => void;
 }

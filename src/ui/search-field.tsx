@@ -1,11 +1,12 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import type { Ref } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import type { TextInput, type TextInputProps, View } from 'react-native';
 
 import { Icon } from './icon';
-import { createStylesHook, useTheme } from './theme/theme';
-import { FONTS, MAX_SYSTEM_FONT_SCALE } from './theme/typography';
+import { TextField } from './text-field';
+import { createStylesHook } from './theme/theme';
+import { FONTS } from './theme/typography';
 import { Touchable } from './touchable';
 
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
@@ -17,22 +18,17 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 export function SearchField({ label, ...props }: SearchFieldProps) {
-  const { colors, isDark } = useTheme();
   const styles = useStyles();
   return (
     <View style={styles.field}>
       <Icon icon={Search} size={20} color="textSecondary" />
-      <TextInput
+      <TextField
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.textSecondary}
-        cursorColor={colors.primary}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
         style={styles.input}
         {...props}
       />

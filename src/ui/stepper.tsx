@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
 import { IconButton } from './icon-button';
-import { Text } from './text';
+import { StatusText } from './status-text';
 import { createStylesHook } from './theme/theme';
 
 interface StepperProps {
@@ -30,9 +30,9 @@ export function Stepper({ label, value, range, formatValue = String, onChange }:
         disabled={value <= range.min}
         onPress={() => changeBy(-range.step)}
       />
-      <Text variant="label" aria-live="polite" style={styles.value}>
+      <StatusText variant="label" style={styles.value}>
         {formatValue(value)}
-      </Text>
+      </StatusText>
       <IconButton
         icon={Plus}
         label={`Increase ${label}`}

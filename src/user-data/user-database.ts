@@ -40,6 +40,8 @@ export async function openUserDatabase({
     storage,
     hashFunction,
     multiInstance: false,
+    // Android can recreate the activity, and so mount the app again, while the JavaScript runtime lives on.
+    closeDuplicates: true,
     // A removed record stays in its table as a tombstone, text included, and every write reads the whole table.
     cleanupPolicy: { minimumDeletedTime: TOMBSTONE_LIFETIME_MS },
   });

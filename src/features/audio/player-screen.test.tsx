@@ -94,10 +94,10 @@ describe('during playback', () => {
   });
 
   it('lets a screen reader adjust the position', async () => {
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
     await flushUpdates();
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '0:05 of 0:10' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '0:05 of 0:10' });
   });
 
   it('goes to a question from the picker', async () => {

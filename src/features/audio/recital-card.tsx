@@ -5,6 +5,7 @@ import { getRecitalRemainingMs, moveToAnswer } from '../../domain/audio/playhead
 import { formatCount } from '../../domain/text/format-count';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
+import { StatusText } from '../../ui/status-text';
 import { Text } from '../../ui/text';
 import { CARD_RADIUS } from '../../ui/theme/layout';
 import { createStylesHook } from '../../ui/theme/theme';
@@ -24,9 +25,7 @@ export function RecitalCard() {
   return (
     <View style={styles.card}>
       <Icon icon={Hourglass} size={26} color="primary" />
-      <Text variant="title" aria-live="polite">
-        {remainingSeconds === null ? 'Listen to the question' : 'Your turn'}
-      </Text>
+      <StatusText variant="title">{remainingSeconds === null ? 'Listen to the question' : 'Your turn'}</StatusText>
       <Text color="textSecondary" style={styles.message}>
         {remainingSeconds === null
           ? 'Then say the answer aloud.'

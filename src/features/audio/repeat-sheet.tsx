@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { createTrackRange, isSingleTrack, type TrackRange } from '../../domain/audio/track-range';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Sheet } from '../../ui/sheet';
-import { Text } from '../../ui/text';
+import { StatusText } from '../../ui/status-text';
 import { usePlayback, usePlaybackController } from './playback-context';
 import { QuestionGrid } from './question-grid';
 
@@ -42,9 +42,9 @@ export function RepeatSheet({ onClose }: { onClose: () => void }) {
       <SegmentedControl label="Repeat" options={REPEAT_OPTIONS} value={option} onChange={selectOption} />
       {option === 'range' && (
         <View style={styles.range}>
-          <Text color="textSecondary" aria-live="polite">
+          <StatusText color="textSecondary">
             {anchorIndex === null ? 'Tap the first question.' : `From question ${anchorIndex + 1}. Now tap the last.`}
-          </Text>
+          </StatusText>
           <QuestionGrid
             selectedRange={anchorIndex === null ? repeatRange : createTrackRange(anchorIndex)}
             onSelect={selectEndpoint}

@@ -32,7 +32,8 @@ export function Scrubber() {
   return (
     <View
       accessible
-      role="slider"
+      // `role="slider"` gets no adjustable trait on iOS.
+      accessibilityRole="adjustable"
       aria-label="Position in the question"
       aria-valuemin={0}
       aria-valuemax={Math.floor(durationMs / 1_000)}

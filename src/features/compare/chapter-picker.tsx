@@ -93,7 +93,7 @@ function ChapterRow({ documents, chapterPair, isCurrent, onPress }: ChapterRowPr
     </View>
   );
   return (
-    <ListRow aria-current={isCurrent} trailing={change} onPress={onPress} style={styles.row}>
+    <ListRow isCurrent={isCurrent} trailing={change} onPress={onPress} style={styles.row}>
       <Text variant="caption" color={isCurrent ? 'primary' : 'textSecondary'}>
         {formatChapterNumbers(chapterPair, documents)}
       </Text>

@@ -58,7 +58,6 @@ function CompareView({ documents, linkedPair }: CompareViewProps) {
     <Screen header={<ScreenHeader title={`${documents.base.shortName} and ${documents.revision.shortName}`} />}>
       <View style={[isWideLayout ? WIDE_COLUMN : SCREEN_COLUMN, styles.controls]}>
         <View style={styles.control}>
-          {' '}
           <ChapterPicker
             documents={documents}
             chapterPair={chapterPair}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../domain/text/format-count';
 import { Text } from '../../ui/text';
 import { Toggle } from '../../ui/toggle';
+import { useAnnounceChanges } from '../../ui/use-announce-changes';
 
 const LABEL = 'Hide unchanged';
 
@@ -23,6 +24,7 @@ export function UnchangedToggle({
   hiddenCount,
   itemNoun,
 }: UnchangedToggleProps) {
+  useAnnounceChanges(isHidingUnchanged ? `${formatCount(hiddenCount, itemNoun)} hidden` : '');
   return (
     <View style={styles.row}>
       <View style={styles.labels}>
@@ -30,7 +32,7 @@ export function UnchangedToggle({
           {LABEL}
         </Text>
         {isHidingUnchanged && (
-          <Text variant="caption" color="textSecondary" aria-live="polite" style={styles.label}>
+          <Text variant="caption" color="textSecondary" style={styles.label}>
             {formatCount(hiddenCount, itemNoun)} hidden
           </Text>
         )}

@@ -100,7 +100,7 @@ function PassageRow({ passage, isCurrent, onPress }: PassageRowProps) {
   return (
     <View style={[SCREEN_COLUMN, isCurrent && { backgroundColor: colors.primaryContainer }]}>
       <ListRow
-        aria-current={isCurrent}
+        isCurrent={isCurrent}
         onPress={onPress}
         style={styles.passage}
         leading={

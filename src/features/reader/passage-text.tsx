@@ -38,12 +38,13 @@ export function PassageText({ passage, proofs, selectedProof, onSelectProof, onL
           key={segment.start}
           testID={isMatch ? 'highlight' : undefined}
           onPress={onPress}
+          suppressHighlighting
           style={(isSelected || isMatch) && styles.highlight}
         >
           {text.slice(segment.start, segment.end)}
         </Span>,
         markerNumbers.length > 0 && (
-          <Span key={`marker-${segment.end}`} onPress={onPress} style={styles.marker}>
+          <Span key={`marker-${segment.end}`} onPress={onPress} suppressHighlighting style={styles.marker}>
             {markerNumbers.map(formatProofMarker).join(' ')}
           </Span>
         ),

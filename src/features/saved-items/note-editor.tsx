@@ -1,22 +1,22 @@
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState } from 'react';
-import { KeyboardAvoidingView, TextInput, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { isBlank, isWithinNoteLimit } from '../../domain/saved-items/note-body';
 import type { Target } from '../../domain/saved-items/target';
 import { useServices } from '../../services/services-context';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
+import { KeyboardAvoidingScreen } from '../../ui/keyboard-avoiding-screen';
 import { ListRow } from '../../ui/list-row';
 import { goBack } from '../../ui/navigation/go-back';
 import { NotFoundScreen } from '../../ui/not-found-screen';
-import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { useShowSnackbar } from '../../ui/snackbar';
+import { TextField } from '../../ui/text-field';
 import { MIN_TOUCH_TARGET, SCREEN_COLUMN } from '../../ui/theme/layout';
 import { createStylesHook, useTheme } from '../../ui/theme/theme';
-import { MAX_SYSTEM_FONT_SCALE } from '../../ui/theme/typography';
 import { useUserData } from '../../user-data/user-data-context';
 import { NoteStatusBar } from './note-status-bar';
 import { getTargetHref } from './target-hrefs';
@@ -31,7 +31,7 @@ const MIN_HEIGHT_FOR_TARGET_ROW = 560;
 
 export function NoteEditor({ target }: { target: Target }) {
   const styles = useStyles();
-  const { colors, isDark, typography } = useTheme();
+  const { typography } = useTheme();
   const { height, fontScale } = useWindowDimensions();
   const { notes } = useUserData();
   const { haptics } = useServices();
@@ -96,38 +96,28 @@ export function NoteEditor({ target }: { target: Target }) {
       />
     </>
   );
-  // The avoiding view measures itself against its parent, so it must be the outermost view. Android needs `padding`
-  // as iOS does, because an edge-to-edge window is not resized for the keyboard.
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <Screen
-        header={<ScreenHeader title={hasTargetRow ? 'Note' : description.citation} actions={actions} />}
-        footer={<NoteStatusBar note={note} body={body} onDiscardChanges={discardChanges} />}
-        isAccessoryHidden
-      >
-        <View style={[SCREEN_COLUMN, styles.fill]}>
-          {hasTargetRow && (
-            <ListRow onPress={openTarget}>
-              <TargetSummary description={description} lineCount={1} />
-            </ListRow>
-          )}
-          <TextInput
-            multiline
-            aria-label={`Note on ${description.citation}`}
-            placeholder="Write your note"
-            autoFocus={!initialVersion}
-            value={body}
-            onChangeText={changeBody}
-            placeholderTextColor={colors.textSecondary}
-            cursorColor={colors.primary}
-            keyboardAppearance={isDark ? 'dark' : 'light'}
-            disableFullscreenUI
-            maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
-            style={[typography.note, styles.input]}
-          />
-        </View>
-      </Screen>
-    </KeyboardAvoidingView>
+    <KeyboardAvoidingScreen
+      header={<ScreenHeader title={hasTargetRow ? 'Note' : description.citation} actions={actions} />}
+      footer={<NoteStatusBar note={note} body={body} onDiscardChanges={discardChanges} />}
+    >
+      <View style={[SCREEN_COLUMN, styles.fill]}>
+        {hasTargetRow && (
+          <ListRow onPress={openTarget}>
+            <TargetSummary description={description} lineCount={1} />
+          </ListRow>
+        )}
+        <TextField
+          multiline
+          aria-label={`Note on ${description.citation}`}
+          placeholder="Write your note"
+          autoFocus={!initialVersion}
+          value={body}
+          onChangeText={changeBody}
+          style={[typography.note, styles.input]}
+        />
+      </View>
+    </KeyboardAvoidingScreen>
   );
 }
 

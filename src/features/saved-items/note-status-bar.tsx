@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { countCharacters, MAX_NOTE_LENGTH } from '../../domain/saved-items/note-body';
 import type { Note } from '../../domain/saved-items/saved-item';
 import { formatDate } from '../../domain/saved-items/timestamp';
-import { formatCount } from '../../domain/text/format-count';
+import { formatCount, formatNumber } from '../../domain/text/format-count';
 import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { MIN_TOUCH_TARGET, SCREEN_COLUMN } from '../../ui/theme/layout';
+import { useAnnounceChanges } from '../../ui/use-announce-changes';
 
 const MIN_LENGTH_FOR_COUNTER = 9_000;
 
@@ -25,16 +26,16 @@ export function NoteStatusBar({ note, body, onDiscardChanges }: NoteStatusBarPro
   function getStatus(): string {
     if (isOverLimit) return `Too long to save: remove ${formatCount(characterCount - MAX_NOTE_LENGTH, 'character')}`;
     if (characterCount >= MIN_LENGTH_FOR_COUNTER) {
-      return `${characterCount.toLocaleString('en-US')} of ${formatCount(MAX_NOTE_LENGTH, 'character')}`;
+      return `${formatNumber(characterCount)} of ${formatCount(MAX_NOTE_LENGTH, 'character')}`;
     }
     if (hasChanges) return 'Unsaved draft';
     return note ? `Edited ${formatDate(note.updatedAt)}` : '';
   }
 
+  useAnnounceChanges(isOverLimit ? 'Too long to save' : '');
   return (
     <View style={[SCREEN_COLUMN, styles.bar]}>
       <Text
-        aria-live={isOverLimit ? 'polite' : 'off'}
         variant={isOverLimit ? 'captionBold' : 'caption'}
         color={isOverLimit ? 'deletion' : 'textSecondary'}
         maxFontSizeMultiplier={1.3}

@@ -15,7 +15,7 @@ export function SavedMarks({ target }: { target: Target }) {
   if (!bookmark && !note) return null;
   const label = [bookmark && 'Bookmarked', note && 'Has a note'].filter(Boolean).join(', ');
   return (
-    <View role="img" aria-label={label} style={styles.marks}>
+    <View collapsable={false} role="img" aria-label={label} style={styles.marks}>
       {bookmark && <Icon icon={Bookmark} size={16} color="primary" isFilled />}
       {note && <Icon icon={NotebookText} size={16} color="primary" />}
     </View>

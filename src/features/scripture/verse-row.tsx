@@ -35,7 +35,7 @@ export function VerseRow({ verse, reference, isHighlighted }: VerseRowProps) {
         <SectionHeading>{formatReference(createChapterReference(verse.bookCode, verse.chapter))}</SectionHeading>
       )}
       <Touchable
-        aria-current={isHighlighted}
+        isCurrent={isHighlighted}
         onPress={() => router.push(getVerseHref(createVerseReference(verse)))}
         style={[styles.row, isHighlighted && styles.highlightedRow]}
       >
@@ -44,7 +44,12 @@ export function VerseRow({ verse, reference, isHighlighted }: VerseRowProps) {
         </View>
         <View style={styles.margin}>
           {verse.citationCount > 0 && (
-            <View role="img" aria-label={formatCount(verse.citationCount, 'citation')} style={styles.badge}>
+            <View
+              collapsable={false}
+              role="img"
+              aria-label={formatCount(verse.citationCount, 'citation')}
+              style={styles.badge}
+            >
               <Text variant="captionBold" color="primary" maxFontSizeMultiplier={1.2}>
                 {verse.citationCount}
               </Text>

@@ -9,6 +9,7 @@ import { Notice } from '../../ui/notice';
 import { Span, Text } from '../../ui/text';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
 import { FONTS } from '../../ui/theme/typography';
+import { useAnnounceChanges } from '../../ui/use-announce-changes';
 import { ShortcutCard } from './shortcut-card';
 
 interface ResultsHeaderProps {
@@ -21,12 +22,13 @@ interface ResultsHeaderProps {
 /** What precedes the passages: the shortcuts, and how the text was understood. */
 export function ResultsHeader({ outcome, isTruncated, onOpen }: ResultsHeaderProps) {
   const { kind, shortcuts, problems, correctedText, passageIds } = outcome;
+  useAnnounceChanges(problems[0] ?? formatResultCount(outcome));
   return (
     <View style={[SCREEN_COLUMN, styles.header]}>
       {shortcuts.map((shortcut, index) => (
         <ShortcutCard key={index} shortcut={shortcut} onOpen={onOpen} />
       ))}
-      <View aria-live="polite" style={styles.status}>
+      <View style={styles.status}>
         {problems.map((problem) => (
           <Notice key={problem} title={kind === 'verses' ? 'No such verse' : 'No such passage'} message={problem} />
         ))}

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { AccessibilityInfo } from 'react-native';
 import { closeApp, press, renderApp } from '../../../test/render-app';
 import { COLORS } from '../../ui/theme/colors';
 
@@ -9,6 +10,22 @@ it('applies a theme at once', async () => {
   await press('Sepia', 'radio');
 
   expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: COLORS.sepia.text });
+});
+
+it('gives system dialogs the dark scheme with the dark theme', async () => {
+  const { services } = await renderApp('/settings');
+
+  await press('Dark', 'radio');
+
+  expect(services.setColorScheme).toHaveBeenLastCalledWith('dark');
+});
+
+it('announces a changed font size', async () => {
+  await renderApp('/settings');
+
+  await press('Increase font size');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('110%');
 });
 
 it('keeps a setting after a relaunch', async () => {

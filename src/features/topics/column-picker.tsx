@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../ui/chip';
 import { SCREEN_MARGIN } from '../../ui/theme/layout';
+import { TAB_ROLE } from '../../ui/touchable';
 import { getDistanceFromViewport, type PagerLayout } from './use-pager-layout';
 
 /** How much of the preceding chips stays in view. */
@@ -32,7 +33,7 @@ export function ColumnPicker({ labels, layout, onSelect }: ColumnPickerProps) {
           return (
             <Chip
               key={label}
-              role="tab"
+              role={TAB_ROLE}
               label={label}
               isSelected={isSelected}
               aria-selected={isSelected}

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { press, renderApp } from '../../../test/render-app';
 import { PHONE_WINDOW, setWindowSize, TABLET_WINDOW } from '../../../test/set-window-size';
 import { swipe } from '../../../test/swipe';
+import { TAB_ROLE } from '../../ui/touchable';
 
 beforeEach(() => setWindowSize(PHONE_WINDOW));
 
@@ -25,7 +26,7 @@ describe('columns', () => {
   it('shows the column of the picked document', async () => {
     await renderApp('/topic/justification');
 
-    await press('Revised (1)', 'tab');
+    await press('Revised (1)', TAB_ROLE);
 
     expect(screen.getByText('Good news for sinners')).toBeVisible();
   });
@@ -40,13 +41,13 @@ describe('columns', () => {
 
     await swipe('column-swipe', translationX);
 
-    expect(screen.getByRole('tab', { name: expectedLabel })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: expectedLabel })).toBeSelected();
   });
 
   it('labels a rejection', async () => {
     await renderApp('/topic/justification');
 
-    await press('Canons (1)', 'tab');
+    await press('Canons (1)', TAB_ROLE);
 
     expect(screen.getByText('Rejection of errors')).toBeVisible();
   });

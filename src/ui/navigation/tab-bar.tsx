@@ -7,7 +7,7 @@ import { Text } from '../text';
 import { MAX_LINE_WIDTH } from '../theme/layout';
 import { createStylesHook } from '../theme/theme';
 import { FONTS } from '../theme/typography';
-import { Touchable } from '../touchable';
+import { TAB_ROLE, Touchable } from '../touchable';
 
 export interface Tab {
   routeName: string;
@@ -34,7 +34,7 @@ export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & 
           return (
             <Touchable
               key={routeName}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               onPress={() => selectTab(routeName)}
               style={styles.tab}

@@ -4,6 +4,7 @@ import { moveRangeBound } from '../../../domain/learn/practice-setup';
 import { formatCount } from '../../../domain/text/format-count';
 import { Card } from '../../../ui/card';
 import { SegmentedControl } from '../../../ui/segmented-control';
+import { StatusText } from '../../../ui/status-text';
 import { Text } from '../../../ui/text';
 import { NumberPicker } from './number-picker';
 import type { usePracticeSetup } from './use-practice-setup';
@@ -54,9 +55,9 @@ export function QuestionSelector({ form }: { form: ReturnType<typeof usePractice
         </View>
       )}
       <View style={styles.preview}>
-        <Text variant="overline" color="primary" aria-live="polite">
+        <StatusText variant="overline" color="primary">
           {summary}
-        </Text>
+        </StatusText>
         {previewPassages.map((passage) => (
           <View key={passage.id} style={styles.question}>
             <Text variant="captionBold" color="textSecondary" style={styles.label}>

@@ -1,12 +1,12 @@
 import { useRef, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, TextInput, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, View } from 'react-native';
 
 import { type AnswerCheck, checkTypedAnswer, MAX_TYPED_ANSWER_LENGTH } from '../../../domain/learn/check-typed-answer';
+import { KeyboardAvoidingScreen } from '../../../ui/keyboard-avoiding-screen';
 import { Screen } from '../../../ui/screen';
+import { TextField } from '../../../ui/text-field';
 import { READING_COLUMN } from '../../../ui/theme/layout';
-import { createStylesHook, useTheme } from '../../../ui/theme/theme';
-import { MAX_SYSTEM_FONT_SCALE } from '../../../ui/theme/typography';
+import { createStylesHook } from '../../../ui/theme/theme';
 import { CardPage } from '../session/card-page';
 import { QuestionHeading } from '../session/question-heading';
 import { FooterButton, SessionFooter } from '../session/session-footer';
@@ -52,8 +52,6 @@ export function TypingExercise(exercise: ExerciseProps) {
 function AnswerForm({ onSubmit, ...exercise }: ExerciseProps & { onSubmit: () => void }) {
   const { passage, header, modeControl, typedAnswer, onChangeTypedAnswer } = exercise;
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
-  const insets = useSafeAreaInsets();
   const questionRef = useRef<ScrollView>(null);
   const footer = (
     <SessionFooter>
@@ -62,41 +60,34 @@ function AnswerForm({ onSubmit, ...exercise }: ExerciseProps & { onSubmit: () =>
   );
 
   return (
-    // The keyboard covers the bottom safe area, which the screen already leaves empty.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
-      <Screen header={header} footer={footer} isAccessoryHidden>
-        <ScrollView
-          ref={questionRef}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          onLayout={() => questionRef.current?.scrollToEnd({ animated: false })}
-          style={styles.question}
-          contentContainerStyle={[READING_COLUMN, styles.questionContent]}
-        >
-          {modeControl}
-          <QuestionHeading passage={passage} />
-        </ScrollView>
-        <View style={[READING_COLUMN, styles.field]}>
-          <TextInput
-            aria-label="Your answer"
-            placeholder="Type the answer…"
-            placeholderTextColor={colors.textSecondary}
-            cursorColor={colors.primary}
-            keyboardAppearance={isDark ? 'dark' : 'light'}
-            autoFocus
-            multiline
-            autoCorrect={false}
-            autoComplete="off"
-            spellCheck={false}
-            maxLength={MAX_TYPED_ANSWER_LENGTH}
-            maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
-            value={typedAnswer}
-            onChangeText={onChangeTypedAnswer}
-            style={styles.input}
-          />
-        </View>
-      </Screen>
-    </KeyboardAvoidingView>
+    <KeyboardAvoidingScreen header={header} footer={footer}>
+      <ScrollView
+        ref={questionRef}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        onLayout={() => questionRef.current?.scrollToEnd({ animated: false })}
+        style={styles.question}
+        contentContainerStyle={[READING_COLUMN, styles.questionContent]}
+      >
+        {modeControl}
+        <QuestionHeading passage={passage} />
+      </ScrollView>
+      <View style={[READING_COLUMN, styles.field]}>
+        <TextField
+          aria-label="Your answer"
+          placeholder="Type the answer…"
+          autoFocus
+          multiline
+          autoCorrect={false}
+          autoComplete="off"
+          spellCheck={false}
+          maxLength={MAX_TYPED_ANSWER_LENGTH}
+          value={typedAnswer}
+          onChangeText={onChangeTypedAnswer}
+          style={styles.input}
+        />
+      </View>
+    </KeyboardAvoidingScreen>
   );
 }
 
