@@ -2,10 +2,11 @@ import type { LibraryDocument } from '../domain/library/document';
 import { formatCitation, formatFullCitation, type PassageSummary } from '../domain/library/passage';
 import { getTargetKey, type Target } from '../domain/saved-items/target';
 import { formatReference, parseReferenceId } from '../domain/scripture/reference';
-import { getVerseText, type Translation, type Verse } from '../domain/scripture/verse';
-import { decodeVerseKey, getEndpointVerseKeys } from '../domain/scripture/verse-key';
+import { getVerseText, type Translation } from '../domain/scripture/verse';
+import { getEndpointVerseKeys } from '../domain/scripture/verse-key';
 import type { Content } from './content';
 import { decodePassageRow, PASSAGE_SUMMARY_COLUMNS, type PassageRow } from './passage-rows';
+import { decodeVerseRow, type VerseRow } from './verse-rows';
 
 /** What lists and exports show of a target. */
 export interface TargetDescription {
@@ -70,11 +71,11 @@ function describeReferences(
     return reference ? [{ targetId, reference, verseKeys: getEndpointVerseKeys(reference) }] : [];
   });
   if (references.length === 0) return [];
-  const rows = database.getAll<Pick<Verse, 'key' | 'citationCount' | 'blbText' | 'kjvText'>>(
+  const rows = database.getAll<VerseRow>(
     'SELECT key, citationCount, blbText, kjvText FROM verses WHERE key IN (SELECT value FROM json_each(?))',
     [JSON.stringify(references.flatMap(({ verseKeys }) => verseKeys))],
   );
-  const versesByKey = new Map(rows.map((row) => [row.key, { ...row, ...decodeVerseKey(row.key) }]));
+  const versesByKey = new Map(rows.map((row) => [row.key, decodeVerseRow(row)]));
 
   return references.flatMap(({ targetId, reference, verseKeys: [startKey, endKey] }): [string, TargetDescription][] => {
     const firstVerse = versesByKey.get(startKey);

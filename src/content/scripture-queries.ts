@@ -5,6 +5,7 @@ import type { Verse } from '../domain/scripture/verse';
 import { decodeVerseKey, getEndpointVerseKeys, getVerseKeyRange } from '../domain/scripture/verse-key';
 import type { SqlDatabase } from '../services/sql-database';
 import { decodePassageRow, PASSAGE_SUMMARY_COLUMNS, type PassageRow } from './passage-rows';
+import { decodeVerseRow, type VerseRow } from './verse-rows';
 
 /** Both counts leave out whole-chapter references. A citation is one distinct (passage, verse) pair. */
 export interface CitationCounts {
@@ -17,7 +18,6 @@ export interface ChapterStatistics extends CitationCounts {
   verseCount: number;
 }
 
-type VerseRow = Pick<Verse, 'key' | 'citationCount' | 'blbText' | 'kjvText'>;
 type CitationRow = PassageRow<PassageSummary> & { proofSpanExcerpt: string; scriptureReference: string };
 
 export function isExistingReference(database: SqlDatabase, reference: ScriptureReference): boolean {
@@ -31,7 +31,7 @@ export function listVerses(database: SqlDatabase, reference: ScriptureReference)
       'SELECT key, citationCount, blbText, kjvText FROM verses WHERE key BETWEEN ? AND ? ORDER BY key',
       getVerseKeyRange(reference),
     )
-    .map((row) => ({ ...row, ...decodeVerseKey(row.key) }));
+    .map(decodeVerseRow);
 }
 
 /** Returns the chapter of the verse before or after `reference`, which may be in another book. */
@@ -89,5 +89,5 @@ export function listMostCitedVerses(database: SqlDatabase, reference: ScriptureR
        ORDER BY citationCount DESC, key LIMIT ?`,
       [...getVerseKeyRange(reference), limit],
     )
-    .map((row) => ({ ...row, ...decodeVerseKey(row.key) }));
+    .map(decodeVerseRow);
 }

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, type SetStateAction, use, useCallback, useEffect, useState } from 'react';
+import { createContext, type ReactNode, type SetStateAction, use, useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { Text } from './text';
@@ -6,7 +6,7 @@ import { MAX_LINE_WIDTH } from './theme/layout';
 import { createStylesHook } from './theme/theme';
 import { Touchable } from './touchable';
 
-export const SNACKBAR_DURATION_MS = 5_000;
+const SNACKBAR_DURATION_MS = 5_000;
 
 export interface Snackbar {
   message: string;
@@ -38,12 +38,6 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
 /** Returns a function that shows a snackbar in place of the current one, or derives it from the current one. */
 export function useShowSnackbar(): ShowSnackbar {
   return use(SetSnackbarContext);
-}
-
-/** Returns a function that shows `message` if `operation` rejects. Every write that a user starts goes through it. */
-export function useReportFailure(): (operation: Promise<unknown>, message: string) => void {
-  const showSnackbar = useShowSnackbar();
-  return useCallback((operation, message) => void operation.catch(() => showSnackbar({ message })), [showSnackbar]);
 }
 
 /** Shows the current snackbar at the bottom of its parent. */

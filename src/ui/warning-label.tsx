@@ -7,7 +7,7 @@ import { REJECTION_LABEL } from '../domain/library/passage';
 import { Icon } from './icon';
 import { Text } from './text';
 
-export const MISPRINT_WARNING = 'This reference may be misprinted';
+const MISPRINT_WARNING = 'This reference may be misprinted';
 
 /** Goes with every passage or excerpt whose `isRejection` is set. */
 export function RejectionLabel() {

@@ -8,8 +8,8 @@ import { Heading, Text } from '../../ui/text';
 import { createStylesHook, useTheme } from '../../ui/theme/theme';
 import { Toggle } from '../../ui/toggle';
 import { useSettings } from '../../user-data/user-data-context';
+import { useUpdateSettings } from '../common';
 import { ProgressGrid } from './progress-grid';
-import { useUpdateSettings } from './use-update-settings';
 
 export function DeckRow({ deck, plan, cardStates }: { deck: Deck; plan: StudyPlan; cardStates: CardStates }) {
   const styles = useStyles();

@@ -36,7 +36,7 @@ function ContinueCard() {
 
   const document = getDocument(passage.documentId);
   return (
-    <ShortcutCard
+    <PassageCard
       overline={lastReadPassage ? 'Continue' : 'Start here'}
       passage={passage}
       caption={[document.shortName, passage.label].filter(Boolean).join(' · ')}
@@ -53,17 +53,17 @@ function ThisWeekCard({ document }: { document: LibraryDocument }) {
   if (!section || !firstPassage) return null;
 
   const questionRange = [firstPassage.label, otherPassages.at(-1)?.number].filter(Boolean).join('–');
-  return <ShortcutCard overline="This week" passage={firstPassage} caption={`${section.label} · ${questionRange}`} />;
+  return <PassageCard overline="This week" passage={firstPassage} caption={`${section.label} · ${questionRange}`} />;
 }
 
-interface ShortcutCardProps {
+interface PassageCardProps {
   overline: string;
   passage: PassageSummary;
   caption: string;
   progress?: number;
 }
 
-function ShortcutCard({ overline, passage, caption, progress }: ShortcutCardProps) {
+function PassageCard({ overline, passage, caption, progress }: PassageCardProps) {
   const { fontScale } = useWindowDimensions();
   return (
     <TouchableCard

@@ -34,7 +34,7 @@ export function PassagePage({ document, passage }: { document: LibraryDocument; 
     if (overlap > 0) scrollViewRef.current?.scrollTo({ y: scrollOffsetRef.current + overlap });
   }
 
-  function revealSearchMatch(y: number) {
+  function scrollToSearchMatch(y: number) {
     const isOutOfView = scrollOffsetRef.current === 0 && y > windowHeight * MAX_MATCH_POSITION;
     if (isOutOfView) scrollViewRef.current?.scrollTo({ y: y - windowHeight * MAX_TAP_POSITION, animated: false });
   }
@@ -54,7 +54,7 @@ export function PassagePage({ document, passage }: { document: LibraryDocument; 
             proofs={proofs}
             selectedProof={selectedProof}
             onSelectProof={selectProofSpan}
-            onLayoutBestMatch={revealSearchMatch}
+            onLayoutBestMatch={scrollToSearchMatch}
           />
           {document.credit && (
             <Text variant="caption" color="textSecondary" style={styles.credit}>

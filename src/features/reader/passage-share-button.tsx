@@ -9,12 +9,15 @@ import { useServices } from '../../services/services-context';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Sheet } from '../../ui/sheet';
-import { useReportFailure, useShowSnackbar } from '../../ui/snackbar';
+import { useShowSnackbar } from '../../ui/snackbar';
 import { Text } from '../../ui/text';
+import { useReportFailure } from '../../ui/use-report-failure';
+import { useShareText } from '../common';
 
 /** Opens a sheet that previews the passage with its citation, and copies or shares it. */
 export function PassageShareButton({ document, passage }: { document: LibraryDocument; passage: Passage }) {
   const { textSharing } = useServices();
+  const shareText = useShareText();
   const showSnackbar = useShowSnackbar();
   const reportFailure = useReportFailure();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -27,7 +30,7 @@ export function PassageShareButton({ document, passage }: { document: LibraryDoc
 
   // The sheet stays mounted until sharing ends: iOS dismisses the share sheet with the modal that presents it.
   async function sharePassage() {
-    await textSharing.shareText(formatPassageText(document, passage));
+    await shareText(formatPassageText(document, passage));
     setIsSheetOpen(false);
   }
 
@@ -51,12 +54,7 @@ export function PassageShareButton({ document, passage }: { document: LibraryDoc
               onPress={() => reportFailure(copyPassage(), 'Couldn’t copy, try again')}
               style={styles.button}
             />
-            <Button
-              icon={Share}
-              label="Share"
-              onPress={() => reportFailure(sharePassage(), 'Couldn’t share, try again')}
-              style={styles.button}
-            />
+            <Button icon={Share} label="Share" onPress={() => void sharePassage()} style={styles.button} />
           </View>
         </Sheet>
       )}

@@ -2,7 +2,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 
 import type { Target } from '../../domain/saved-items/target';
 import { useServices } from '../../services/services-context';
-import { useReportFailure } from '../../ui/snackbar';
+import { useReportFailure } from '../../ui/use-report-failure';
 import { useUserData } from '../../user-data/user-data-context';
 import { ItemButton } from './item-button';
 import { useRemoveWithUndo } from './use-remove-with-undo';

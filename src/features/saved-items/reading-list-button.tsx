@@ -6,7 +6,8 @@ import { useSyncExternalStore } from 'react';
 import { createPassageTarget, getTargetKey } from '../../domain/saved-items/target';
 import { formatCount } from '../../domain/text/format-count';
 import { useServices } from '../../services/services-context';
-import { useReportFailure, useShowSnackbar } from '../../ui/snackbar';
+import { useShowSnackbar } from '../../ui/snackbar';
+import { useReportFailure } from '../../ui/use-report-failure';
 import { useUserData } from '../../user-data/user-data-context';
 import { ItemButton } from './item-button';
 

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
 import type { Target } from '../../domain/saved-items/target';
-import { useReportFailure } from '../../ui/snackbar';
+import { useReportFailure } from '../../ui/use-report-failure';
 import { useUserData } from '../../user-data/user-data-context';
 
 export const DRAFT_INTERVAL_MS = 500;

@@ -52,7 +52,7 @@ export function VerseDetailList({ reference, verses, highlightedReference }: Ver
   }
 
   // `initialScrollIndex` leaves a gap after rows of uneven height in FlashList 2.0.2.
-  function revealHighlight() {
+  function scrollToHighlight() {
     const precedingIndex = verses.findIndex(isHighlighted) - 1;
     if (precedingIndex > 0) scrollToRow(precedingIndex);
   }
@@ -99,7 +99,7 @@ export function VerseDetailList({ reference, verses, highlightedReference }: Ver
       ref={listRef}
       data={rows}
       getItemType={(row) => row.type}
-      onLoad={revealHighlight}
+      onLoad={scrollToHighlight}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <View style={SCREEN_COLUMN}>

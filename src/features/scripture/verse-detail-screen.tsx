@@ -14,15 +14,14 @@ import {
   parseReferenceId,
   type ScriptureReference,
 } from '../../domain/scripture/reference';
-import { useServices } from '../../services/services-context';
 import { IconButton } from '../../ui/icon-button';
 import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
-import { useReportFailure } from '../../ui/snackbar';
 import { Heading } from '../../ui/text';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
 import { useSettings } from '../../user-data/user-data-context';
+import { useShareText } from '../common';
 import { BookmarkButton, NoteButton } from '../saved-items';
 import { ChapterFooter } from './chapter-footer';
 import { TranslationToggle } from './translation-toggle';
@@ -43,14 +42,13 @@ interface VerseDetailViewProps {
 
 function VerseDetailView({ reference, highlightedReference }: VerseDetailViewProps) {
   const { database } = useContent();
-  const { textSharing } = useServices();
   const { translation } = useSettings();
-  const reportFailure = useReportFailure();
+  const shareText = useShareText();
   const verses = useMemo(() => listVerses(database, reference), [database, reference]);
   const target = createVerseTarget(reference);
 
   function shareVerses() {
-    reportFailure(textSharing.shareText(formatVersesText(reference, verses, translation)), 'Couldn’t share, try again');
+    void shareText(formatVersesText(reference, verses, translation));
   }
 
   const actions = (

@@ -8,8 +8,8 @@ import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { ScrollColumn } from '../../ui/scroll-column';
 import { SectionHeading } from '../../ui/section-heading';
-import { useReportFailure } from '../../ui/snackbar';
 import { Text } from '../../ui/text';
+import { useReportFailure } from '../../ui/use-report-failure';
 import { useUiState, useUserData } from '../../user-data/user-data-context';
 import { ScriptureIndexLink } from '../scripture';
 

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import { addRecentSearch } from '../../domain/search/add-recent-search';
 import { isSearchableText } from '../../domain/search/search-query';
-import { useReportFailure } from '../../ui/snackbar';
+import { useReportFailure } from '../../ui/use-report-failure';
 import { useUserData } from '../../user-data/user-data-context';
 
 /** Returns a function that stores a text as the most recent search. */

@@ -4,19 +4,16 @@ import { FONT_SCALE_RANGE, type Settings, THEME_PREFERENCES } from '../../domain
 import { capitalizeText } from '../../domain/text/capitalize-text';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { SettingRow } from '../../ui/setting-row';
-import { useReportFailure } from '../../ui/snackbar';
 import { Stepper } from '../../ui/stepper';
-import { useSettings, useUserData } from '../../user-data/user-data-context';
+import { useSettings } from '../../user-data/user-data-context';
+import { useUpdateSettings } from '../common';
 
 const THEME_OPTIONS = THEME_PREFERENCES.map((value) => ({ value, label: capitalizeText(value) }));
 
 /** Font size and theme, for Settings and the Reader. */
 export function AppearanceControls() {
   const { fontScale, theme } = useSettings();
-  const { settings } = useUserData();
-  const reportFailure = useReportFailure();
-  const updateSettings = (changes: Partial<Settings>) =>
-    reportFailure(settings.updateSettings(changes), 'Couldn’t save the setting');
+  const updateSettings = useUpdateSettings();
 
   return (
     <View style={styles.controls}>

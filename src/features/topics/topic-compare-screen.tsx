@@ -8,14 +8,13 @@ import { findTopic, listTopicPassages } from '../../content/topic-queries';
 import type { Topic } from '../../domain/library/topic';
 import { formatTopicText } from '../../domain/topics/format-topic-text';
 import { createTopicComparison } from '../../domain/topics/topic-comparison';
-import { useServices } from '../../services/services-context';
 import { IconButton } from '../../ui/icon-button';
 import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
-import { useReportFailure } from '../../ui/snackbar';
 import { Heading, Text } from '../../ui/text';
 import { SCREEN_MARGIN } from '../../ui/theme/layout';
+import { useShareText } from '../common';
 import { ColumnPager, type ColumnState } from './column-pager';
 import { ColumnPicker } from './column-picker';
 import { DocumentColumn } from './document-column';
@@ -35,8 +34,7 @@ export function TopicCompareScreen() {
 
 function TopicCompareView({ topic }: { topic: Topic }) {
   const { database, documents } = useContent();
-  const { textSharing } = useServices();
-  const reportFailure = useReportFailure();
+  const shareText = useShareText();
   const { height, fontScale } = useWindowDimensions();
   const hasLargeTitle = height / fontScale >= MIN_HEIGHT_FOR_LARGE_TITLE;
 
@@ -53,7 +51,7 @@ function TopicCompareView({ topic }: { topic: Topic }) {
   const layout = usePagerLayout(columnLabels.length, selectedIndex);
 
   function shareTopic() {
-    reportFailure(textSharing.shareText(formatTopicText(topic, comparison)), 'Couldn’t share, try again');
+    void shareText(formatTopicText(topic, comparison));
   }
 
   function renderColumn(index: number, state: ColumnState) {

@@ -1,7 +1,6 @@
-import { type ErrorBoundaryProps, Stack } from 'expo-router';
+import { Stack } from 'expo-router';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { ErrorScreen } from '../error-screen';
 import { useTheme } from '../theme/theme';
 
 export function RootStack() {
@@ -20,16 +19,5 @@ export function RootStack() {
         <Stack.Screen name="listen/[documentId]" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
     </GestureHandlerRootView>
-  );
-}
-
-export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
-  return (
-    <ErrorScreen
-      title="Something went wrong"
-      message="Your notes and progress are safe."
-      error={error}
-      onRetry={() => void retry()}
-    />
   );
 }

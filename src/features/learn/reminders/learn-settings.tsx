@@ -13,12 +13,12 @@ import { Chip } from '../../../ui/chip';
 import { Notice } from '../../../ui/notice';
 import { SectionHeading } from '../../../ui/section-heading';
 import { SettingRow } from '../../../ui/setting-row';
-import { useReportFailure } from '../../../ui/snackbar';
 import { Stepper } from '../../../ui/stepper';
 import { useTheme } from '../../../ui/theme/theme';
 import { Toggle } from '../../../ui/toggle';
+import { useReportFailure } from '../../../ui/use-report-failure';
 import { useSettings, useUiState, useUserData } from '../../../user-data/user-data-context';
-import { useUpdateSettings } from '../use-update-settings';
+import { useUpdateSettings } from '../../common';
 
 /** A day without a daylight saving change, on which every time of day exists. */
 const PICKER_DATE = new Date(2000, 0, 1);

@@ -2,7 +2,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import type { StudyInput } from '../../../domain/learn/create-study-plan';
 import { IconButton } from '../../../ui/icon-button';
-import { useReportFailure } from '../../../ui/snackbar';
+import { useReportFailure } from '../../../ui/use-report-failure';
 import { SessionHeader } from '../session/session-header';
 import { StudyInputLoader } from '../study-input-loader';
 import { ReviewCard } from './review-card';

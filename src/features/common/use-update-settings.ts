@@ -1,5 +1,5 @@
 import type { Settings } from '../../domain/settings/settings';
-import { useReportFailure } from '../../ui/snackbar';
+import { useReportFailure } from '../../ui/use-report-failure';
 import { useUserData } from '../../user-data/user-data-context';
 
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {

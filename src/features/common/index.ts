@@ -1,0 +1,2 @@
+export { useShareText } from './use-share-text';
+export { useUpdateSettings } from './use-update-settings';
