@@ -86,6 +86,7 @@ export function PassageText({ passage, proofs, selectedProof, onSelectProof, onL
       </View>
       {passage.isRejection && (
         <Notice
+          isWarning
           icon={Ban}
           title={REJECTION_LABEL}
           message="The synod quotes a teaching that it condemns, then answers it."

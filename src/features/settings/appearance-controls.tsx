@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { FONT_SCALE_RANGE, type Settings, THEME_PREFERENCES } from '../../domain/settings/settings';
+import { FONT_SCALE_RANGE, THEME_PREFERENCES } from '../../domain/settings/settings';
 import { capitalizeText } from '../../domain/text/capitalize-text';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { SettingRow } from '../../ui/setting-row';
