@@ -14,13 +14,21 @@ export async function openWasmDatabase(assetId: number): Promise<SqlDatabase> {
   database.checkRc(
     capi.sqlite3_deserialize(database, 'main', pointer, bytes.length, bytes.length, capi.SQLITE_DESERIALIZE_READONLY),
   );
+  const textDecoder = new TextDecoder();
   return createSqlDatabase((sql) => {
     const statement = database.prepare(sql);
+    const columnNames = statement.getColumnNames();
+    // `get` finds the end of a string one byte at a time, which takes longer than the query.
+    const readColumn = (index: number) =>
+      capi.sqlite3_column_type(statement, index) === capi.SQLITE_TEXT
+        ? textDecoder.decode(statement.getBlob(index) ?? undefined)
+        : statement.get(index);
     return (parameters) => {
       statement.reset(true);
       if (parameters.length > 0) statement.bind(parameters);
       const rows: unknown[] = [];
-      while (statement.step()) rows.push(statement.get({}));
+      while (statement.step())
+        rows.push(Object.fromEntries(columnNames.map((name, index) => [name, readColumn(index)])));
       return rows;
     };
   });

@@ -6,9 +6,11 @@ import type { ColorName } from './theme/colors';
 import { MAX_LINE_WIDTH, SCREEN_MARGIN } from './theme/layout';
 import { useTheme } from './theme/theme';
 import { Touchable } from './touchable';
+import { useDeferredSlice } from './use-deferred-slice';
 
 const MIN_CELL_WIDTH = 54;
 const CELL_PADDING = 3;
+const INITIAL_CELL_COUNT = 54;
 
 export interface NumberGridCell {
   text: string;
@@ -31,25 +33,27 @@ export function NumberGrid({ cells }: { cells: NumberGridCell[] }) {
 
   return (
     <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}>
-      {cells.map(({ text, caption, accessibilityLabel, backgroundColor = 'surfaceVariant', textColor, onPress }) => (
-        <Touchable
-          key={text}
-          aria-label={accessibilityLabel}
-          onPress={onPress}
-          style={[styles.target, { width: cellWidth }]}
-        >
-          <View style={[styles.cell, { backgroundColor: colors[backgroundColor] }]}>
-            <Text variant="title" color={textColor}>
-              {text}
-            </Text>
-            {caption !== undefined && (
-              <Text variant="caption" color={textColor} style={styles.caption}>
-                {caption}
+      {useDeferredSlice(cells, INITIAL_CELL_COUNT).map(
+        ({ text, caption, accessibilityLabel, backgroundColor = 'surfaceVariant', textColor, onPress }) => (
+          <Touchable
+            key={text}
+            aria-label={accessibilityLabel}
+            onPress={onPress}
+            style={[styles.target, { width: cellWidth }]}
+          >
+            <View style={[styles.cell, { backgroundColor: colors[backgroundColor] }]}>
+              <Text variant="title" color={textColor}>
+                {text}
               </Text>
-            )}
-          </View>
-        </Touchable>
-      ))}
+              {caption !== undefined && (
+                <Text variant="caption" color={textColor} style={styles.caption}>
+                  {caption}
+                </Text>
+              )}
+            </View>
+          </Touchable>
+        ),
+      )}
     </View>
   );
 }

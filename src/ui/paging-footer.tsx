@@ -50,9 +50,9 @@ function PagingButton({ direction, page }: { direction: 'Previous' | 'Next'; pag
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', paddingHorizontal: 12, paddingVertical: 5 },
-  actions: { flexGrow: 0.6, flexDirection: 'row', justifyContent: 'space-around' },
-  pagingButton: { flex: 1, minWidth: 52, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  footer: { flexDirection: 'row', paddingHorizontal: 8, paddingVertical: 5 },
+  actions: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-around' },
+  pagingButton: { flexGrow: 1, flexShrink: 1, flexBasis: 72, flexDirection: 'row', alignItems: 'center', gap: 2 },
   nextButton: { flexDirection: 'row-reverse' },
   text: { flexShrink: 1 },
 });

@@ -8,10 +8,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { SnackbarOutlet } from './snackbar';
 import { Heading } from './text';
-import { ANIMATION_DURATION_MS, SCREEN_COLUMN } from './theme/layout';
+import { ANIMATION_DURATION_MS, MAX_LINE_WIDTH, SCREEN_COLUMN, SCREEN_MARGIN } from './theme/layout';
 import { createStylesHook } from './theme/theme';
 
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
+const MAX_WIDTH = MAX_LINE_WIDTH + 2 * SCREEN_MARGIN;
 const MAX_HEIGHT_FRACTION = 0.8;
 
 interface SheetProps {
@@ -31,7 +32,7 @@ interface SheetProps {
 export function Sheet({ title, actions, snapPoints, contentKey, onClose, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
   const closeSheet = () => sheetRef.current?.close();
 
@@ -60,6 +61,7 @@ export function Sheet({ title, actions, snapPoints, contentKey, onClose, childre
           animationConfigs={ANIMATION_CONFIG}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
+          style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
           onClose={onClose}
         >
           <BottomSheetScrollView key={contentKey} stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">

@@ -37,13 +37,13 @@ export function Toggle({ label, value, onChange }: ToggleProps) {
 
 const useStyles = createStylesHook(({ colors, isDark }) => ({
   target: { justifyContent: 'center' },
-  track: { width: 50, padding: 3, borderRadius: 15, backgroundColor: colors.border },
+  track: { width: 50, padding: 3, borderRadius: 15, backgroundColor: colors.outline },
   activeTrack: { backgroundColor: colors.primary },
   thumb: {
     width: 24,
     height: 24,
     borderRadius: 12,
-    backgroundColor: isDark ? colors.textSecondary : colors.surface,
+    backgroundColor: isDark ? colors.text : colors.surface,
     boxShadow: `0 1px 2px ${colors.scrim}`,
   },
   activeThumb: { backgroundColor: colors.onPrimary },

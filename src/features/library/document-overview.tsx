@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LibraryDocument } from '../../domain/library/document';
 import { formatCount } from '../../domain/text/format-count';
+import { joinDetails } from '../../domain/text/join-details';
 import { Button } from '../../ui/button';
 import { DocumentCover } from '../../ui/document-cover';
 import { getPassageHref } from '../../ui/navigation/hrefs';
@@ -31,7 +32,7 @@ export function DocumentOverview({ document, contents }: DocumentOverviewProps) 
             {document.title}
           </Heading>
           <Text variant="caption" color="textSecondary">
-            {[document.yearLabel, document.sizeLabel, lordsDayCount].filter(Boolean).join(' · ')}
+            {joinDetails([document.yearLabel, document.sizeLabel, lordsDayCount])}
           </Text>
         </View>
       </View>

@@ -5,6 +5,7 @@ import { useContent } from '../../content/content-context';
 import { findPassageBySequence } from '../../content/passage-queries';
 import type { LibraryDocument } from '../../domain/library/document';
 import { capitalizeText } from '../../domain/text/capitalize-text';
+import { joinDetails } from '../../domain/text/join-details';
 import { DocumentCover } from '../../ui/document-cover';
 import { ListRow } from '../../ui/list-row';
 import { getDocumentHref, getPassageHref } from '../../ui/navigation/hrefs';
@@ -28,7 +29,7 @@ export function DocumentRow({ document }: { document: LibraryDocument }) {
     >
       <Text variant="title">{document.name}</Text>
       <Text variant="caption" color="textSecondary">
-        {details.join(' · ')}
+        {joinDetails(details)}
       </Text>
     </ListRow>
   );

@@ -9,11 +9,15 @@ import { Screen } from '../../ui/screen';
 import { TabHeader } from '../../ui/screen-header';
 import { SectionHeading } from '../../ui/section-heading';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
+import { useDeferredSlice } from '../../ui/use-deferred-slice';
 import { DocumentRow } from './document-row';
 import { ShortcutCards } from './shortcut-cards';
 
+const INITIAL_GROUP_COUNT = 2;
+
 export function LibraryScreen() {
   const { documents, isSample } = useContent();
+  const groups = useDeferredSlice([...groupBy(documents, (document) => document.groupName)], INITIAL_GROUP_COUNT);
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
 
@@ -31,14 +35,16 @@ export function LibraryScreen() {
             </View>
           )}
           <ShortcutCards />
-          {[...groupBy(documents, (document) => document.groupName)].map(([groupName, groupDocuments]) => (
-            <View key={groupName}>
-              <SectionHeading>{groupName}</SectionHeading>
-              {groupDocuments.map((document) => (
-                <DocumentRow key={document.id} document={document} />
-              ))}
-            </View>
-          ))}
+          <View style={styles.groups}>
+            {groups.map(([groupName, groupDocuments]) => (
+              <View key={groupName} style={styles.group}>
+                <SectionHeading>{groupName}</SectionHeading>
+                {groupDocuments.map((document) => (
+                  <DocumentRow key={document.id} document={document} />
+                ))}
+              </View>
+            ))}
+          </View>
         </View>
       </ScrollView>
     </Screen>
@@ -47,5 +53,7 @@ export function LibraryScreen() {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: 32 },
+  groups: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 32 },
+  group: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
   notice: { paddingBottom: 12 },
 });

@@ -15,7 +15,7 @@ import { Text } from '../../ui/text';
 import { RejectionLabel } from '../../ui/warning-label';
 import { useLastReadPassage } from './use-last-read-passage';
 
-const MIN_CARD_WIDTH = 130;
+const MIN_CARD_WIDTH = 150;
 
 export function ShortcutCards() {
   const weeklyDocument = useContent().documents.find((document) => document.hasWeeklyCycle);

@@ -72,7 +72,7 @@ export function TableOfContents({
 
 function SectionRow({ section, passages }: { section: Section; passages: PassageSummary[] }) {
   return (
-    <View style={[SCREEN_COLUMN, styles.section]}>
+    <View style={[SCREEN_COLUMN, styles.section, section.title !== null && styles.titledSection]}>
       <View style={styles.sectionTitles}>
         <Heading variant="overline" color="textSecondary">
           {section.label}
@@ -129,6 +129,7 @@ function PassageRow({ passage, isCurrent, onPress }: PassageRowProps) {
 const styles = StyleSheet.create({
   list: { paddingBottom: 32 },
   section: { flexDirection: 'row', alignItems: 'flex-end', paddingTop: 12 },
+  titledSection: { paddingTop: 24 },
   sectionButton: { marginRight: -12 },
   sectionTitles: { flex: 1, alignSelf: 'center', gap: 4, paddingVertical: 4 },
   passage: { alignItems: 'flex-start', gap: 8 },

@@ -6,6 +6,7 @@ import { listProofs } from '../../content/passage-queries';
 import type { LibraryDocument } from '../../domain/library/document';
 import type { Passage, Proof } from '../../domain/library/passage';
 import { createPassageTarget } from '../../domain/saved-items/target';
+import { Deferred } from '../../ui/deferred';
 import { Heading, Text } from '../../ui/text';
 import { READING_COLUMN } from '../../ui/theme/layout';
 import { CompareLink } from '../compare';
@@ -16,7 +17,7 @@ import { ProofList } from './proof-list';
 import { ProofSheet } from './proof-sheet';
 
 /** The lowest point, as a fraction of the window height, at which tapped words stay clear of the proof sheet. */
-const MAX_TAP_POSITION = 0.32;
+const MAX_TAP_POSITION = 0.24;
 /** The lowest point, as a fraction of the window height, at which a search match needs no scrolling. */
 const MAX_MATCH_POSITION = 0.55;
 
@@ -62,10 +63,12 @@ export function PassagePage({ document, passage }: { document: LibraryDocument; 
             </Text>
           )}
           <NoteCard target={createPassageTarget(passage.id)} style={styles.note} />
-          {proofs.length > 0 && <ProofList proofs={proofs} onSelectProof={setSelectedProof} />}
-          <CompareLink passageId={passage.id} />
-          <RelatedPassages passageId={passage.id} />
-          <PassageTopics passageId={passage.id} />
+          <Deferred>
+            {proofs.length > 0 && <ProofList proofs={proofs} onSelectProof={setSelectedProof} />}
+            <CompareLink passageId={passage.id} />
+            <RelatedPassages passageId={passage.id} />
+            <PassageTopics passageId={passage.id} />
+          </Deferred>
         </View>
       </ScrollView>
       {selectedProof && (
@@ -86,7 +89,7 @@ function DocumentIntroduction({ document }: { document: LibraryDocument }) {
   return (
     <View style={styles.introduction}>
       <Text variant="overline" color="primary">
-        {document.yearLabel}
+        {document.kind} · {document.yearLabel}
       </Text>
       <Heading variant="passageTitle">{document.title}</Heading>
       <Text color="textSecondary">{document.introduction}</Text>

@@ -13,11 +13,12 @@ import { ListRow } from '../../ui/list-row';
 import { getVerseHref } from '../../ui/navigation/hrefs';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
+import { useIsWideLayout } from '../../ui/theme/layout';
 import { createStylesHook } from '../../ui/theme/theme';
 import { MisprintLabel, RejectionLabel } from '../../ui/warning-label';
 import { TranslationToggle, VerseText } from '../scripture';
 
-const SNAP_POINTS = ['56%', '92%'];
+const SNAP_POINTS = { narrow: ['56%', '92%'], wide: ['42%', '92%'] };
 
 interface ProofSheetProps {
   passage: Passage;
@@ -30,6 +31,7 @@ interface ProofSheetProps {
 /** The verses of one proof in full, with buttons that step through the passage's other proofs. */
 export function ProofSheet({ passage, proofs, proof, onSelectProof, onClose }: ProofSheetProps) {
   const styles = useStyles();
+  const snapPoints = SNAP_POINTS[useIsWideLayout() ? 'wide' : 'narrow'];
   const previousProof = proofs[proof.number - 2];
   const nextProof = proofs[proof.number];
 
@@ -58,7 +60,7 @@ export function ProofSheet({ passage, proofs, proof, onSelectProof, onClose }: P
     <Sheet
       title={`Proof ${proof.number} of ${proofs.length}`}
       actions={actions}
-      snapPoints={SNAP_POINTS}
+      snapPoints={snapPoints}
       contentKey={proof.number}
       onClose={onClose}
     >

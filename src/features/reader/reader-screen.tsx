@@ -20,6 +20,8 @@ import { PassagePage } from './passage-page';
 import { ReaderHeader } from './reader-header';
 import { SwipeNavigator } from './swipe-navigator';
 
+const SIDEBAR_WIDTH = 320;
+
 export function ReaderScreen() {
   const { passageId } = useLocalSearchParams<{ passageId: string }>();
   const { database } = useContent();
@@ -40,16 +42,18 @@ function ReaderView({ passage }: { passage: Passage }) {
     <Screen
       header={<ReaderHeader document={document} passage={passage} />}
       footer={
-        <PagingFooter previousPage={previousPage} nextPage={nextPage}>
-          <BookmarkButton target={createPassageTarget(passage.id)} />
-          <NoteButton target={createPassageTarget(passage.id)} />
-          <ReadingListButton passageIds={[passage.id]} />
-          <PracticeButton passage={passage} />
-        </PagingFooter>
+        <View style={hasSidebar && styles.besideSidebar}>
+          <PagingFooter previousPage={previousPage} nextPage={nextPage}>
+            <BookmarkButton target={createPassageTarget(passage.id)} />
+            <NoteButton target={createPassageTarget(passage.id)} />
+            <ReadingListButton passageIds={[passage.id]} />
+            <PracticeButton passage={passage} />
+          </PagingFooter>
+        </View>
       }
       isFooterRaised
     >
-      <View style={styles.columns}>
+      <View style={[styles.columns, hasSidebar && styles.topRule]}>
         {hasSidebar && <Sidebar passage={passage} />}
         <SwipeNavigator key={passage.id} onPrevious={previousPage?.onPress} onNext={nextPage?.onPress}>
           <PassagePage document={document} passage={passage} />
@@ -96,5 +100,7 @@ function useRecordLastRead(passageId: string): void {
 
 const useStyles = createStylesHook(({ colors }) => ({
   columns: { flex: 1, flexDirection: 'row' },
-  sidebar: { width: 320, borderRightWidth: 1, borderRightColor: colors.border },
+  topRule: { borderTopWidth: 1, borderTopColor: colors.border },
+  besideSidebar: { paddingLeft: SIDEBAR_WIDTH },
+  sidebar: { width: SIDEBAR_WIDTH, borderRightWidth: 1, borderRightColor: colors.border },
 }));

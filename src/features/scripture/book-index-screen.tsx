@@ -5,6 +5,7 @@ import { listChapters } from '../../content/scripture-queries';
 import { findBook } from '../../domain/scripture/books';
 import { createChapterReference } from '../../domain/scripture/reference';
 import { formatCount } from '../../domain/text/format-count';
+import { Deferred } from '../../ui/deferred';
 import { getChapterHref } from '../../ui/navigation/hrefs';
 import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Screen } from '../../ui/screen';
@@ -34,7 +35,9 @@ export function BookIndexScreen() {
         <IndexTitle title={book.name} counts={chapters} />
         <SectionHeading>Cited verses in each chapter</SectionHeading>
         <DensityGrid cells={cells} />
-        <MostCitedVerses reference={{ ...createChapterReference(book.code, 1), endChapter: chapters.length }} />
+        <Deferred>
+          <MostCitedVerses reference={{ ...createChapterReference(book.code, 1), endChapter: chapters.length }} />
+        </Deferred>
       </ScrollColumn>
     </Screen>
   );

@@ -6,6 +6,7 @@ import { listChapters, listVerses } from '../../content/scripture-queries';
 import { createVerseReference, formatReference, parseReferenceId } from '../../domain/scripture/reference';
 import { formatCount } from '../../domain/text/format-count';
 import { Button } from '../../ui/button';
+import { Deferred } from '../../ui/deferred';
 import { getVerseHref } from '../../ui/navigation/hrefs';
 import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Screen } from '../../ui/screen';
@@ -41,7 +42,9 @@ export function ChapterIndexScreen() {
         />
         <SectionHeading>Citations of each verse</SectionHeading>
         <DensityGrid cells={cells} />
-        <MostCitedVerses reference={reference} />
+        <Deferred>
+          <MostCitedVerses reference={reference} />
+        </Deferred>
       </ScrollColumn>
     </Screen>
   );

@@ -53,8 +53,8 @@ export function VerseDetailList({ reference, verses, highlightedReference }: Ver
 
   // `initialScrollIndex` leaves a gap after rows of uneven height in FlashList 2.0.2.
   function scrollToHighlight() {
-    const precedingIndex = verses.findIndex(isHighlighted) - 1;
-    if (precedingIndex > 0) scrollToRow(precedingIndex);
+    const index = verses.findIndex(isHighlighted);
+    if (index > 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.25 });
   }
 
   function scrollToDocument(documentId: string) {

@@ -81,6 +81,6 @@ function VerseDetailView({ reference, highlightedReference }: VerseDetailViewPro
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingBottom: 12 },
-  title: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12, paddingBottom: 12 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

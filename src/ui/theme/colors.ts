@@ -9,6 +9,8 @@ const LIGHT_COLORS = {
   /** The selected segment of a control on `surfaceVariant`. */
   surfaceRaised: '#FFFDF9',
   border: '#E4DBCA',
+  /** The track of a switch that is off, at a contrast of 3:1. */
+  outline: '#948A7B',
   text: '#221D17',
   textSecondary: '#675E52',
   primary: '#8C2B22',
@@ -37,6 +39,7 @@ export const COLORS: Record<ThemeName, Colors> = {
     surfaceVariant: '#E7D7B5',
     surfaceRaised: '#F8EED8',
     border: '#DAC8A2',
+    outline: '#8F7C5C',
     text: '#33271A',
     textSecondary: '#63523C',
     primary: '#84281F',
@@ -57,6 +60,7 @@ export const COLORS: Record<ThemeName, Colors> = {
     surfaceVariant: '#2B261F',
     surfaceRaised: '#463E33',
     border: '#383128',
+    outline: '#756B5C',
     text: '#EEE6D8',
     textSecondary: '#ABA08F',
     primary: '#E9A08F',
