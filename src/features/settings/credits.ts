@@ -20,7 +20,7 @@ export const CREDIT_SECTIONS: { heading: string; credits: Credit[] }[] = [
     credits: [
       {
         title: 'Topics, headings and parallels',
-        text: 'Topic links, passage headings, parallel passages and the alignment of Westminster with the 1689 are model-labelled: an AI model made them by reading the texts. They are study aids, not part of the historic documents, and they can be wrong.',
+        text: 'Topic links, passage headings, parallel passages, the search’s key passages and the alignment of Westminster with the 1689 are model-labelled: an AI model made them by reading the texts. They are study aids, not part of the historic documents, and they can be wrong.',
       },
       {
         title: 'Scripture proofs',
