@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import type { CardState } from '../src/domain/learn/card-state';
 import type { ExportData } from '../src/domain/saved-items/export-format';
 import type { Bookmark, Note, ReadingListItem } from '../src/domain/saved-items/saved-item';
 import { createDefaultSettings } from '../src/domain/settings/settings';
@@ -17,21 +16,6 @@ export function createNote(fields: Partial<Note> = {}): Note {
 
 export function createReadingListItem(fields: Partial<ReadingListItem> = {}): ReadingListItem {
   return { id: randomUUID(), passageId: 'catechism.1', position: 0, done: false, addedAt: SAVED_AT, ...fields };
-}
-
-export function createReviewedCardState(fields: Partial<CardState> = {}): CardState {
-  return {
-    passageId: 'catechism.1',
-    state: 'review',
-    ease: 2.5,
-    intervalDays: 1,
-    dueAt: '2027-01-11T09:00:00.000Z',
-    reps: 1,
-    lapses: 0,
-    lastReviewedAt: SAVED_AT,
-    introducedAt: SAVED_AT,
-    ...fields,
-  };
 }
 
 export function createExportData(fields: Partial<ExportData> = {}): ExportData {

@@ -1,11 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import {
-  createBookmark,
-  createNote,
-  createReadingListItem,
-  createReviewedCardState,
-} from '../../test/saved-item-factories';
+import { createCardState } from '../../test/create-card-state';
+import { createBookmark, createNote, createReadingListItem } from '../../test/saved-item-factories';
 import { createExportText, pickImportFile, seedSavedItems, swipeRowAway } from '../saved-items-actions';
 import type { Scene } from './scene';
 
@@ -28,7 +24,7 @@ const SAVED_ITEMS = {
   readingList: ['heidelberg.27', 'heidelberg.28', 'belgic.13', 'wcf.5.1', 'dort.1.r1', 'nicene.1'].map(
     (passageId, position) => createReadingListItem({ passageId, position, done: position < 2 }),
   ),
-  cardStates: [createReviewedCardState({ passageId: 'wsc.1' })],
+  cardStates: [createCardState({ passageId: 'wsc.1' })],
 };
 
 /** A scene at `url` with the saved items above. */

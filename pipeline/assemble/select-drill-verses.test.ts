@@ -7,7 +7,7 @@ const drillVerses = selectDrillVerses(assembleSampleLibrary());
 const findDrillVerse = (bookCode: string, chapter: number, verse: number) =>
   drillVerses.find(({ verseKey }) => verseKey === encodeVerseKey({ bookCode, chapter, verse }));
 
-it('gives a verse the main topic and the proof of its citing passage', () => {
+it('gives a verse the primary topic and the proof of its citing passage', () => {
   expect(findDrillVerse('PHP', 4, 6)).toMatchObject({ topicId: 'prayer', passageId: 'catechism.11', proofNumber: 2 });
 });
 
@@ -23,7 +23,7 @@ it.each([
   { reason: 'a whole-chapter proof', location: ['PSA', 119, 1] },
   { reason: 'a suspected misprint', location: ['LUK', 18, 31] },
   { reason: 'a range of three verses', location: ['MAT', 10, 30] },
-  { reason: 'a passage without a main topic', location: ['1JN', 3, 4] },
+  { reason: 'a passage without a primary topic', location: ['1JN', 3, 4] },
 ] as const)('leaves out a verse cited only by $reason', ({ location: [bookCode, chapter, verse] }) => {
   expect(findDrillVerse(bookCode, chapter, verse)).toBeUndefined();
 });

@@ -22,22 +22,22 @@ export interface DrillVerse extends DrillCandidate {
   proofNumber: number;
 }
 
-/** A citation of one verse by a main passage on `topic`. */
+/** A citation of one verse by a primary passage on `topic`. */
 interface TopicCitation {
   verseKey: number;
   verseTexts: VerseTexts;
   topic: Topic;
   passage: AssembledPassage;
   proof: Proof;
-  /** 1 divided by the number of the passage's main topics, since the verse may be cited for any of them. */
-  support: number;
+  /** 1 divided by the number of the passage's primary topics, since the verse may be cited for any of them. */
+  topicWeight: number;
 }
 
 interface ScoredVerse extends DrillVerse {
   score: number;
 }
 
-/** Gives each cited verse its best-supported topic, and keeps the best-supported verses of each topic. */
+/** Gives each cited verse its highest-scoring topic, and keeps the highest-scoring verses of each topic. */
 export function selectDrillVerses(library: Library): DrillVerse[] {
   const citationGroups = groupBy(listTopicCitations(library), ({ verseKey, topic }) => `${verseKey} ${topic.id}`);
   const rankedVerses = [...citationGroups.values()].map(scoreVerse).sort(compareScores);
@@ -60,13 +60,13 @@ function listTopicCitations({ bible, topics, topicLinks, passagesById }: Library
     (link) => link.passageId,
   );
   return [...passagesById.values()].flatMap((passage) => {
-    const mainTopics = topics.filter(({ id }) => primaryLinks.get(passage.id)?.some((link) => link.topicId === id));
-    const support = 1 / mainTopics.length;
+    const primaryTopics = topics.filter(({ id }) => primaryLinks.get(passage.id)?.some((link) => link.topicId === id));
+    const topicWeight = 1 / primaryTopics.length;
     return passage.proofs.flatMap((proof) =>
       listUsableVerseKeys(proof).flatMap((verseKey) => {
         const verseTexts = bible.get(verseKey);
         if (!verseTexts || !isWholeInBothTranslations(verseTexts)) return [];
-        return mainTopics.map((topic) => ({ verseKey, verseTexts, topic, passage, proof, support }));
+        return primaryTopics.map((topic) => ({ verseKey, verseTexts, topic, passage, proof, topicWeight }));
       }),
     );
   });
@@ -85,27 +85,29 @@ function isWholeInBothTranslations({ blbText, kjvText }: VerseTexts): boolean {
   return blbText === null || blbText.length >= kjvText.length * MIN_TRANSLATION_LENGTH_RATIO;
 }
 
-/** The score is each document's strongest support, summed, plus a bonus for a verse that uses the topic's words. */
+/** The score is each document's highest `topicWeight`, summed, plus a bonus for a verse that uses the topic's words. */
 function scoreVerse(citations: [TopicCitation, ...TopicCitation[]]): ScoredVerse {
   const [{ verseKey, verseTexts, topic }] = citations;
   const verseText = `${verseTexts.blbText ?? ''} ${verseTexts.kjvText}`;
   const topicText = [topic.name, ...topic.aliases, topic.description].join(' ');
-  const documentSupports = [...groupBy(citations, ({ passage }) => passage.documentId).values()].map((group) =>
-    Math.max(...group.map((citation) => citation.support)),
+  const documentWeights = [...groupBy(citations, ({ passage }) => passage.documentId).values()].map((group) =>
+    Math.max(...group.map((citation) => citation.topicWeight)),
   );
   const wordingBonus =
     Math.min(1, countSharedStems(verseText, topic.name)) + Math.min(2, countSharedStems(verseText, topicText)) / 2;
 
-  const getClarity = ({ support, proof }: TopicCitation) =>
-    support * (1 + countSharedStems(proof.proofSpanExcerpt, `${topicText} ${verseText}`));
-  const clearestCitation = citations.reduce((best, next) => (getClarity(next) > getClarity(best) ? next : best));
+  const getCitationScore = ({ topicWeight, proof }: TopicCitation) =>
+    topicWeight * (1 + countSharedStems(proof.proofSpanExcerpt, `${topicText} ${verseText}`));
+  const bestCitation = citations.reduce((best, next) =>
+    getCitationScore(next) > getCitationScore(best) ? next : best,
+  );
   return {
     verseKey,
     topicId: topic.id,
-    documentCount: documentSupports.length,
-    passageId: clearestCitation.passage.id,
-    proofNumber: clearestCitation.proof.number,
-    score: documentSupports.reduce((sum, support) => sum + support, wordingBonus),
+    documentCount: documentWeights.length,
+    passageId: bestCitation.passage.id,
+    proofNumber: bestCitation.proof.number,
+    score: documentWeights.reduce((sum, topicWeight) => sum + topicWeight, wordingBonus),
   };
 }
 

@@ -1,4 +1,4 @@
-import type { DrillCandidate, DrillEvidence } from '../domain/learn/drill';
+import type { DrillCandidate, DrillCitation } from '../domain/learn/drill';
 import type { PassageSummary } from '../domain/library/passage';
 import { createVerseReference } from '../domain/scripture/reference';
 import { decodeVerseKey } from '../domain/scripture/verse-key';
@@ -11,7 +11,7 @@ export function listDrillCandidates(database: SqlDatabase): DrillCandidate[] {
 }
 
 /** Throws when `verseKey` is not the key of a drill candidate. */
-export function getDrillEvidence(database: SqlDatabase, verseKey: number): DrillEvidence {
+export function getDrillCitation(database: SqlDatabase, verseKey: number): DrillCitation {
   const [verse] = listVerses(database, createVerseReference(decodeVerseKey(verseKey)));
   const [row] = database.getAll<PassageRow<PassageSummary> & { proofSpanExcerpt: string }>(
     `SELECT ${PASSAGE_SUMMARY_COLUMNS}, proofSpanExcerpt FROM drillVerses

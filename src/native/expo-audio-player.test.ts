@@ -1,5 +1,6 @@
 import { type AudioStatus, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
+import { waitForPromises } from '../../test/wait-for-promises';
 import { ExpoAudioPlayer } from './expo-audio-player';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn(async () => {}) }));
@@ -38,8 +39,6 @@ function createNativePlayer() {
 
 let nativePlayer: ReturnType<typeof createNativePlayer>;
 let player: ExpoAudioPlayer;
-
-const waitForPromises = () => new Promise((resolve) => setImmediate(resolve));
 
 beforeEach(() => {
   jest.clearAllMocks();

@@ -4,15 +4,10 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 import fc from 'fast-check';
 
+import { createCardState } from '../../test/create-card-state';
 import { createTestStorage } from '../../test/create-test-storage';
 import { openTestUserData } from '../../test/open-test-user-data';
-import {
-  createBookmark,
-  createExportData,
-  createNote,
-  createReadingListItem,
-  createReviewedCardState,
-} from '../../test/saved-item-factories';
+import { createBookmark, createExportData, createNote, createReadingListItem } from '../../test/saved-item-factories';
 import { formatExport, parseExport } from '../domain/saved-items/export-format';
 import { hasChanges } from '../domain/saved-items/plan-import';
 import { TARGET_TYPES } from '../domain/saved-items/target';
@@ -58,7 +53,7 @@ it('restores everything from an export on a fresh install', async () => {
         await readingList.addPassages(passageIds);
         await readingList.removePassage('catechism.1');
         await readingList.setDone('catechism.2', true);
-        await cardStates.saveCardState(createReviewedCardState({ ease }));
+        await cardStates.saveCardState(createCardState({ ease }));
         await settings.updateSettings({ newPerDay, theme: 'sepia' });
         return exports.readExportData();
       });

@@ -1,7 +1,7 @@
 import { CONTENT_DATABASE_PATH } from '../../pipeline/paths';
 import { loadContent } from '../../src/content/content';
 import { listDecks } from '../../src/content/deck-queries';
-import { getDrillEvidence, listDrillCandidates } from '../../src/content/drill-queries';
+import { getDrillCitation, listDrillCandidates } from '../../src/content/drill-queries';
 import { listPassages } from '../../src/content/passage-queries';
 import { listTopics } from '../../src/content/topic-queries';
 import { checkTypedAnswer, MAX_TYPED_ANSWER_LENGTH } from '../../src/domain/learn/check-typed-answer';
@@ -42,7 +42,7 @@ describe('decks', () => {
 });
 
 describe('drill', () => {
-  it('backs every verse with a usable citation by a main passage on its topic', () => {
+  it('backs every verse with a usable citation by a primary passage on its topic', () => {
     const unsupportedVerses = database.getAll(
       `SELECT verseKey FROM drillVerses EXCEPT
        SELECT verseKey FROM drillVerses
@@ -57,7 +57,7 @@ describe('drill', () => {
   it('finds three distractors for every verse', () => {
     const input = {
       topics: listTopics(database),
-      getEvidence: (verseKey: number) => getDrillEvidence(database, verseKey),
+      getCitation: (verseKey: number) => getDrillCitation(database, verseKey),
       getFraction: createSeededRandomSource().getFraction,
     };
 

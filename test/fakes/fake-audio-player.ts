@@ -5,6 +5,7 @@ import {
   type LockScreenMetadata,
   STATUS_INTERVAL_MS,
 } from '../../src/services/audio-player';
+import { waitForPromises } from '../wait-for-promises';
 
 /** A player whose position moves only in `advance`. An asset id is the duration of its file in milliseconds. */
 export class FakeAudioPlayer implements AudioPlayer {
@@ -75,10 +76,8 @@ export class FakeAudioPlayer implements AudioPlayer {
   }
 }
 
-const waitForPromises = () => new Promise((resolve) => setImmediate(resolve));
-
-export const TRACK_DURATION_MS = 10_000;
-export const ANSWER_OFFSET_MS = 4_000;
+const TRACK_DURATION_MS = 10_000;
+const ANSWER_OFFSET_MS = 4_000;
 
 /** Returns tracks with a one-clause question at 1 s, and answer clauses at 4 s and 7 s. */
 export function createFakeTracks(documentId: string, trackCount: number) {

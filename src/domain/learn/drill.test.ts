@@ -1,6 +1,6 @@
 import { createSeededRandomSource } from '../../../test/fakes/create-seeded-random-source';
 import type { Topic } from '../library/topic';
-import { createDrillRound, type DrillEvidence } from './drill';
+import { createDrillRound, type DrillCitation } from './drill';
 
 function createTopic(id: string, overrides: Partial<Topic> = {}): Topic {
   return { id, name: id, groupName: id, description: '', aliases: [], relatedTopicIds: [], ...overrides };
@@ -14,11 +14,11 @@ function createRound(topics: Topic[], documentCounts = [1], seed = 1) {
   return createDrillRound({
     candidates: documentCounts.map((documentCount, verseKey) => ({ verseKey, topicId: 'prayer', documentCount })),
     topics: [CORRECT_TOPIC, LINKED_TOPIC, ...topics],
-    getEvidence: (key) =>
+    getCitation: (key) =>
       ({
         verse: { key, blbText: null, kjvText: 'Ask in faith' },
         linkedTopicIds: ['prayer', 'church'],
-      }) as DrillEvidence,
+      }) as DrillCitation,
     getFraction: createSeededRandomSource(seed).getFraction,
   });
 }

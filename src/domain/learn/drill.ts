@@ -6,7 +6,7 @@ import type { Topic } from '../library/topic';
 import type { Verse } from '../scripture/verse';
 import { normalizeSpelling, splitWords } from '../text/words';
 
-export const DRILL_ROUND_LENGTH = 10;
+const DRILL_ROUND_LENGTH = 10;
 const DISTRACTOR_COUNT = 3;
 
 /** Words that point to no topic in particular. */
@@ -21,20 +21,20 @@ const GENERIC_STEMS = new Set(
 export interface DrillCandidate {
   verseKey: number;
   topicId: string;
-  /** The number of documents that cite the verse in a main passage on the topic. */
+  /** The number of documents that cite the verse in a primary passage on the topic. */
   documentCount: number;
 }
 
-export interface DrillEvidence {
+export interface DrillCitation {
   verse: Verse;
-  /** A main passage on the topic that cites the verse. */
+  /** A primary passage on the topic that cites the verse. */
   passage: PassageSummary;
   proofSpanExcerpt: string;
   /** The topics of every passage that cites the verse in any way. */
   linkedTopicIds: string[];
 }
 
-export interface DrillItem extends DrillEvidence {
+export interface DrillItem extends DrillCitation {
   topic: Topic;
   /** `topic` and the distractors, shuffled. */
   options: Topic[];
@@ -43,20 +43,20 @@ export interface DrillItem extends DrillEvidence {
 interface DrillRoundInput {
   candidates: DrillCandidate[];
   topics: Topic[];
-  getEvidence: (verseKey: number) => DrillEvidence;
+  getCitation: (verseKey: number) => DrillCitation;
   getFraction: () => number;
 }
 
 /** Returns up to `DRILL_ROUND_LENGTH` items. A candidate's weight is the square of its `documentCount`. */
-export function createDrillRound({ candidates, topics, getEvidence, getFraction }: DrillRoundInput): DrillItem[] {
+export function createDrillRound({ candidates, topics, getCitation, getFraction }: DrillRoundInput): DrillItem[] {
   const items: DrillItem[] = [];
   for (const { verseKey, topicId } of shuffle(candidates, getFraction, ({ documentCount }) => documentCount ** 2)) {
     const topic = topics.find(({ id }) => id === topicId);
     if (!topic) throw new Error(`Unknown topic "${topicId}" of drill verse ${verseKey}`);
-    const evidence = getEvidence(verseKey);
-    const distractors = selectDistractors(topic, evidence, shuffle(topics, getFraction));
+    const citation = getCitation(verseKey);
+    const distractors = selectDistractors(topic, citation, shuffle(topics, getFraction));
     if (distractors.length < DISTRACTOR_COUNT) continue;
-    items.push({ ...evidence, topic, options: shuffle([topic, ...distractors], getFraction) });
+    items.push({ ...citation, topic, options: shuffle([topic, ...distractors], getFraction) });
     if (items.length === DRILL_ROUND_LENGTH) break;
   }
   return items;
@@ -73,17 +73,17 @@ export function listDistinctiveStems(text: string): string[] {
  * A distractor is never linked to the verse or related to `topic`. One that a student could still defend is used
  * only when a small library offers no other.
  */
-function selectDistractors(topic: Topic, { verse, linkedTopicIds }: DrillEvidence, shuffledTopics: Topic[]): Topic[] {
+function selectDistractors(topic: Topic, { verse, linkedTopicIds }: DrillCitation, shuffledTopics: Topic[]): Topic[] {
   const verseStems = new Set(listDistinctiveStems(`${verse.blbText ?? ''} ${verse.kjvText}`));
   const linkedTopics = shuffledTopics.filter(({ id }) => linkedTopicIds.includes(id));
-  const isDefensible = (other: Topic) =>
+  const isAmbiguousDistractor = (other: Topic) =>
     other.groupName === topic.groupName ||
     linkedTopics.some((linkedTopic) => areRelated(linkedTopic, other)) ||
     listDistinctiveStems(other.name).some((stem) => verseStems.has(stem));
 
   return shuffledTopics
     .filter((other) => !linkedTopicIds.includes(other.id) && !areRelated(topic, other))
-    .map((other) => ({ other, penalty: Number(isDefensible(other)) }))
+    .map((other) => ({ other, penalty: Number(isAmbiguousDistractor(other)) }))
     .sort((left, right) => left.penalty - right.penalty)
     .slice(0, DISTRACTOR_COUNT)
     .map(({ other }) => other);

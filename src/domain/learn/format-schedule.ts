@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
 
 import { formatCount } from '../text/format-count';
 import type { CardState } from './card-state';
@@ -34,5 +35,5 @@ function formatDueTime(dueTime: Date, now: Date): string {
   const dayCount = differenceInCalendarDays(dueTime, now);
   if (dayCount === 0 || differenceInMinutes(dueTime, now) < MINUTES_PER_HOUR) return `at ${formatTimeOfDay(dueTime)}`;
   if (dayCount === 1) return 'tomorrow';
-  return `in ${dayCount} days, on ${dueTime.toLocaleDateString('en-US', { month: 'long', day: 'numeric' })}`;
+  return `in ${dayCount} days, on ${format(dueTime, 'MMMM d')}`;
 }

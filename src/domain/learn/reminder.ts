@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
@@ -57,5 +58,5 @@ export function setTimeOfDay(date: Date, timeOfDay: string): Date {
 
 /** Returns the local time of `date` as "HH:MM". */
 export function getTimeOfDay(date: Date): string {
-  return [date.getHours(), date.getMinutes()].map((part) => String(part).padStart(2, '0')).join(':');
+  return format(date, 'HH:mm');
 }

@@ -1,15 +1,11 @@
-import {
-  createBookmark,
-  createExportData,
-  createNote,
-  createReviewedCardState,
-} from '../../../test/saved-item-factories';
+import { createCardState } from '../../../test/create-card-state';
+import { createBookmark, createExportData, createNote } from '../../../test/saved-item-factories';
 import { formatExport, parseExport } from './export-format';
 
 const DATA = createExportData({
   bookmarks: [createBookmark()],
   notes: [createNote({ body: 'One\nTwo' })],
-  cardStates: [createReviewedCardState()],
+  cardStates: [createCardState()],
 });
 const TEXT = formatExport(DATA, new Date('2027-01-13T09:00:00Z'));
 const JSON_VALUE = JSON.parse(TEXT);
@@ -30,7 +26,7 @@ it.each([
 });
 
 it('reads a file without the optional fields', () => {
-  const { introducedAt, lastReviewedAt, ...cardState } = createReviewedCardState();
+  const { introducedAt, lastReviewedAt, ...cardState } = createCardState();
   const { theme, ...settings } = DATA.settings;
 
   expect(parseExport(replaceFields({ cardStates: [cardState], settings }))).toMatchObject({

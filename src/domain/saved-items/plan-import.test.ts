@@ -1,9 +1,9 @@
+import { createCardState } from '../../../test/create-card-state';
 import {
   createBookmark,
   createExportData,
   createNote,
   createReadingListItem,
-  createReviewedCardState,
 } from '../../../test/saved-item-factories';
 import type { ExportData } from './export-format';
 import { type LocalData, planImport } from './plan-import';
@@ -75,9 +75,9 @@ it.each([
   ['earlier', '2027-01-09T09:00:00.000Z', 0],
   ['absent', null, 0],
 ])('replaces a card only for a later review: %s', (_, lastReviewedAt, expectedCount) => {
-  const localState = createReviewedCardState({ lastReviewedAt: '2027-01-10T09:00:00.000Z' });
+  const localState = createCardState({ lastReviewedAt: '2027-01-10T09:00:00.000Z' });
 
-  const plan = createPlan({ cardStates: [localState] }, { cardStates: [createReviewedCardState({ lastReviewedAt })] });
+  const plan = createPlan({ cardStates: [localState] }, { cardStates: [createCardState({ lastReviewedAt })] });
 
   expect(plan.updatedCardStates).toHaveLength(expectedCount);
 });

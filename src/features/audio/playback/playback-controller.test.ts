@@ -13,7 +13,7 @@ let uiState: UiState;
 const getState = () => controller.store.getState();
 
 /** Creates a controller and a player, as a launch does. `uiState` persists. */
-function launch() {
+function launchApp() {
   const repository = {
     getValue: () => uiState,
     setValue: async (key: string, value: unknown) => void (uiState = { ...uiState, [key]: value }),
@@ -28,25 +28,25 @@ function launch() {
   controller.connect();
 }
 
-async function start(request: Partial<PlaybackRequest> = {}) {
+async function startPlayback(request: Partial<PlaybackRequest> = {}) {
   controller.start({ documentId: 'primer', ...request });
   await player.advance(0);
 }
 
 beforeEach(() => {
   uiState = { playbackRate: 1, playbackPositions: {} } as UiState;
-  launch();
+  launchApp();
 });
 
 describe('continuous playback', () => {
   it('starts at the requested question', async () => {
-    await start({ passageId: 'primer.2' });
+    await startPlayback({ passageId: 'primer.2' });
 
     expect(player).toMatchObject({ positionMs: 10_000, isPlaying: true });
   });
 
   it('updates the lock screen at the next question', async () => {
-    await start();
+    await startPlayback();
 
     await player.advance(10_500);
 
@@ -54,7 +54,7 @@ describe('continuous playback', () => {
   });
 
   it('stops on the last question', async () => {
-    await start();
+    await startPlayback();
 
     await player.advance(40_000);
 
@@ -62,7 +62,7 @@ describe('continuous playback', () => {
   });
 
   it('plays a finished catechism from its start', async () => {
-    await start();
+    await startPlayback();
     await player.advance(40_000);
 
     controller.play();
@@ -72,15 +72,15 @@ describe('continuous playback', () => {
   });
 
   it('loads a file once for several questions', async () => {
-    await start();
-    await start({ passageId: 'primer.3' });
+    await startPlayback();
+    await startPlayback({ passageId: 'primer.3' });
 
     expect(player.loadCount).toBe(1);
   });
 
   it('plays the later of two requests that overlap', async () => {
     controller.start({ documentId: 'primer', passageId: 'primer.2' });
-    await start({ documentId: 'catechism', passageId: 'catechism.5' });
+    await startPlayback({ documentId: 'catechism', passageId: 'catechism.5' });
 
     expect(player).toMatchObject({ positionMs: 40_000, metadata: { title: 'catechism.5' } });
   });
@@ -96,7 +96,7 @@ describe('continuous playback', () => {
 
 describe('changes from outside the app', () => {
   beforeEach(async () => {
-    await start();
+    await startPlayback();
     await player.advance(1_000);
   });
 
@@ -132,7 +132,7 @@ describe('changes from outside the app', () => {
 
 describe('repeat', () => {
   it('returns to the start of the range before the next question is heard', async () => {
-    await start();
+    await startPlayback();
     controller.setRepeatRange(createTrackRange(0, 1));
 
     await player.advance(19_400);
@@ -141,7 +141,7 @@ describe('repeat', () => {
   });
 
   it('moves into a range that is set elsewhere', async () => {
-    await start();
+    await startPlayback();
 
     controller.setRepeatRange(createTrackRange(1, 2));
 
@@ -149,7 +149,7 @@ describe('repeat', () => {
   });
 
   it('repeats the last question after the file has ended', async () => {
-    await start({ passageId: 'primer.3' });
+    await startPlayback({ passageId: 'primer.3' });
     controller.setRepeatRange(createTrackRange(2));
     await player.advance(1_000);
 
@@ -162,7 +162,7 @@ describe('repeat', () => {
 
 describe('the answer delay', () => {
   beforeEach(async () => {
-    await start();
+    await startPlayback();
     controller.setAnswerDelayEnabled(true);
   });
 
@@ -211,7 +211,7 @@ describe('the answer delay', () => {
 
 describe('a single question', () => {
   it('stops before the next question', async () => {
-    await start({ passageId: 'primer.2', mode: 'single' });
+    await startPlayback({ passageId: 'primer.2', mode: 'single' });
 
     await player.advance(30_000);
 
@@ -219,10 +219,10 @@ describe('a single question', () => {
   });
 
   it('leaves the saved position of the catechism alone', async () => {
-    await start();
+    await startPlayback();
     await player.advance(2_000);
 
-    await start({ passageId: 'primer.3', mode: 'single' });
+    await startPlayback({ passageId: 'primer.3', mode: 'single' });
     await player.advance(5_000);
 
     expect(uiState.playbackPositions).toEqual({ primer: { passageId: 'primer.1', offsetMs: 2_000 } });
@@ -231,32 +231,32 @@ describe('a single question', () => {
 
 describe('after a relaunch', () => {
   it('resumes where playback was paused', async () => {
-    await start();
+    await startPlayback();
     await player.advance(12_300);
     controller.pause();
 
-    launch();
-    await start();
+    launchApp();
+    await startPlayback();
 
     expect(player.positionMs).toBe(12_300);
   });
 
   it('resumes at the current question when the app was ended during playback', async () => {
-    await start();
+    await startPlayback();
     await player.advance(12_300);
 
-    launch();
-    await start();
+    launchApp();
+    await startPlayback();
 
     expect(player.positionMs).toBe(10_000);
   });
 
   it('starts a finished catechism again', async () => {
-    await start();
+    await startPlayback();
     await player.advance(40_000);
 
-    launch();
-    await start();
+    launchApp();
+    await startPlayback();
 
     expect(player.positionMs).toBe(0);
   });
@@ -264,8 +264,8 @@ describe('after a relaunch', () => {
   it('keeps the rate', async () => {
     controller.setRate(1.5);
 
-    launch();
-    await start();
+    launchApp();
+    await startPlayback();
 
     expect(player.rate).toBe(1.5);
   });
@@ -273,7 +273,7 @@ describe('after a relaunch', () => {
 
 describe('failures', () => {
   it('fails for a document whose audio is not bundled', async () => {
-    await start({ documentId: 'creed' });
+    await startPlayback({ documentId: 'creed' });
 
     expect(getState().status).toBe('failed');
   });
@@ -283,13 +283,13 @@ describe('failures', () => {
       throw new Error('Session activation failed');
     });
 
-    await start();
+    await startPlayback();
 
     expect(getState().status).toBe('failed');
   });
 
   it('reloads at the same position on a retry after a playback error', async () => {
-    await start();
+    await startPlayback();
     await player.advance(12_300);
     player.report({ hasFailed: true });
 

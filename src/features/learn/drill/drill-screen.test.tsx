@@ -4,7 +4,7 @@ import { createSeededRandomSource } from '../../../../test/fakes/create-seeded-r
 import { expireDoubleTapGuard, pressButtons, seedProgress } from '../../../../test/learn-actions';
 import { openSqlDatabase } from '../../../../test/open-sql-database';
 import { renderApp } from '../../../../test/render-app';
-import { getDrillEvidence, listDrillCandidates } from '../../../content/drill-queries';
+import { getDrillCitation, listDrillCandidates } from '../../../content/drill-queries';
 import { listTopics } from '../../../content/topic-queries';
 import { createDrillRound, type DrillItem } from '../../../domain/learn/drill';
 import { createVerseReference, formatReference, formatReferenceId } from '../../../domain/scripture/reference';
@@ -14,7 +14,7 @@ const database = openSqlDatabase();
 const items = createDrillRound({
   candidates: listDrillCandidates(database),
   topics: listTopics(database),
-  getEvidence: (verseKey) => getDrillEvidence(database, verseKey),
+  getCitation: (verseKey) => getDrillCitation(database, verseKey),
   getFraction: createSeededRandomSource().getFraction,
 });
 const firstItem = items[0]!;
@@ -32,10 +32,15 @@ async function finishRoundMissingFirstItem() {
   }
 }
 
-it('shows a verse in the selected translation, with four options', async () => {
+it('shows a verse in the selected translation', async () => {
   await renderApp('/drill', { seedUserData: seedProgress([], { translation: 'KJV' }) });
 
   expect(screen.getByText(firstItem.verse.kjvText)).toBeVisible();
+});
+
+it('offers four options', async () => {
+  await renderApp('/drill');
+
   expect(screen.getAllByTestId('drill-option')).toHaveLength(4);
 });
 
@@ -66,12 +71,27 @@ it('opens the citing passage from the feedback', async () => {
   expect(getPathname()).toBe(`/passage/${firstItem.passage.id}`);
 });
 
-it('ends with the score and a link to each miss', async () => {
-  const { getPathname } = await renderApp('/drill');
-  const reference = createVerseReference(firstItem.verse);
+it('keeps only the chosen and the correct option after an answer', async () => {
+  await renderApp('/drill');
+
+  await answerItem(firstItem, false);
+
+  expect(firstItem.options.filter(({ name }) => screen.queryByText(name))).toHaveLength(2);
+});
+
+it('ends with the score', async () => {
+  await renderApp('/drill');
 
   await finishRoundMissingFirstItem();
+
   expect(screen.getByRole('heading', { name: '9 of 10 correct' })).toBeVisible();
+});
+
+it('opens a missed verse from the score', async () => {
+  const { getPathname } = await renderApp('/drill');
+  const reference = createVerseReference(firstItem.verse);
+  await finishRoundMissingFirstItem();
+
   await pressButtons(new RegExp(formatReference(reference)));
 
   expect(getPathname()).toBe(`/verse/${formatReferenceId(reference)}`);
