@@ -7,8 +7,9 @@ jest.mock('expo-notifications', () => ({
   PermissionStatus: { GRANTED: 'granted' },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(),
-  cancelAllScheduledNotificationsAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
@@ -21,7 +22,14 @@ const expo = jest.mocked(ExpoNotifications);
 const REMINDER = { time: new Date(2027, 0, 14, 8), title: 'Title', body: 'Body' };
 const getCallOrder = (mock: { mock: { invocationCallOrder: number[] } }) => mock.mock.invocationCallOrder[0]!;
 
-beforeEach(() => Object.values(expo).forEach((value) => jest.isMockFunction(value) && value.mockReset()));
+function setPendingIdentifiers(identifiers: string[]) {
+  expo.getAllScheduledNotificationsAsync.mockResolvedValue(identifiers.map((identifier) => ({ identifier })) as never);
+}
+
+beforeEach(() => {
+  Object.values(expo).forEach((value) => jest.isMockFunction(value) && value.mockReset());
+  setPendingIdentifiers([]);
+});
 
 it('creates the Android channel before it requests permission', async () => {
   expo.requestPermissionsAsync.mockResolvedValue({ status: 'granted' } as never);
@@ -46,16 +54,27 @@ it('schedules a reminder with a one-off date trigger on its channel', async () =
 
   const [channelId] = expo.setNotificationChannelAsync.mock.calls[0]!;
   expect(expo.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: '2027-01-14',
     content: { title: 'Title', body: 'Body', sound: true },
     trigger: { type: 'date', date: REMINDER.time, channelId },
   });
 });
 
-it('cancels the pending reminders before it schedules new ones', async () => {
+it('cancels only the reminders of days that are no longer planned', async () => {
+  setPendingIdentifiers(['2027-01-13', '2027-01-14']);
+
   await createNotifications().replaceReminders([REMINDER]);
 
-  expect(getCallOrder(expo.cancelAllScheduledNotificationsAsync)).toBeLessThan(
-    getCallOrder(expo.scheduleNotificationAsync),
+  expect(expo.cancelScheduledNotificationAsync.mock.calls).toEqual([['2027-01-13']]);
+});
+
+it('schedules the new reminders before it cancels any', async () => {
+  setPendingIdentifiers(['2027-01-13']);
+
+  await createNotifications().replaceReminders([REMINDER]);
+
+  expect(getCallOrder(expo.scheduleNotificationAsync)).toBeLessThan(
+    getCallOrder(expo.cancelScheduledNotificationAsync),
   );
 });
 

@@ -1,8 +1,10 @@
+import { format } from 'date-fns/format';
 import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
-  cancelAllScheduledNotificationsAsync,
+  cancelScheduledNotificationAsync,
   clearLastNotificationResponse,
+  getAllScheduledNotificationsAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
   type NotificationPermissionsStatus,
@@ -39,13 +41,7 @@ export function createNotifications(): Notifications {
       return isGranted(await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }));
     },
     openSystemSettings: () => Linking.openSettings(),
-    async replaceReminders(reminders) {
-      await cancelAllScheduledNotificationsAsync();
-      if (reminders.length === 0) return;
-      // An import can turn reminders on without a permission request.
-      await createChannel();
-      for (const reminder of reminders) await scheduleReminder(reminder);
-    },
+    replaceReminders,
     subscribeToTaps(listener) {
       const handleTap = () => {
         clearLastNotificationResponse();
@@ -68,8 +64,26 @@ function createChannel() {
   return setNotificationChannelAsync(CHANNEL_ID, { name: 'Daily reminder', importance: AndroidImportance.DEFAULT });
 }
 
+/** Cancels the obsolete reminders last, so that closing the app during the call cannot leave none. */
+async function replaceReminders(reminders: Reminder[]): Promise<void> {
+  // An import can turn reminders on without a permission request.
+  if (reminders.length > 0) await createChannel();
+  for (const reminder of reminders) await scheduleReminder(reminder);
+
+  const identifiers = reminders.map(({ time }) => getIdentifier(time));
+  for (const { identifier } of await getAllScheduledNotificationsAsync()) {
+    if (!identifiers.includes(identifier)) await cancelScheduledNotificationAsync(identifier);
+  }
+}
+
+/** One identifier for each local day. Both platforms replace a pending notification that has the same identifier. */
+function getIdentifier(time: Date): string {
+  return format(time, 'yyyy-MM-dd');
+}
+
 function scheduleReminder({ time, title, body }: Reminder) {
   return scheduleNotificationAsync({
+    identifier: getIdentifier(time),
     content: { title, body, sound: true },
     trigger: { type: SchedulableTriggerInputTypes.DATE, date: time, channelId: CHANNEL_ID },
   });

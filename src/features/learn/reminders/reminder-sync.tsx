@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { concatMap, distinctUntilChanged, EMPTY, map, merge, Observable, startWith, switchMap } from 'rxjs';
+import { distinctUntilChanged, EMPTY, map, merge, Observable, startWith, switchMap, throttle } from 'rxjs';
 
 import { useContent } from '../../../content/content-context';
 import { useServices } from '../../../services/services-context';
@@ -9,7 +9,7 @@ import { useShowSnackbar } from '../../../ui/snackbar';
 import type { LiveValue } from '../../../user-data/live-value';
 import type { UserData } from '../../../user-data/user-data';
 import { useUserData } from '../../../user-data/user-data-context';
-import { syncReminders } from './sync-reminders';
+import { createReminderSync } from './create-reminder-sync';
 
 /** Keeps the scheduled reminders current, and opens Review when one is tapped. Mount it once, after the navigator. */
 export function ReminderSync() {
@@ -22,8 +22,10 @@ export function ReminderSync() {
 
   useEffect(() => {
     const reportFailure = () => showSnackbar({ message: 'Couldn’t update your reminders' });
+    const syncReminders = createReminderSync({ services, content, userData });
+    // `throttle` runs one sync at a time, and merges the triggers that arrive meanwhile into one more.
     const subscription = observeSyncTriggers(userData)
-      .pipe(concatMap(() => syncReminders({ services, content, userData }).catch(reportFailure)))
+      .pipe(throttle(() => syncReminders().catch(reportFailure), { leading: true, trailing: true }))
       .subscribe();
     return () => subscription.unsubscribe();
   }, [services, content, userData, showSnackbar]);

@@ -141,13 +141,47 @@ describe('schedule', () => {
     await waitForFirstReminder(services, new Date(2027, 2, 1, 20));
   });
 
-  it('reports a failure and keeps syncing', async () => {
+  it('is not written again when unchanged', async () => {
+    const { services } = await renderWithReminder('/');
+    services.notifications.replaceReminders.mockClear();
+
+    await foregroundApp();
+
+    expect(services.notifications.replaceReminders).not.toHaveBeenCalled();
+  });
+
+  it('is written once more for all the changes made during a write', async () => {
+    const { services } = await renderWithReminder('/settings');
+    const { replaceReminders } = services.notifications;
+    let finishWrite = () => {};
+    replaceReminders.mockClear().mockReturnValueOnce(new Promise((resolve) => (finishWrite = resolve)));
+    await changeReminderTime('18:00');
+    for (const timeOfDay of ['18:15', '18:30']) {
+      fireEvent.changeText(screen.getByLabelText('Time of day'), timeOfDay);
+      await flushUpdates();
+    }
+
+    await act(async () => finishWrite());
+
+    await waitForFirstReminder(services, new Date(2027, 0, 13, 18, 30));
+    expect(replaceReminders).toHaveBeenCalledTimes(2);
+  });
+
+  it('reports a failure', async () => {
     const { services } = await renderWithReminder('/settings');
     services.notifications.replaceReminders.mockRejectedValueOnce(new Error('Scheduling failed'));
 
-    await foregroundApp();
-    expect(await screen.findByText('Couldn’t update your reminders')).toBeVisible();
     await changeReminderTime('18:45');
+
+    expect(await screen.findByText('Couldn’t update your reminders')).toBeVisible();
+  });
+
+  it('is written at the next sync after a failure', async () => {
+    const { services } = await renderWithReminder('/settings');
+    services.notifications.replaceReminders.mockRejectedValueOnce(new Error('Scheduling failed'));
+    await changeReminderTime('18:45');
+
+    await foregroundApp();
 
     await waitForFirstReminder(services, new Date(2027, 0, 13, 18, 45));
   });

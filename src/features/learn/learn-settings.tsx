@@ -3,22 +3,22 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatTimeOfDay } from '../../../domain/learn/format-schedule';
-import { getTimeOfDay, setTimeOfDay } from '../../../domain/learn/reminder';
-import { NEW_PER_DAY_RANGE } from '../../../domain/settings/settings';
-import { useServices } from '../../../services/services-context';
-import { Button } from '../../../ui/button';
-import { Card } from '../../../ui/card';
-import { Chip } from '../../../ui/chip';
-import { Notice } from '../../../ui/notice';
-import { SectionHeading } from '../../../ui/section-heading';
-import { SettingRow } from '../../../ui/setting-row';
-import { Stepper } from '../../../ui/stepper';
-import { useTheme } from '../../../ui/theme/theme';
-import { Toggle } from '../../../ui/toggle';
-import { useReportFailure } from '../../../ui/use-report-failure';
-import { useSettings, useUiState, useUserData } from '../../../user-data/user-data-context';
-import { useUpdateSettings } from '../../common';
+import { formatTimeOfDay } from '../../domain/learn/format-schedule';
+import { getTimeOfDay, setTimeOfDay } from '../../domain/learn/reminder';
+import { NEW_PER_DAY_RANGE } from '../../domain/settings/settings';
+import { useServices } from '../../services/services-context';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Chip } from '../../ui/chip';
+import { Notice } from '../../ui/notice';
+import { SectionHeading } from '../../ui/section-heading';
+import { SettingRow } from '../../ui/setting-row';
+import { Stepper } from '../../ui/stepper';
+import { useTheme } from '../../ui/theme/theme';
+import { Toggle } from '../../ui/toggle';
+import { useReportFailure } from '../../ui/use-report-failure';
+import { useSettings, useUiState, useUserData } from '../../user-data/user-data-context';
+import { useUpdateSettings } from '../common';
 
 /** A day without a daylight saving change, on which every time of day exists. */
 const PICKER_DATE = new Date(2000, 0, 1);
