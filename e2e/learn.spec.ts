@@ -15,7 +15,7 @@ test('acceptance 7: ten new cards graded Good leave none for today and are due i
   await expect(page.getByRole('heading', { name: '10 cards reviewed' })).toBeVisible();
   await press(page, 'Done');
 
-  await expect(getVisibleText(page, '0 due, 0 new')).toBeVisible();
+  await expect(getVisibleText(page, 'All caught up')).toBeVisible();
   await expect(getVisibleText(page, 'Your next review is tomorrow.')).toBeVisible();
   await page.clock.fastForward('15:00:00');
   await expect(getVisibleText(page, '10 due, 10 new')).toBeVisible();
@@ -75,15 +75,26 @@ test('grades once for a double tap, and leaves the next answer hidden', async ({
 test('checks Shorter Catechism 1–38 word by word', async ({ page }) => {
   await page.goto('/practice');
   await press(page, 'Shorter', 'radio');
-  await press(page, 'To Q., 10');
-  await press(page, 'To Q. 38');
-  await press(page, 'Type', 'radio');
+  await press(page, 'Last question, 10');
+  await press(page, 'Last question 38');
+  await press(page, 'Write', 'radio');
   await press(page, 'Start practice');
 
   await submitTypedAnswer(page, 'mans chief end is to glorify god and to enjoy him forever');
 
   await expect(getVisibleText(page, 'Word-perfect')).toBeVisible();
   await expect(getVisibleText(page, '1 of 38')).toBeVisible();
+});
+
+test('shows the results so far when a Lord’s Day practice is closed', async ({ page }) => {
+  await page.goto('/passage/heidelberg.3');
+  await press(page, 'Practice this Lord’s Day');
+  await press(page, 'Show answer');
+  await press(page, 'Got it');
+
+  await press(page, 'Close');
+
+  await expect(getVisibleText(page, '2 questions to go.')).toBeVisible();
 });
 
 test('keeps the latest clause of the longest answer in view', async ({ page }) => {

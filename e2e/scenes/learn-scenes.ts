@@ -47,12 +47,12 @@ export const LEARN_SCENES: Scene[] = [
     url: '/practice',
     async prepare(page) {
       await press(page, 'Shorter', 'radio');
-      await press(page, /^To Q\./);
+      await press(page, /^Last question/);
     },
   },
   { name: 'practice-clauses', url: getPracticeUrl('clauses'), prepare: pressInTurn('Next clause', 'Next clause') },
   { name: 'practice-letters', url: getPracticeUrl('letters') },
-  { name: 'practice-blanks', url: getPracticeUrl('blanks'), prepare: pressInTurn('Hide more', 'Hide more') },
+  { name: 'practice-blanks', url: getPracticeUrl('blanks'), prepare: pressInTurn('Hide words', 'Hide more') },
   { name: 'practice-typing', url: getPracticeUrl('typing') },
   {
     name: 'practice-typing-result',
@@ -66,6 +66,16 @@ export const LEARN_SCENES: Scene[] = [
     prepare: pressInTurn('Use large type', 'Next clause'),
   },
   { name: 'practice-summary', url: getPracticeUrl('clauses'), prepare: pressInTurn('Show answer', 'Not yet') },
+  {
+    name: 'practice-unfinished',
+    url: '/practice/wsc?firstSequence=1&lastSequence=38',
+    prepare: pressInTurn('Show answer', 'Got it', 'Show answer', 'Not yet', 'Close'),
+  },
+  {
+    name: 'reader-lords-day',
+    url: '/passage/heidelberg.4',
+    prepare: (page) => page.getByRole('button', { name: 'Practice this Lord’s Day' }).scrollIntoViewIfNeeded(),
+  },
   { name: 'drill-question', url: '/drill' },
   { name: 'drill-feedback', url: '/drill', prepare: (page) => page.getByTestId('drill-option').first().click() },
   { name: 'drill-score', url: '/drill', prepare: finishDrillRound },

@@ -7,7 +7,7 @@ import { flushUpdates, press, renderApp } from '../../../test/render-app';
 // Each track lasts 10 s, with its answer's clauses at 4 s and 7 s.
 let player: FakeAudioPlayer;
 
-const advance = (durationMs: number) => act(() => player.advance(durationMs));
+const advancePlayback = (durationMs: number) => act(() => player.advance(durationMs));
 
 async function openScreen(url: string, services = createTestServices()) {
   player = services.audioPlayer;
@@ -25,8 +25,16 @@ describe('opening the player', () => {
 
     await press(/^Play /);
 
-    expect(screen.getByText('Question 1 of 12')).toBeOnTheScreen();
+    expect(screen.getByText(/Question 1 of 12$/)).toBeOnTheScreen();
     expect(player.isPlaying).toBe(true);
+  });
+
+  it('names the Lord’s Day of a weekly catechism’s question', async () => {
+    await openScreen('/document/catechism');
+
+    await press(/^Play /);
+
+    expect(screen.getByText('Lord’s Day 1 · Question 1 of 12')).toBeOnTheScreen();
   });
 
   it('plays the Reader’s question', async () => {
@@ -47,7 +55,7 @@ describe('opening the player', () => {
   it('does not play when a link opens it', async () => {
     await openScreen('/listen/catechism');
 
-    expect(screen.getByText('Question 1 of 12')).toBeOnTheScreen();
+    expect(screen.getByText(/Question 1 of 12$/)).toBeOnTheScreen();
     expect(player.isPlaying).toBe(false);
   });
 
@@ -62,13 +70,13 @@ describe('during playback', () => {
   beforeEach(startPlayer);
 
   it('shows the next question when a track ends', async () => {
-    await advance(10_500);
+    await advancePlayback(10_500);
 
-    expect(screen.getByText('Question 2 of 12')).toBeOnTheScreen();
+    expect(screen.getByText(/Question 2 of 12$/)).toBeOnTheScreen();
   });
 
   it('highlights the spoken clause', async () => {
-    await advance(7_500);
+    await advancePlayback(7_500);
 
     expect(screen.getByTestId('spoken-clause')).toHaveTextContent('and he called all his work good.');
   });
@@ -80,7 +88,7 @@ describe('during playback', () => {
   });
 
   it('skips back 15 seconds into an earlier question', async () => {
-    await advance(22_000);
+    await advancePlayback(22_000);
 
     await press('Back 15 seconds');
 
@@ -104,7 +112,7 @@ describe('during playback', () => {
     await press('Choose a question');
     await press('Question 9');
 
-    expect(screen.getByText('Question 9 of 12')).toBeOnTheScreen();
+    expect(screen.getByText(/Question 9 of 12$/)).toBeOnTheScreen();
   });
 
   it('changes the speed', async () => {
@@ -125,7 +133,7 @@ describe('during playback', () => {
 
   it('hides the answer while the user recites', async () => {
     await press('Pause to answer', 'switch');
-    await advance(4_400);
+    await advancePlayback(4_400);
 
     expect(screen.getByText('The answer plays in 5 seconds.')).toBeOnTheScreen();
     expect(screen.queryByText(/God made the heavens/)).toBeNull();
@@ -133,7 +141,7 @@ describe('during playback', () => {
 
   it('ends the recital on request', async () => {
     await press('Pause to answer', 'switch');
-    await advance(4_400);
+    await advancePlayback(4_400);
 
     await press('Hear the answer now');
 
@@ -148,17 +156,17 @@ describe('the mini player', () => {
   });
 
   it('follows playback on another screen', async () => {
-    await advance(10_500);
+    await advancePlayback(10_500);
 
     expect(screen.getByText('Does God still care for what he made?')).toBeOnTheScreen();
   });
 
   it('opens the player without interrupting it', async () => {
-    await advance(2_000);
+    await advancePlayback(2_000);
 
     await press(/^Open the player/);
 
-    expect(screen.getByText('Question 1 of 12')).toBeOnTheScreen();
+    expect(screen.getByText(/Question 1 of 12$/)).toBeOnTheScreen();
     expect(player).toMatchObject({ positionMs: 2_000, isPlaying: true });
   });
 

@@ -14,6 +14,7 @@ import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Screen } from '../../ui/screen';
 import { HeaderTitle, ScreenHeader } from '../../ui/screen-header';
 import { READING_COLUMN } from '../../ui/theme/layout';
+import { LargeTypeProvider } from '../common';
 import { isDocumentOpen } from './playback/playback-state';
 import { usePlayback, usePlaybackController, usePlayingPassage } from './playback-context';
 import { PlaybackOptions } from './playback-options';
@@ -71,7 +72,9 @@ function PlayerView({ document }: { document: LibraryDocument }) {
     >
       {passage && (
         <View style={[styles.body, isShortWindow && styles.sideBySideBody]}>
-          <SpokenText key={passage.id} document={document} passage={passage} />
+          <LargeTypeProvider>
+            <SpokenText key={passage.id} document={document} passage={passage} />
+          </LargeTypeProvider>
           <View style={[READING_COLUMN, styles.controls, isShortWindow && styles.sideControls]}>
             <Scrubber />
             <TransportControls />

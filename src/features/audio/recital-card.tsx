@@ -24,8 +24,12 @@ export function RecitalCard() {
 
   return (
     <View style={styles.card}>
-      <Icon icon={Hourglass} size={26} color="primary" />
-      <StatusText variant="title">{remainingSeconds === null ? 'Listen to the question' : 'Your turn'}</StatusText>
+      <View style={styles.titleRow}>
+        <Icon icon={Hourglass} size={20} color="primary" />
+        <StatusText variant="title" style={styles.title}>
+          {remainingSeconds === null ? 'Listen to the question' : 'Your turn'}
+        </StatusText>
+      </View>
       <Text color="textSecondary" style={styles.message}>
         {remainingSeconds === null
           ? 'Then say the answer aloud.'
@@ -39,12 +43,14 @@ export function RecitalCard() {
 const useStyles = createStylesHook(({ colors }) => ({
   card: {
     alignItems: 'center',
-    gap: 6,
+    gap: 2,
     paddingHorizontal: 16,
-    paddingTop: 24,
-    paddingBottom: 10,
+    paddingTop: 14,
+    paddingBottom: 2,
     borderRadius: CARD_RADIUS,
     backgroundColor: colors.surfaceVariant,
   },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  title: { flexShrink: 1 },
   message: { textAlign: 'center', fontVariant: ['tabular-nums'] },
 }));

@@ -9,6 +9,7 @@ import { getParagraphRanges } from '../../domain/text/text-range';
 import { Heading, Span, Text } from '../../ui/text';
 import { READING_COLUMN } from '../../ui/theme/layout';
 import { createStylesHook } from '../../ui/theme/theme';
+import { useQuestionTopPadding } from '../common';
 import { usePlayback } from './playback-context';
 import { RecitalCard } from './recital-card';
 import { useClauseScroll } from './use-clause-scroll';
@@ -23,6 +24,7 @@ export function SpokenText({ document, passage }: { document: LibraryDocument; p
   const isAnswerHidden = usePlayback(({ playhead }) => playhead?.isAnswerDelayEnabled && playhead.phase !== 'answer');
   const clause = clauses[clauseIndex];
   const { scrollViewProps, recordParagraphLayout } = useClauseScroll(clause);
+  const topPadding = useQuestionTopPadding();
   const title = passage.title ?? '';
 
   const createParagraphProps = (text: string, paragraph: FieldRange) => ({
@@ -31,9 +33,13 @@ export function SpokenText({ document, passage }: { document: LibraryDocument; p
   });
 
   return (
-    <ScrollView {...scrollViewProps} tabIndex={0} contentContainerStyle={[READING_COLUMN, styles.column]}>
+    <ScrollView
+      {...scrollViewProps}
+      tabIndex={0}
+      contentContainerStyle={[READING_COLUMN, styles.column, { paddingTop: topPadding }]}
+    >
       <Text variant="overline" color="primary" style={styles.overline}>
-        {`Question ${passage.number} of ${document.passageCount}`}
+        {`${passage.longLabel} of ${document.passageCount}`}
       </Text>
       <Heading
         variant="passageTitle"
@@ -71,7 +77,7 @@ function ClauseSpans({ text, paragraph, clause }: { text: string; paragraph: Fie
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  column: { gap: 16, paddingTop: 20, paddingBottom: 24 },
+  column: { gap: 16, paddingBottom: 24 },
   overline: { marginBottom: -6 },
   spokenClause: { color: colors.text, backgroundColor: colors.highlight },
 }));

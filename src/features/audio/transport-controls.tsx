@@ -15,6 +15,8 @@ import { usePlayback, usePlaybackController } from './playback-context';
 import { usePlayToggle } from './use-play-toggle';
 
 const SKIP_SECONDS = 15;
+/** A stroke scales with its icon. This one matches the smaller previous and next icons. */
+const SKIP_ICON_STROKE_WIDTH = 1.3;
 
 interface StepButtonProps {
   icon: LucideIcon;
@@ -68,7 +70,7 @@ function SkipButton({ icon, label, step }: StepButtonProps) {
       onPress={() => controller.seek((playhead) => moveByDuration(playhead, step * SKIP_SECONDS * 1_000))}
       style={styles.button}
     >
-      <Icon icon={icon} size={38} />
+      <Icon icon={icon} size={38} strokeWidth={SKIP_ICON_STROKE_WIDTH} />
       <Text allowFontScaling={false} style={styles.skipSeconds}>
         {SKIP_SECONDS}
       </Text>
@@ -77,7 +79,14 @@ function SkipButton({ icon, label, step }: StepButtonProps) {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginHorizontal: -8 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    width: '100%',
+    maxWidth: 380,
+    alignSelf: 'center',
+  },
   button: { alignItems: 'center', justifyContent: 'center' },
   playButton: { width: 76, height: 76, borderRadius: 38, backgroundColor: colors.primary },
   skipSeconds: { position: 'absolute', fontFamily: FONTS.sansBold, fontSize: 11, lineHeight: 14 },

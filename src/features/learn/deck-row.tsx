@@ -1,14 +1,17 @@
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
 import type { StudyPlan } from '../../domain/learn/create-study-plan';
 import { type CardStates, type Deck, getCardMaturity } from '../../domain/learn/deck';
 import { DocumentCover } from '../../ui/document-cover';
-import { Heading, Text } from '../../ui/text';
+import { Text } from '../../ui/text';
 import { createStylesHook, useTheme } from '../../ui/theme/theme';
 import { Toggle } from '../../ui/toggle';
+import { Touchable } from '../../ui/touchable';
 import { useSettings } from '../../user-data/user-data-context';
 import { useUpdateSettings } from '../common';
+import { getPracticeSetupHref } from './practice/practice-href';
 import { ProgressGrid } from './progress-grid';
 
 export function DeckRow({ deck, plan, cardStates }: { deck: Deck; plan: StudyPlan; cardStates: CardStates }) {
@@ -31,25 +34,38 @@ export function DeckRow({ deck, plan, cardStates }: { deck: Deck; plan: StudyPla
 
   return (
     <View style={styles.deck}>
-      <View style={styles.header}>
-        <DocumentCover document={document} width={36} />
-        <View style={styles.texts}>
-          <Heading level={3} variant="title">
-            {document.name}
-          </Heading>
-          <Text variant="caption" color="textSecondary">
-            {`${status} · ${startedCount} of ${maturities.length} started`}
-          </Text>
+      <Touchable
+        accessibilityHint="Opens Practice"
+        onPress={() => router.push(getPracticeSetupHref(deck.id))}
+        style={styles.summary}
+      >
+        <View style={styles.header}>
+          <DocumentCover document={document} width={36} />
+          <View style={styles.texts}>
+            <Text variant="title">{document.name}</Text>
+            <View style={styles.counts}>
+              <Text variant="caption" color="textSecondary">
+                {status}
+              </Text>
+              <Text variant="caption" color="textSecondary">{`${startedCount} of ${maturities.length} started`}</Text>
+            </View>
+          </View>
         </View>
+        {isEnabled && <ProgressGrid maturities={maturities} color={documentColors[document.coverColor]} />}
+      </Touchable>
+      <View style={styles.toggle}>
         <Toggle label={`${document.name} deck`} value={isEnabled} onChange={setIsEnabled} />
       </View>
-      {isEnabled && <ProgressGrid maturities={maturities} color={documentColors[document.coverColor]} />}
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  deck: { gap: 10, paddingVertical: 12, borderBottomWidth: 1, borderBottomColor: colors.border },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  summary: { gap: 10, paddingVertical: 12 },
+  deck: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingRight: 64 },
   texts: { flex: 1 },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  // Laid over the row, because a control nested in another is unreachable for a screen reader.
+  toggle: { position: 'absolute', top: 14, right: 0 },
 }));

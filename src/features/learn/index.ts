@@ -1,8 +1,9 @@
 export { DrillScreen } from './drill/drill-screen';
 export { LearnScreen } from './learn-screen';
-export { PracticeButton } from './practice/practice-button';
+export { LearnSettings } from './learn-settings';
+export { LordsDayPanel } from './practice/lords-day-panel';
+export { DocumentPracticeButton, PracticeButton } from './practice/practice-buttons';
 export { PracticeScreen } from './practice/practice-screen';
 export { PracticeSetupScreen } from './practice/practice-setup-screen';
-export { LearnSettings } from './reminders/learn-settings';
 export { ReminderSync } from './reminders/reminder-sync';
 export { ReviewScreen } from './review/review-screen';

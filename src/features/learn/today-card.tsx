@@ -13,8 +13,20 @@ export function TodayCard({ plan, now }: { plan: StudyPlan; now: Date }) {
   const dueCount = plan.duePassageIds.length;
   const newCount = plan.newPassageIds.length;
   const cardCount = dueCount + newCount;
-  const breakdown = `${cardCount === 1 ? 'card' : 'cards'} today · ${dueCount} due, ${newCount} new`;
 
+  if (cardCount === 0) {
+    return (
+      <Card style={styles.caughtUp}>
+        <Icon icon={CircleCheck} size={26} color="insertion" />
+        <View style={styles.caughtUpTexts}>
+          <Heading variant="title">All caught up</Heading>
+          <Text color="textSecondary">{describeNextCards(plan, now)}</Text>
+        </View>
+      </Card>
+    );
+  }
+
+  const breakdown = `${cardCount === 1 ? 'card' : 'cards'} today · ${dueCount} due, ${newCount} new`;
   return (
     <Card style={styles.card}>
       <View accessible style={styles.count}>
@@ -23,25 +35,15 @@ export function TodayCard({ plan, now }: { plan: StudyPlan; now: Date }) {
         </Text>
         <Text color="textSecondary">{breakdown}</Text>
       </View>
-      {cardCount > 0 ? (
-        <Button label="Start review" onPress={() => router.push('/review')} />
-      ) : (
-        <View style={styles.caughtUp}>
-          <Icon icon={CircleCheck} size={26} color="insertion" />
-          <View style={styles.caughtUpTexts}>
-            <Heading variant="title">All caught up</Heading>
-            <Text color="textSecondary">{describeNextCards(plan, now)}</Text>
-          </View>
-        </View>
-      )}
+      <Button label="Start review" onPress={() => router.push('/review')} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 8, padding: 18, paddingTop: 12 },
+  card: { gap: 12, padding: 18, paddingTop: 12 },
   count: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
   number: { fontSize: 46, lineHeight: 60 },
-  caughtUp: { minHeight: 50, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  caughtUp: { padding: 18, flexDirection: 'row', alignItems: 'center', gap: 12 },
   caughtUpTexts: { flex: 1 },
 });

@@ -14,36 +14,30 @@ const MARKS = {
 
 interface DrillOptionProps {
   topic: Topic;
-  /** `open` before the user has answered; `closed` afterwards, for an option that is neither correct nor chosen. */
-  status: 'open' | 'closed' | keyof typeof MARKS;
+  /** `open` until the user has answered. */
+  status: 'open' | keyof typeof MARKS;
   onPress: () => void;
 }
 
 export function DrillOption({ topic, status, onPress }: DrillOptionProps) {
   const styles = useStyles();
-  const mark = status === 'correct' || status === 'wrong' ? MARKS[status] : undefined;
-  const name = (
-    <Text variant="label" color={mark?.color ?? (status === 'open' ? 'text' : 'textSecondary')} style={styles.name}>
-      {topic.name}
-    </Text>
-  );
-
   if (status === 'open') {
     return (
       <TouchableCard testID="drill-option" onPress={onPress} style={styles.option}>
-        {name}
+        <Text variant="label" style={styles.name}>
+          {topic.name}
+        </Text>
       </TouchableCard>
     );
   }
+
+  const { icon, color, description } = MARKS[status];
   return (
-    <Card
-      accessible
-      role="group"
-      aria-label={mark ? `${topic.name}, ${mark.description}` : topic.name}
-      style={[styles.option, styles[status]]}
-    >
-      {name}
-      {mark && <Icon icon={mark.icon} color={mark.color} />}
+    <Card accessible role="group" aria-label={`${topic.name}, ${description}`} style={[styles.option, styles[status]]}>
+      <Text variant="label" color={color} style={styles.name}>
+        {topic.name}
+      </Text>
+      <Icon icon={icon} color={color} />
     </Card>
   );
 }
@@ -53,5 +47,4 @@ const useStyles = createStylesHook(({ colors }) => ({
   name: { flex: 1 },
   correct: { borderColor: colors.insertion, backgroundColor: colors.insertionBackground },
   wrong: { borderColor: colors.deletion, backgroundColor: colors.deletionBackground },
-  closed: { backgroundColor: colors.background },
 }));

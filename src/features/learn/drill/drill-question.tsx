@@ -25,6 +25,8 @@ export function DrillQuestion({ header, item, isLast, onFinish }: DrillQuestionP
   const { haptics } = useServices();
   const [chosenTopic, setChosenTopic] = useState<Topic>();
   const isCorrect = chosenTopic === item.topic;
+  // The other options make way for the feedback, so that the correct one stays in view on a small phone.
+  const shownOptions = item.options.filter((topic) => !chosenTopic || topic === chosenTopic || topic === item.topic);
 
   function chooseTopic(topic: Topic) {
     haptics.playLightImpact();
@@ -33,8 +35,7 @@ export function DrillQuestion({ header, item, isLast, onFinish }: DrillQuestionP
 
   function getOptionStatus(topic: Topic) {
     if (!chosenTopic) return 'open';
-    if (topic === item.topic) return 'correct';
-    return topic === chosenTopic ? 'wrong' : 'closed';
+    return topic === item.topic ? 'correct' : 'wrong';
   }
 
   const footer = chosenTopic && (
@@ -43,7 +44,7 @@ export function DrillQuestion({ header, item, isLast, onFinish }: DrillQuestionP
     </SessionFooter>
   );
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={footer} isFooterRaised={chosenTopic !== undefined}>
       <CardPage isFollowingEnd={chosenTopic !== undefined}>
         <View style={styles.group}>
           <Heading level={1} variant="overline" color="primary">
@@ -53,7 +54,7 @@ export function DrillQuestion({ header, item, isLast, onFinish }: DrillQuestionP
         </View>
         <DoubleTapGuard style={styles.group}>
           <Text color="textSecondary">Which doctrine is this a proof of?</Text>
-          {item.options.map((topic) => (
+          {shownOptions.map((topic) => (
             <DrillOption
               key={topic.id}
               topic={topic}

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 
 import { useContent } from '../../../content/content-context';
-import { getDrillEvidence, listDrillCandidates } from '../../../content/drill-queries';
+import { getDrillCitation, listDrillCandidates } from '../../../content/drill-queries';
 import { listTopics } from '../../../content/topic-queries';
 import { createDrillRound } from '../../../domain/learn/drill';
 import { useServices } from '../../../services/services-context';
+import { LargeTypeProvider } from '../../common';
 import { SessionHeader } from '../session/session-header';
 import { DrillQuestion } from './drill-question';
 import { DrillSummary } from './drill-summary';
@@ -16,7 +17,7 @@ export function DrillScreen() {
     createDrillRound({
       candidates: listDrillCandidates(database),
       topics: listTopics(database),
-      getEvidence: (verseKey) => getDrillEvidence(database, verseKey),
+      getCitation: (verseKey) => getDrillCitation(database, verseKey),
       getFraction: randomSource.getFraction,
     });
   const [items, setItems] = useState(createRound);
@@ -34,12 +35,14 @@ export function DrillScreen() {
     return <DrillSummary itemCount={items.length} missedItems={missedItems} onNewRound={startRound} />;
   }
   return (
-    <DrillQuestion
-      key={item.verse.key}
-      header={<SessionHeader progress={{ finishedCount: results.length, totalCount: items.length }} />}
-      item={item}
-      isLast={results.length === items.length - 1}
-      onFinish={(isCorrect) => setResults([...results, isCorrect])}
-    />
+    <LargeTypeProvider>
+      <DrillQuestion
+        key={item.verse.key}
+        header={<SessionHeader progress={{ finishedCount: results.length, totalCount: items.length }} />}
+        item={item}
+        isLast={results.length === items.length - 1}
+        onFinish={(isCorrect) => setResults([...results, isCorrect])}
+      />
+    </LargeTypeProvider>
   );
 }

@@ -29,7 +29,7 @@ export function DrillSummary({ itemCount, missedItems, onNewRound }: DrillSummar
     </SessionFooter>
   );
   return (
-    <Screen header={<SessionHeader />} footer={footer}>
+    <Screen header={<SessionHeader />} footer={footer} isFooterRaised>
       <SessionSummary
         icon={BookCheck}
         title={`${itemCount - missedItems.length} of ${itemCount} correct`}

@@ -1,4 +1,3 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -62,7 +61,7 @@ export function BlanksExercise(exercise: ExerciseProps) {
             label="Show answer"
             onPress={() => setIsAnswerShown(true)}
           />
-          <FooterButton icon={EyeOff} label="Hide more" disabled={isLastStep} onPress={hideMoreWords} />
+          <FooterButton label={step === 0 ? 'Hide words' : 'Hide more'} disabled={isLastStep} onPress={hideMoreWords} />
         </>
       }
     />

@@ -9,5 +9,7 @@ export interface ExerciseProps {
   modeControl: ReactNode;
   typedAnswer: string;
   onChangeTypedAnswer: (text: string) => void;
+  /** Reports a wrong attempt, after which the question counts as missed. */
+  onMiss: () => void;
   onFinish: (isCorrect: boolean) => void;
 }

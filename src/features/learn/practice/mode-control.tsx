@@ -3,9 +3,9 @@ import { SegmentedControl } from '../../../ui/segmented-control';
 
 const MODE_LABELS: Record<PracticeMode, string> = {
   clauses: 'Clauses',
-  letters: 'Letters',
+  letters: 'Initials',
   blanks: 'Blanks',
-  typing: 'Type',
+  typing: 'Write',
 };
 
 export const MODE_DESCRIPTIONS: Record<PracticeMode, string> = {

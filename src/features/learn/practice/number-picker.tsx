@@ -9,14 +9,17 @@ import { createStylesHook } from '../../../ui/theme/theme';
 import { Touchable } from '../../../ui/touchable';
 
 interface NumberPickerProps {
+  /** Names the sheet, and the field for a screen reader. */
   label: string;
+  /** The text in the field. Defaults to `label`. */
+  shortLabel?: string;
   value: number;
   maxValue: number;
   onChange: (value: number) => void;
 }
 
 /** A field that opens a sheet of the numbers from 1 to `maxValue`. */
-export function NumberPicker({ label, value, maxValue, onChange }: NumberPickerProps) {
+export function NumberPicker({ label, shortLabel = label, value, maxValue, onChange }: NumberPickerProps) {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const createCell = (number: number): NumberGridCell => ({
@@ -33,7 +36,7 @@ export function NumberPicker({ label, value, maxValue, onChange }: NumberPickerP
     <>
       <Touchable aria-label={`${label}, ${value}`} onPress={() => setIsOpen(true)} style={styles.field}>
         <Text variant="control" color="textSecondary" style={styles.label}>
-          {label}
+          {shortLabel}
         </Text>
         <Text variant="label">{value}</Text>
         <Icon icon={ChevronDown} size={16} color="textSecondary" />

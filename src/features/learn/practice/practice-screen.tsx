@@ -1,25 +1,25 @@
 import { useLocalSearchParams } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ComponentType, useMemo, useState } from 'react';
 
 import { useContent } from '../../../content/content-context';
 import { listPassages } from '../../../content/passage-queries';
-import { shuffle } from '../../../domain/collections/shuffle';
 import type { PracticeMode, PracticeOptions } from '../../../domain/learn/practice-setup';
 import type { Passage } from '../../../domain/library/passage';
-import { useServices } from '../../../services/services-context';
 import { IconButton } from '../../../ui/icon-button';
 import { NotFoundScreen } from '../../../ui/not-found-screen';
+import { LargeTypeProvider } from '../../common';
 import { SessionHeader } from '../session/session-header';
 import { BlanksExercise } from './blanks-exercise';
 import { ClausesExercise, LettersExercise } from './clause-exercises';
 import type { ExerciseProps } from './exercise-props';
-import { LargeTypeProvider } from './large-type-provider';
 import { ModeControl } from './mode-control';
 import { parsePracticeParams } from './practice-href';
 import { PracticeSummary } from './practice-summary';
 import { TypingExercise } from './typing-exercise';
+import { usePracticeRound } from './use-practice-round';
 
 const EXERCISES: Record<PracticeMode, ComponentType<ExerciseProps>> = {
   clauses: ClausesExercise,
@@ -40,44 +40,36 @@ export function PracticeScreen() {
 }
 
 function PracticeSession({ options, passages }: { options: PracticeOptions; passages: Passage[] }) {
-  const { randomSource, haptics } = useServices();
-  const orderPassages = (items: Passage[]) => (options.isShuffled ? shuffle(items, randomSource.getFraction) : items);
-  const [queue, setQueue] = useState(() => orderPassages(passages));
-  /** Whether each finished question of `queue` was recited correctly. */
-  const [results, setResults] = useState<boolean[]>([]);
+  const round = usePracticeRound(passages, options.isShuffled);
+  const { passage, progress, missedPassages } = round;
   const [mode, setMode] = useState(options.mode);
   const [isLargeType, setIsLargeType] = useState(options.isLargeType);
-  // Held here so that changing the mode or going back keeps what was typed.
-  const [typedAnswers, setTypedAnswers] = useState<Record<string, string>>({});
+  const [isPaused, setIsPaused] = useState(false);
 
-  function startRound(roundPassages: Passage[]) {
-    setQueue(orderPassages(roundPassages));
-    setResults([]);
-    setTypedAnswers({});
-  }
+  // Close, the back gesture and Android's back button show the results so far before they discard a round.
+  usePreventRemove(passage !== undefined && progress.finishedCount > 0 && !isPaused, () => setIsPaused(true));
 
-  function finishQuestion(isCorrect: boolean) {
-    haptics.playLightImpact();
-    setResults([...results, isCorrect]);
+  function repeatRound() {
+    round.startRound(missedPassages.length > 0 ? missedPassages : passages);
+    setIsPaused(false);
   }
 
   const backButton = (
     <IconButton
       icon={Undo2}
       label="Previous question"
-      disabled={results.length === 0}
-      onPress={() => setResults(results.slice(0, -1))}
+      disabled={progress.finishedCount === 0}
+      onPress={round.undoLastResult}
     />
   );
-  const passage = queue[results.length];
-  if (!passage) {
-    const missedPassages = queue.filter((_, index) => !results[index]);
+  if (!passage || isPaused) {
     return (
       <PracticeSummary
-        header={<SessionHeader actions={backButton} />}
-        questionCount={queue.length}
+        header={<SessionHeader actions={!isPaused && backButton} />}
+        progress={progress}
         missedPassages={missedPassages}
-        onRepeat={() => startRound(missedPassages.length > 0 ? missedPassages : passages)}
+        onContinue={() => setIsPaused(false)}
+        onRepeat={repeatRound}
       />
     );
   }
@@ -91,21 +83,20 @@ function PracticeSession({ options, passages }: { options: PracticeOptions; pass
         isActive={isLargeType}
         onPress={() => setIsLargeType(!isLargeType)}
       />
-      {backButton}
+      {progress.totalCount > 1 && backButton}
     </>
   );
   return (
-    <LargeTypeProvider isEnabled={isLargeType}>
+    <LargeTypeProvider isLargeType={isLargeType}>
       <Exercise
         key={passage.id}
         passage={passage}
-        header={
-          <SessionHeader progress={{ finishedCount: results.length, totalCount: queue.length }} actions={actions} />
-        }
+        header={<SessionHeader progress={progress} actions={actions} />}
         modeControl={<ModeControl value={mode} onChange={setMode} />}
-        typedAnswer={typedAnswers[passage.id] ?? ''}
-        onChangeTypedAnswer={(text) => setTypedAnswers({ ...typedAnswers, [passage.id]: text })}
-        onFinish={finishQuestion}
+        typedAnswer={round.typedAnswers[passage.id] ?? ''}
+        onChangeTypedAnswer={(text) => round.setTypedAnswer(passage.id, text)}
+        onMiss={() => round.recordMiss(passage.id)}
+        onFinish={(isCorrect) => round.finishQuestion(passage.id, isCorrect)}
       />
     </LargeTypeProvider>
   );

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { useContent } from '../../../content/content-context';
@@ -12,12 +12,13 @@ import { SectionHeading } from '../../../ui/section-heading';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { SettingRow } from '../../../ui/setting-row';
 import { Text } from '../../../ui/text';
+import { SCREEN_COLUMN } from '../../../ui/theme/layout';
 import { Toggle } from '../../../ui/toggle';
 import { useReportFailure } from '../../../ui/use-report-failure';
 import { useUserData } from '../../../user-data/user-data-context';
 import { FooterButton, SessionFooter } from '../session/session-footer';
 import { MODE_DESCRIPTIONS, ModeControl } from './mode-control';
-import { getPracticeHref } from './practice-href';
+import { getPracticeHref, getSequenceRange } from './practice-href';
 import { QuestionSelector } from './question-selector';
 import { usePracticeSetup } from './use-practice-setup';
 
@@ -29,24 +30,22 @@ export function PracticeSetupScreen() {
 function PracticeSetupForm({ catechisms }: { catechisms: [LibraryDocument, ...LibraryDocument[]] }) {
   const { uiState } = useUserData();
   const reportFailure = useReportFailure();
-  const form = usePracticeSetup(catechisms);
+  const { catechismId } = useLocalSearchParams<{ catechismId?: string }>();
+  const form = usePracticeSetup(catechisms, catechismId);
   const { setup, selectedPassages, updateSetup, selectDocument } = form;
 
   function startPractice() {
-    const sequences = selectedPassages.map((passage) => passage.sequence);
-    router.push(
-      getPracticeHref({ ...setup, firstSequence: Math.min(...sequences), lastSequence: Math.max(...sequences) }),
-    );
+    router.push(getPracticeHref({ ...setup, ...getSequenceRange(selectedPassages) }));
     reportFailure(uiState.setValue('practiceSetup', setup), 'Couldn’t remember these choices');
   }
 
   const footer = (
-    <SessionFooter>
+    <SessionFooter columnStyle={SCREEN_COLUMN}>
       <FooterButton label="Start practice" onPress={startPractice} />
     </SessionFooter>
   );
   return (
-    <Screen header={<ScreenHeader title="Practice" />} footer={footer}>
+    <Screen header={<ScreenHeader title="Practice" />} footer={footer} isFooterRaised>
       <ScrollColumn>
         <SegmentedControl
           label="Catechism"

@@ -4,6 +4,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 
 import type { Passage } from '../../../domain/library/passage';
+import { formatCount } from '../../../domain/text/format-count';
 import { ListRow } from '../../../ui/list-row';
 import { goBack } from '../../../ui/navigation/go-back';
 import { getPassageHref } from '../../../ui/navigation/hrefs';
@@ -11,30 +12,43 @@ import { Screen } from '../../../ui/screen';
 import { SectionHeading } from '../../../ui/section-heading';
 import { Text } from '../../../ui/text';
 import { FooterButton, SessionFooter } from '../session/session-footer';
+import type { SessionProgress } from '../session/session-header';
 import { SessionSummary } from '../session/session-summary';
 
 interface PracticeSummaryProps {
   header: ReactNode;
-  questionCount: number;
+  progress: SessionProgress;
   missedPassages: Passage[];
+  /** Resumes an unfinished round. */
+  onContinue: () => void;
   /** Repeats the misses, or the whole selection when there are none. */
   onRepeat: () => void;
 }
 
-export function PracticeSummary({ header, questionCount, missedPassages, onRepeat }: PracticeSummaryProps) {
+/** The results of a finished round, or of an unfinished one so far. */
+export function PracticeSummary({ header, progress, missedPassages, onContinue, onRepeat }: PracticeSummaryProps) {
+  const { finishedCount, totalCount } = progress;
+  const remainingCount = totalCount - finishedCount;
   const hasMisses = missedPassages.length > 0;
-  const footer = (
-    <SessionFooter>
-      <FooterButton variant="tonal" label="Done" onPress={goBack} />
-      <FooterButton label={hasMisses ? 'Repeat the misses' : 'Start again'} onPress={onRepeat} />
-    </SessionFooter>
-  );
+  const doneButton = <FooterButton variant="tonal" label="Done" onPress={goBack} />;
+  const footer =
+    remainingCount > 0 ? (
+      <SessionFooter>
+        {hasMisses ? <FooterButton variant="tonal" label="Practice the misses" onPress={onRepeat} /> : doneButton}
+        <FooterButton label="Continue" onPress={onContinue} />
+      </SessionFooter>
+    ) : (
+      <SessionFooter>
+        {doneButton}
+        <FooterButton label={hasMisses ? 'Practice the misses' : 'Start again'} onPress={onRepeat} />
+      </SessionFooter>
+    );
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={footer} isFooterRaised>
       <SessionSummary
         icon={hasMisses ? Repeat : CheckCheck}
-        title={`${questionCount - missedPassages.length} of ${questionCount} from memory`}
-        message={hasMisses ? 'Repeat the misses until none is left.' : 'Well done. Nothing was missed.'}
+        title={`${finishedCount - missedPassages.length} of ${finishedCount} from memory`}
+        message={describeNextStep(remainingCount, hasMisses)}
       >
         {hasMisses && <SectionHeading>To work on</SectionHeading>}
         {missedPassages.map((passage) => (
@@ -48,4 +62,9 @@ export function PracticeSummary({ header, questionCount, missedPassages, onRepea
       </SessionSummary>
     </Screen>
   );
+}
+
+function describeNextStep(remainingCount: number, hasMisses: boolean): string {
+  if (remainingCount > 0) return `${formatCount(remainingCount, 'question')} to go.`;
+  return hasMisses ? 'Practice the misses until none is left.' : 'Well done. Nothing was missed.';
 }

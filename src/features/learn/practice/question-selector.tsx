@@ -15,6 +15,10 @@ const SCOPE_OPTIONS = [
   { value: 'section', label: 'Lord’s Day' },
   { value: 'range', label: 'Range' },
 ] as const;
+const BOUND_LABELS = {
+  firstSequence: { label: 'First question', shortLabel: 'First' },
+  lastSequence: { label: 'Last question', shortLabel: 'Last' },
+};
 
 /** Chooses the questions of a catechism, and previews the choice. */
 export function QuestionSelector({ form }: { form: ReturnType<typeof usePracticeSetup> }) {
@@ -46,7 +50,7 @@ export function QuestionSelector({ form }: { form: ReturnType<typeof usePractice
           {(['firstSequence', 'lastSequence'] as const).map((bound) => (
             <NumberPicker
               key={bound}
-              label={bound === 'firstSequence' ? 'From Q.' : 'To Q.'}
+              {...BOUND_LABELS[bound]}
               value={setup[bound]}
               maxValue={document.passageCount}
               onChange={(sequence) => updateSetup(moveRangeBound(setup, bound, sequence))}

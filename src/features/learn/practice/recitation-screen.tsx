@@ -29,7 +29,7 @@ export function RecitationScreen({ exercise, isAnswerShown, isFollowingEnd, cue,
     <SessionFooter key="cue">{cueButtons}</SessionFooter>
   );
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={footer} isFooterRaised>
       <CardPage isFollowingEnd={isFollowingEnd}>
         {modeControl}
         <QuestionHeading passage={passage} />

@@ -7,6 +7,7 @@ import { Screen } from '../../../ui/screen';
 import { TextField } from '../../../ui/text-field';
 import { READING_COLUMN } from '../../../ui/theme/layout';
 import { createStylesHook } from '../../../ui/theme/theme';
+import { useQuestionTopPadding } from '../../common';
 import { CardPage } from '../session/card-page';
 import { QuestionHeading } from '../session/question-heading';
 import { FooterButton, SessionFooter } from '../session/session-footer';
@@ -14,16 +15,18 @@ import type { ExerciseProps } from './exercise-props';
 import { TypingResult } from './typing-result';
 
 export function TypingExercise(exercise: ExerciseProps) {
-  const { passage, header, modeControl, typedAnswer, onChangeTypedAnswer, onFinish } = exercise;
+  const { passage, header, modeControl, typedAnswer, onChangeTypedAnswer, onMiss, onFinish } = exercise;
   const [check, setCheck] = useState<AnswerCheck>();
-  // A question that needed a second attempt still counts as missed, so that it comes round again.
-  const [isRetried, setIsRetried] = useState(false);
 
-  if (!check)
-    return <AnswerForm {...exercise} onSubmit={() => setCheck(checkTypedAnswer(passage.body, typedAnswer))} />;
+  function submitAnswer() {
+    const answerCheck = checkTypedAnswer(passage.body, typedAnswer);
+    if (!answerCheck.isPerfect) onMiss();
+    setCheck(answerCheck);
+  }
+
+  if (!check) return <AnswerForm {...exercise} onSubmit={submitAnswer} />;
 
   function retryQuestion() {
-    setIsRetried(true);
     setCheck(undefined);
     onChangeTypedAnswer('');
   }
@@ -31,11 +34,11 @@ export function TypingExercise(exercise: ExerciseProps) {
   const footer = (
     <SessionFooter>
       {!check.isPerfect && <FooterButton variant="tonal" label="Try again" onPress={retryQuestion} />}
-      <FooterButton label="Next" onPress={() => onFinish(check.isPerfect && !isRetried)} />
+      <FooterButton label="Next" onPress={() => onFinish(check.isPerfect)} />
     </SessionFooter>
   );
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={footer} isFooterRaised>
       <CardPage>
         {modeControl}
         <QuestionHeading passage={passage} />
@@ -52,6 +55,7 @@ export function TypingExercise(exercise: ExerciseProps) {
 function AnswerForm({ onSubmit, ...exercise }: ExerciseProps & { onSubmit: () => void }) {
   const { passage, header, modeControl, typedAnswer, onChangeTypedAnswer } = exercise;
   const styles = useStyles();
+  const topPadding = useQuestionTopPadding();
   const questionRef = useRef<ScrollView>(null);
   const footer = (
     <SessionFooter>
@@ -60,14 +64,14 @@ function AnswerForm({ onSubmit, ...exercise }: ExerciseProps & { onSubmit: () =>
   );
 
   return (
-    <KeyboardAvoidingScreen header={header} footer={footer}>
+    <KeyboardAvoidingScreen header={header} footer={footer} isFooterRaised>
       <ScrollView
         ref={questionRef}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         onLayout={() => questionRef.current?.scrollToEnd({ animated: false })}
         style={styles.question}
-        contentContainerStyle={[READING_COLUMN, styles.questionContent]}
+        contentContainerStyle={[READING_COLUMN, styles.questionContent, { paddingTop: topPadding }]}
       >
         {modeControl}
         <QuestionHeading passage={passage} />
@@ -92,9 +96,8 @@ function AnswerForm({ onSubmit, ...exercise }: ExerciseProps & { onSubmit: () =>
 }
 
 const useStyles = createStylesHook(({ colors, typography }) => ({
-  fill: { flex: 1 },
   question: { flexGrow: 0, flexShrink: 1 },
-  questionContent: { gap: 18, paddingTop: 16 },
+  questionContent: { gap: 18 },
   field: { flex: 1, minHeight: 84 },
   input: {
     ...typography.passage,

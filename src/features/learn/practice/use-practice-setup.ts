@@ -11,14 +11,14 @@ import { useUiState } from '../../../user-data/user-data-context';
 const DEFAULT_RANGE_LENGTH = 10;
 
 /** The choices of the setup screen, starting from those last used, and the questions that they select. */
-export function usePracticeSetup(catechisms: [LibraryDocument, ...LibraryDocument[]]) {
+export function usePracticeSetup(catechisms: [LibraryDocument, ...LibraryDocument[]], initialDocumentId?: string) {
   const { database, getDocument } = useContent();
   const lastSetup = useUiState('practiceSetup');
-  const [setup, setSetup] = useState<PracticeSetup>(
-    lastSetup && catechisms.some(({ id }) => id === lastSetup.documentId)
-      ? lastSetup
-      : { ...createDefaultSelection(catechisms[0]), mode: 'clauses', isShuffled: false, isLargeType: false },
-  );
+  const [setup, setSetup] = useState(() => {
+    const findCatechism = (documentId?: string) => catechisms.find(({ id }) => id === documentId);
+    const catechism = findCatechism(initialDocumentId) ?? findCatechism(lastSetup?.documentId) ?? catechisms[0];
+    return createInitialSetup(catechism, lastSetup);
+  });
   const document = getDocument(setup.documentId);
   const passages = useMemo(() => listPassageSummaries(database, document.id), [database, document.id]);
   const sections = useMemo(() => listSections(database, document.id), [database, document.id]);
@@ -41,6 +41,12 @@ export function usePracticeSetup(catechisms: [LibraryDocument, ...LibraryDocumen
       if (documentId !== document.id) updateSetup(createDefaultSelection(getDocument(documentId)));
     },
   };
+}
+
+/** Keeps the options of `lastSetup`, and its questions too if they are from `catechism`. */
+function createInitialSetup(catechism: LibraryDocument, lastSetup: PracticeSetup | null): PracticeSetup {
+  if (lastSetup?.documentId === catechism.id) return lastSetup;
+  return { mode: 'clauses', isShuffled: false, isLargeType: false, ...lastSetup, ...createDefaultSelection(catechism) };
 }
 
 function createDefaultSelection({ id, hasWeeklyCycle, passageCount }: LibraryDocument) {

@@ -55,7 +55,7 @@ export function ReviewCard({ header, cardState, now, onGrade }: ReviewCardProps)
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={footer} isFooterRaised>
       <CardPage isFollowingEnd={reveal.isStepwise}>
         <QuestionHeading passage={passage} />
         <RevealedAnswer reveal={reveal} />

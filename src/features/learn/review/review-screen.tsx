@@ -3,6 +3,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { StudyInput } from '../../../domain/learn/create-study-plan';
 import { IconButton } from '../../../ui/icon-button';
 import { useReportFailure } from '../../../ui/use-report-failure';
+import { LargeTypeProvider } from '../../common';
 import { SessionHeader } from '../session/session-header';
 import { StudyInputLoader } from '../study-input-loader';
 import { ReviewCard } from './review-card';
@@ -30,12 +31,14 @@ function ReviewSession({ input }: { input: StudyInput }) {
     return <ReviewSummary header={header} reviews={reviews} plan={plan} now={input.now} />;
   }
   return (
-    <ReviewCard
-      key={`${cardState.passageId} ${cardState.reps}`}
-      header={<SessionHeader progress={progress} actions={undoButton} />}
-      cardState={cardState}
-      now={input.now}
-      onGrade={(grade) => gradeCard(cardState, grade)}
-    />
+    <LargeTypeProvider>
+      <ReviewCard
+        key={`${cardState.passageId} ${cardState.reps}`}
+        header={<SessionHeader progress={progress} actions={undoButton} />}
+        cardState={cardState}
+        now={input.now}
+        onGrade={(grade) => gradeCard(cardState, grade)}
+      />
+    </LargeTypeProvider>
   );
 }

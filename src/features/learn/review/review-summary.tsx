@@ -33,7 +33,7 @@ export function ReviewSummary({ header, reviews, plan, now }: ReviewSummaryProps
     </SessionFooter>
   );
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={footer} isFooterRaised>
       <SessionSummary
         icon={CheckCheck}
         title={cardCount === 0 ? 'All caught up' : `${formatCount(cardCount, 'card')} reviewed`}

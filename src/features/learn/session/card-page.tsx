@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { READING_COLUMN } from '../../../ui/theme/layout';
+import { useQuestionTopPadding } from '../../common';
 
 interface CardPageProps {
   /** Keeps the end of the content in view as it grows, as it does when a clause is revealed. */
@@ -14,11 +15,12 @@ interface CardPageProps {
 export function CardPage({ isFollowingEnd = false, children }: CardPageProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
+  const topPadding = useQuestionTopPadding();
   return (
     <ScrollView
       ref={scrollViewRef}
       tabIndex={0}
-      contentContainerStyle={[READING_COLUMN, styles.page]}
+      contentContainerStyle={[READING_COLUMN, styles.page, { paddingTop: topPadding }]}
       onContentSizeChange={() => isFollowingEnd && scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced })}
     >
       {children}
@@ -26,4 +28,4 @@ export function CardPage({ isFollowingEnd = false, children }: CardPageProps) {
   );
 }
 
-const styles = StyleSheet.create({ page: { gap: 18, paddingTop: 16, paddingBottom: 24 } });
+const styles = StyleSheet.create({ page: { gap: 18, paddingBottom: 24 } });

@@ -18,7 +18,7 @@ export function SessionHeader({ progress, actions }: { progress?: SessionProgres
   return (
     <ScreenHeader
       leading={<IconButton icon={X} label="Close" onPress={goBack} />}
-      title={progress && <ProgressIndicator {...progress} />}
+      title={progress && progress.totalCount > 1 ? <ProgressIndicator {...progress} /> : undefined}
       actions={actions}
     />
   );
