@@ -19,10 +19,22 @@ interface MessageViewProps {
 }
 
 /** An empty, finished, error or not-found state, centered in the available space. */
-export function MessageView({ icon, title, message, action, headingLevel, children }: MessageViewProps) {
+export function MessageView({ action, children, ...messageProps }: MessageViewProps) {
   const styles = useStyles();
   return (
     <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
+      <Message {...messageProps} />
+      {action && <Button variant="tonal" label={action.label} onPress={action.onPress} style={styles.action} />}
+      {children}
+    </ScrollView>
+  );
+}
+
+/** The badge, title and message of a `MessageView`, for a screen with a layout of its own. */
+export function Message({ icon, title, message, headingLevel }: Omit<MessageViewProps, 'action' | 'children'>) {
+  const styles = useStyles();
+  return (
+    <View style={styles.messageGroup}>
       <View style={styles.badge}>
         <Icon icon={icon} size={30} color="primary" />
       </View>
@@ -32,14 +44,13 @@ export function MessageView({ icon, title, message, action, headingLevel, childr
       <Text color="textSecondary" style={[styles.text, styles.message]}>
         {message}
       </Text>
-      {action && <Button variant="tonal" label={action.label} onPress={action.onPress} style={styles.action} />}
-      {children}
-    </ScrollView>
+    </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 32 },
+  messageGroup: { maxWidth: '100%', alignItems: 'center', gap: 8 },
   badge: { padding: 23, marginBottom: 12, borderRadius: 38, backgroundColor: colors.primaryContainer },
   text: { maxWidth: 340, textAlign: 'center' },
   message: { fontSize: 16, lineHeight: 24 },

@@ -12,6 +12,7 @@ import { Heading, Text } from '../../ui/text';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
 import { PlayButton } from '../audio';
 import { CompareButton } from '../compare';
+import { DocumentPracticeButton } from '../learn';
 import type { DocumentContents } from './use-document-contents';
 import { useLastReadPassage } from './use-last-read-passage';
 
@@ -42,6 +43,7 @@ export function DocumentOverview({ document, contents }: DocumentOverviewProps) 
       <View style={styles.buttons}>
         <ReadButton document={document} contents={contents} />
         <PlayButton document={document} style={styles.button} />
+        <DocumentPracticeButton document={document} style={styles.button} />
         <CompareButton documentId={document.id} style={styles.button} />
       </View>
       <Text variant="caption" color="textSecondary">

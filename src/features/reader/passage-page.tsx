@@ -10,6 +10,7 @@ import { Deferred } from '../../ui/deferred';
 import { Heading, Text } from '../../ui/text';
 import { READING_COLUMN } from '../../ui/theme/layout';
 import { CompareLink } from '../compare';
+import { LordsDayPanel } from '../learn';
 import { NoteCard } from '../saved-items';
 import { PassageTopics, RelatedPassages } from '../topics';
 import { PassageText } from './passage-text';
@@ -65,6 +66,7 @@ export function PassagePage({ document, passage }: { document: LibraryDocument; 
           <NoteCard target={createPassageTarget(passage.id)} style={styles.note} />
           <Deferred>
             {proofs.length > 0 && <ProofList proofs={proofs} onSelectProof={setSelectedProof} />}
+            <LordsDayPanel passage={passage} />
             <CompareLink passageId={passage.id} />
             <RelatedPassages passageId={passage.id} />
             <PassageTopics passageId={passage.id} />
