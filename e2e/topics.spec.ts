@@ -16,7 +16,8 @@ test('acceptance 2: a topic lists its passages by document, and the other docume
   await expect(page.getByRole('button', { name: /^3\/4\.3 / })).toBeVisible();
 
   await press(page, /^Not addressed in/);
-  await expect(page.getByText(/^Nicene CreedNot addressed$/)).toBeInViewport();
+  await expect(page.getByRole('heading', { name: 'Not addressed' })).toBeInViewport();
+  await expect(page.getByText('Nicene Creed', { exact: true }).last()).toBeInViewport();
 });
 
 test('swipes to the next document of a topic without opening a passage', async ({ page }) => {

@@ -16,11 +16,11 @@ const FUNCTION_WORDS = new Set(
 /** A run of only these words never separates two changes. */
 const NEGLIGIBLE_WORDS = ['the', 'of'];
 
-// An unchanged run is a coincidence when its weight is at most the word count of each of the two changes around it.
+// An unchanged run is a spurious match when its weight is at most the word count of each change beside it.
 const FUNCTION_WORD_WEIGHT = 0.5;
 const CONTENT_WORD_WEIGHT = 3;
 /** A heavier run is shared wording, however long the changes around it are. */
-const MAX_COINCIDENCE_WEIGHT = 6;
+const MAX_MERGED_RUN_WEIGHT = 6;
 
 const CLAUSE_END_PATTERN = /[,;:.?!)]\s*$/;
 
@@ -34,7 +34,7 @@ export function cleanUpHunks(hunks: Hunk[], tokens: TokenPair): Hunk[] {
 function mergeHunks(hunks: Hunk[], tokens: TokenPair): Hunk[] {
   const mergedHunks: Hunk[] = [];
   for (let hunk of hunks) {
-    // A merge lengthens the hunk, which can make the run before it a coincidence too.
+    // A merge lengthens the hunk, which can make the run before it a spurious match too.
     let previousHunk = mergedHunks.at(-1);
     while (previousHunk && shouldMerge(previousHunk, hunk, tokens)) {
       hunk = joinHunks(previousHunk, hunk);
@@ -58,7 +58,7 @@ function shouldMerge(first: Hunk, second: Hunk, tokens: TokenPair): boolean {
     (sum, { key }) => sum + (FUNCTION_WORDS.has(key) ? FUNCTION_WORD_WEIGHT : CONTENT_WORD_WEIGHT),
     0,
   );
-  return weight <= Math.min(getHunkLength(first), getHunkLength(second), MAX_COINCIDENCE_WEIGHT);
+  return weight <= Math.min(getHunkLength(first), getHunkLength(second), MAX_MERGED_RUN_WEIGHT);
 }
 
 function isOneRunAfterTrimming(hunk: Hunk, tokens: TokenPair): boolean {

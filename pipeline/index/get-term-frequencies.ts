@@ -1,10 +1,10 @@
-/** BM25F parameters: how much an occurrence counts, and how strongly a long field dilutes it. */
+/** BM25F parameters: the weight of an occurrence, and the strength of the length normalization (b). */
 const FIELDS = [
-  { name: 'title', weight: 3, lengthEffect: 0.5 },
-  { name: 'heading', weight: 2, lengthEffect: 0.3 },
-  { name: 'sectionTitle', weight: 1, lengthEffect: 0.7 },
-  { name: 'documentName', weight: 1, lengthEffect: 0 },
-  { name: 'body', weight: 1, lengthEffect: 0.5 },
+  { name: 'title', weight: 3, lengthNormalization: 0.5 },
+  { name: 'heading', weight: 2, lengthNormalization: 0.3 },
+  { name: 'sectionTitle', weight: 1, lengthNormalization: 0.7 },
+  { name: 'documentName', weight: 1, lengthNormalization: 0 },
+  { name: 'body', weight: 1, lengthNormalization: 0.5 },
 ] as const;
 
 export type FieldName = (typeof FIELDS)[number]['name'];
@@ -30,10 +30,10 @@ export function getTermFrequencies(passages: IndexedPassage[]): TermFrequency[] 
 
   return passages.flatMap((passage) => {
     const frequencyByTerm = new Map<string, number>();
-    for (const { name, weight, lengthEffect, averageLength } of fields) {
+    for (const { name, weight, lengthNormalization, averageLength } of fields) {
       const terms = passage.terms[name];
-      const dilution = 1 - lengthEffect + (lengthEffect * terms.length) / averageLength;
-      for (const term of terms) frequencyByTerm.set(term, (frequencyByTerm.get(term) ?? 0) + weight / dilution);
+      const lengthNorm = 1 - lengthNormalization + (lengthNormalization * terms.length) / averageLength;
+      for (const term of terms) frequencyByTerm.set(term, (frequencyByTerm.get(term) ?? 0) + weight / lengthNorm);
     }
     return [...frequencyByTerm].map(([term, frequency]) => ({ term, passage, frequency }));
   });

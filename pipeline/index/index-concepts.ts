@@ -12,15 +12,15 @@ const LINK_WEIGHTS = { primary: 35, other: 10 };
 export function indexConcepts(library: Library, getOrdinal: (passageId: string) => number): Concept[] {
   const { keyPassages } = library.searchLexicon;
   const getKey = (name: string) => getConceptKey(listTerms(name));
-  const weighPassages = (passageIds: string[], { first, step }: typeof KEY_PASSAGE_WEIGHTS) =>
+  const getPassageWeights = (passageIds: string[], { first, step }: typeof KEY_PASSAGE_WEIGHTS) =>
     passageIds.map((passageId, index): [number, number] => [getOrdinal(passageId), first - index * step]);
 
   return library.topics.flatMap(({ id: topicId, name, aliases }) => {
     const rows = keyPassages.filter((row) => row.topicId === topicId);
     const topicPassageIds = rows.find(({ names }) => names.length === 0)?.passageIds ?? [];
     const links = library.topicLinks.filter((link) => link.topicId === topicId);
-    const weighLinks = (isPrimary: boolean) =>
-      weighPassages(
+    const getLinkWeights = (isPrimary: boolean) =>
+      getPassageWeights(
         links.filter((link) => link.isPrimary === isPrimary).map((link) => link.passageId),
         { first: LINK_WEIGHTS[isPrimary ? 'primary' : 'other'], step: 0 },
       );
@@ -31,23 +31,23 @@ export function indexConcepts(library: Library, getOrdinal: (passageId: string) 
       const isDefinedElsewhere = keyPassages.some(({ names }) => names.map(getKey).includes(getKey(alias)));
       if (isDefinedElsewhere) continue;
       passagesByKey.set(getKey(alias), [
-        ...weighLinks(true),
-        ...weighPassages(topicPassageIds, INHERITED_PASSAGE_WEIGHTS),
+        ...getLinkWeights(true),
+        ...getPassageWeights(topicPassageIds, INHERITED_PASSAGE_WEIGHTS),
       ]);
     }
     for (const { names, passageIds } of rows) {
       const isAlias = (key: string) => aliases.map(getKey).includes(key);
       for (const key of names.map(getKey)) {
         passagesByKey.set(key, [
-          ...(isAlias(key) ? weighLinks(true) : []),
-          ...weighPassages(passageIds, KEY_PASSAGE_WEIGHTS),
+          ...(isAlias(key) ? getLinkWeights(true) : []),
+          ...getPassageWeights(passageIds, KEY_PASSAGE_WEIGHTS),
         ]);
       }
     }
     passagesByKey.set(getKey(name), [
-      ...weighLinks(false),
-      ...weighLinks(true),
-      ...weighPassages(topicPassageIds, KEY_PASSAGE_WEIGHTS),
+      ...getLinkWeights(false),
+      ...getLinkWeights(true),
+      ...getPassageWeights(topicPassageIds, KEY_PASSAGE_WEIGHTS),
     ]);
     return [...passagesByKey].map(([key, passages]) => ({ key, topicId, passages: [...new Map(passages)] }));
   });

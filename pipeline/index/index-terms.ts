@@ -32,7 +32,7 @@ export function indexTerms(
   // A word that the passages lack is as common as its synonyms.
   const getTermWeight: TermWeigher = (term) => {
     const matchCounts = [term, ...(synonymsByTerm.get(term) ?? [])].map((key) => occurrences.get(key)?.length ?? 0);
-    return getInverseDocumentFrequency(Math.max(...matchCounts) || passages.length / 10, passages.length);
+    return getInverseDocumentFrequency(Math.max(...matchCounts), passages.length);
   };
 
   const listPostings = (term: string, factor: number): Posting[] =>

@@ -1,5 +1,10 @@
-import { getBook } from '../../domain/scripture/books';
-import { createChapterReference, formatReference, type ScriptureReference } from '../../domain/scripture/reference';
+import { type Book, BOOKS, getBook } from '../../domain/scripture/books';
+import {
+  createChapterReference,
+  formatReference,
+  formatReferenceId,
+  type ScriptureReference,
+} from '../../domain/scripture/reference';
 import { parseVerseRanges, type VerseRange } from '../../domain/search/parse-verse-ranges';
 import { formatCount } from '../../domain/text/format-count';
 import type { SqlDatabase } from '../../services/sql-database';
@@ -11,15 +16,24 @@ export interface VerseDetection {
   problems: string[];
 }
 
+/** Repeated references and problems are returned once. */
 export function detectVerses(database: SqlDatabase, text: string): VerseDetection {
-  const detection: VerseDetection = { references: [], problems: [] };
+  const references: ScriptureReference[] = [];
+  const problems: string[] = [];
   for (const range of parseVerseRanges(text)) {
     const chapters = listChapters(database, range.start.bookCode);
     const problem = findProblem(range, chapters);
-    if (problem) detection.problems.push(problem);
-    else detection.references.push(createReference(range, chapters));
+    if (problem) problems.push(problem);
+    else references.push(createReference(range, chapters));
   }
-  return detection;
+  const referencesById = new Map(references.map((reference) => [formatReferenceId(reference), reference]));
+  return { references: [...referencesById.values()], problems: [...new Set(problems)] };
+}
+
+/** Returns the book whose name is the whole of `text`. */
+export function detectBook(text: string): Book | undefined {
+  const name = text.trim().toLowerCase();
+  return BOOKS.find((book) => book.name.toLowerCase() === name);
 }
 
 function findProblem({ start, end }: VerseRange, chapters: ChapterStatistics[]): string | undefined {

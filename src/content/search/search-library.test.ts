@@ -12,6 +12,7 @@ const listShortcutIds = (text: string, documentId?: string) =>
   search(text, documentId).shortcuts.map((shortcut) => {
     if (shortcut.type === 'verse') return formatReferenceId(shortcut.reference);
     if (shortcut.type === 'passage') return shortcut.passage.id;
+    if (shortcut.type === 'book') return shortcut.book.code;
     return shortcut.type === 'document' ? shortcut.document.id : shortcut.topic.id;
   });
 
@@ -27,6 +28,7 @@ describe('verses', () => {
     ['Rom. iii. 23; vi. 23', ['ROM.3.23', 'ROM.6.23']],
     ['I Cor. x. 31; II Tim. iii. 16', ['1CO.10.31', '2TI.3.16']],
     ['Apoc. 1:5', ['REV.1.5']],
+    ['Rom 8:28, 28', ['ROM.8.28']],
     ['Jude 20', ['JUD.1.20']],
   ])('opens "%s"', (text, expectedIds) => {
     expect(listShortcutIds(text)).toEqual(expectedIds);
@@ -43,6 +45,14 @@ describe('verses', () => {
     ['Rom 16:1-Gal 1:1', 'A range must stay within one book'],
   ])('explains why "%s" cannot be opened', (text, expectedProblem) => {
     expect(search(text)).toMatchObject({ shortcuts: [], problems: [expectedProblem] });
+  });
+
+  it.each([
+    ['Romans', 'ROM'],
+    ['job ', 'JOB'],
+    ['1 John', '1JN'],
+  ])('offers the book "%s"', (text, expectedCode) => {
+    expect(listShortcutIds(text)).toEqual([expectedCode]);
   });
 
   it('lists the passages of the filtered document that cite the verse', () => {
@@ -70,6 +80,39 @@ describe('citations', () => {
     expect(search('LD 2').passageIds).toEqual(['catechism.4', 'catechism.5', 'catechism.6']);
   });
 
+  it.each([
+    ['SCA 1-3', ['catechism.1', 'catechism.2', 'catechism.3']],
+    ['SCA Q1–Q2', ['catechism.1', 'catechism.2']],
+    ['SCA 4 and 5', ['catechism.4', 'catechism.5']],
+    ['SCA 4, 7, and 9', ['catechism.4', 'catechism.7', 'catechism.9']],
+    ['SCA 1 to 2, 2, 7', ['catechism.1', 'catechism.2', 'catechism.7']],
+    ['FSC 2.1-2', ['first.2.1', 'first.2.2']],
+    ['FSC 2.2-3.1', ['first.2.2', 'first.3.1']],
+    ['FSC 2.2, 3.2', ['first.2.2', 'first.3.2']],
+    ['FSC III, 2', ['first.3.2']],
+    ['LD 1-2', [1, 2, 3, 4, 5, 6].map((number) => `catechism.${number}`)],
+  ])('lists every passage of "%s"', (text, expectedIds) => {
+    expect(search(text).passageIds).toEqual(expectedIds);
+  });
+
+  it.each([
+    ['SCA 1-3, 7', 'Sample Catechism 1–3, 7'],
+    ['LD 2', 'Lord’s Day 2 · Q. 4–6'],
+  ])('titles "%s" with all of its passages', (text, expectedTitle) => {
+    expect(search(text).shortcuts).toMatchObject([{ title: expectedTitle }]);
+  });
+
+  it('explains the nonexistent part of a list beside the rest', () => {
+    expect(search('SCA 4, 13')).toMatchObject({
+      passageIds: ['catechism.4'],
+      problems: ['Sample Catechism has 12 questions'],
+    });
+  });
+
+  it.each(['Q1', 'Q 1', 'question 1'])('offers "%s" in every catechism', (text) => {
+    expect(listShortcutIds(text)).toEqual(['catechism.1', 'primer.1']);
+  });
+
   it('reads a number alone as a citation of the filtered document', () => {
     expect(listShortcutIds('3.2', 'first')).toEqual(['first.3.2']);
   });
@@ -80,6 +123,8 @@ describe('citations', () => {
 
   it.each([
     ['SCA 13', 'Sample Catechism has 12 questions'],
+    ['SCA 10-13', 'Sample Catechism has 12 questions'],
+    ['SCA 5-2', 'A range must start with its lower number'],
     ['LD 5', 'Sample Catechism has 4 Lord’s Days'],
     ['FSC 2.3', 'First Sample Confession 2 ends at 2.2'],
     ['FSC preface', 'First Sample Confession has no preface'],

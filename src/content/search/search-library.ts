@@ -1,21 +1,23 @@
 import type { LibraryDocument } from '../../domain/library/document';
 import type { PassageSummary } from '../../domain/library/passage';
 import type { Topic } from '../../domain/library/topic';
+import type { Book } from '../../domain/scripture/books';
 import type { ScriptureReference } from '../../domain/scripture/reference';
 import { EMPTY_MATCH_PATTERN } from '../../domain/search/find-matches';
 import { MAX_RESULT_COUNT } from '../../domain/search/rank-passages';
-import { truncateQuery } from '../../domain/search/search-query';
+import { removeQuotationMarks, truncateQuery } from '../../domain/search/search-query';
 import type { Content } from '../content';
 import { listCitations } from '../scripture-queries';
 import { findTopic } from '../topic-queries';
 import { detectCitation } from './detect-citation';
-import { detectVerses } from './detect-verses';
+import { detectBook, detectVerses } from './detect-verses';
 import { type PassageSearch, searchPassages } from './search-passages';
 
 /** Something that the text names, which is offered above the passages. */
 export type Shortcut =
   | { type: 'verse'; reference: ScriptureReference }
-  | { type: 'passage'; passage: PassageSummary }
+  | { type: 'book'; book: Book }
+  | { type: 'passage'; passage: PassageSummary; title: string }
   | { type: 'document'; document: LibraryDocument }
   | { type: 'topic'; topic: Topic };
 
@@ -25,9 +27,11 @@ export interface SearchOutcome extends Omit<PassageSearch, 'topicIds'> {
   shortcuts: Shortcut[];
   /** Why a typed verse or citation does not exist. */
   problems: string[];
+  /** The text without its quotation marks, when that was searched because no passage has the quoted phrase. */
+  relaxedText: string | null;
 }
 
-const NO_WORD_MATCHES = { correctedText: null, matchPattern: EMPTY_MATCH_PATTERN };
+const NO_WORD_MATCHES = { correctedText: null, relaxedText: null, matchPattern: EMPTY_MATCH_PATTERN };
 
 /** Answers whatever was typed into Search. `documentId` is the document filter, or null for all documents. */
 export function searchLibrary(content: Content, typedText: string, documentId: string | null): SearchOutcome {
@@ -36,28 +40,41 @@ export function searchLibrary(content: Content, typedText: string, documentId: s
 
   const citation = detectCitation(content, text, documentId);
   if (citation.passageGroups.length > 0) {
-    const shortcuts = citation.passageGroups.map(([passage]): Shortcut => ({ type: 'passage', passage }));
-    const passageIds = citation.passageGroups.flat().map((passage) => passage.id);
-    return { kind: 'citation', shortcuts, problems: [], passageIds, ...NO_WORD_MATCHES };
+    const shortcuts = citation.passageGroups.map(({ title, passages: [passage] }): Shortcut => ({
+      type: 'passage',
+      passage,
+      title,
+    }));
+    const passageIds = citation.passageGroups.flatMap((group) => group.passages.map((passage) => passage.id));
+    return { kind: 'citation', shortcuts, problems: citation.problems, passageIds, ...NO_WORD_MATCHES };
   }
 
   const { references, problems } = detectVerses(database, text);
   if (references.length > 0 || problems.length > 0) {
     const shortcuts = references.map((reference): Shortcut => ({ type: 'verse', reference }));
     const passageIds = listCitingPassageIds(content, references, documentId);
-    return { kind: 'verses', shortcuts, problems: [...new Set(problems)], passageIds, ...NO_WORD_MATCHES };
+    return { kind: 'verses', shortcuts, problems, passageIds, ...NO_WORD_MATCHES };
   }
   if (citation.problems.length > 0) {
     return { kind: 'citation', shortcuts: [], problems: citation.problems, passageIds: [], ...NO_WORD_MATCHES };
   }
 
-  const { topicIds, ...passageSearch } = searchPassages(content, text, documentId);
+  const { topicIds, ...passageSearch } = searchWords(content, text, documentId);
+  const book = detectBook(text);
   const topics = citation.documents.length > 0 ? [] : topicIds.flatMap((topicId) => findTopic(database, topicId) ?? []);
-  const shortcuts = [
+  const shortcuts: Shortcut[] = [
+    ...(book ? [{ type: 'book', book } as const] : []),
     ...citation.documents.map((document): Shortcut => ({ type: 'document', document })),
     ...topics.map((topic): Shortcut => ({ type: 'topic', topic })),
   ];
   return { kind: 'words', shortcuts, problems: [], ...passageSearch };
+}
+
+function searchWords(content: Content, text: string, documentId: string | null) {
+  const exactSearch = searchPassages(content, text, documentId);
+  const relaxedText = removeQuotationMarks(text);
+  if (exactSearch.passageIds.length > 0 || relaxedText === text) return { ...exactSearch, relaxedText: null };
+  return { ...searchPassages(content, relaxedText, documentId), relaxedText };
 }
 
 function listCitingPassageIds({ database }: Content, references: ScriptureReference[], documentId: string | null) {

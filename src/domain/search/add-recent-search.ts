@@ -1,6 +1,6 @@
 import { truncateQuery } from './search-query';
 
-export const MAX_RECENT_SEARCH_COUNT = 6;
+const MAX_RECENT_SEARCH_COUNT = 6;
 
 /** Returns `recentSearches` with `text` first, and without an earlier search that differs only in case. */
 export function addRecentSearch(recentSearches: string[], text: string): string[] {

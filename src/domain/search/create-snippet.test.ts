@@ -33,7 +33,7 @@ it('starts at the clause before a distant match', () => {
   expect(formatSnippet(`${FILLER}; by grace alone.`, 'grace')).toBe('…by [grace] alone.');
 });
 
-it('chooses the place with the most keywords', () => {
+it('chooses the window with the most keywords', () => {
   expect(formatSnippet(`Grace ${FILLER}; faith and grace.`, 'grace faith')).toBe('…[faith] and [grace].');
 });
 

@@ -11,7 +11,7 @@ export interface Snippet {
   ranges: TextRange[];
 }
 
-/** Returns about `maxLength` characters of `body` on one line, around the place that matches most keywords. */
+/** Returns about `maxLength` characters of `body` on one line, around the window that matches most keywords. */
 export function createSnippet(body: string, pattern: MatchPattern, maxLength: number): Snippet {
   const matches = findMatches(body, pattern);
   const leadInLength = Math.round(maxLength * LEAD_IN_SHARE);

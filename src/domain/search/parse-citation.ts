@@ -12,11 +12,14 @@ export interface LocatorPart {
   isRejection: boolean;
 }
 
+/** The passages from `first` to `last`, inclusive. A single number is a range with equal ends. */
+export interface LocatorRange {
+  first: LocatorPart[];
+  last: LocatorPart[];
+}
+
 export type Locator =
-  | { type: 'document' }
-  | { type: 'lordsDay'; number: number }
-  | { type: 'named'; name: string }
-  | { type: 'numbered'; parts: LocatorPart[] };
+  { type: 'document' } | { type: 'named'; name: string } | { type: 'lordsDay' | 'numbered'; ranges: LocatorRange[] };
 
 export interface ParsedCitation {
   /** Several when the name is ambiguous, and none when the text names no document. */
@@ -24,12 +27,18 @@ export interface ParsedCitation {
   locator: Locator;
 }
 
-const LORDS_DAY_PATTERN = /^(?:lords day|ld|sunday) (\w+)$/;
+const LORDS_DAY_PATTERN = /^(?:lords days?|ld|sunday) /;
+const QUESTION_PATTERN = /^(?:q|qa|qq|qu|questions?) (?:(?:a|and|answer|no|number) )*\d/;
+/** The joint head of "3/4.12" or "third and fourth head, article 12", which its second number alone identifies. */
+const JOINT_HEAD_PATTERN = /^(?:3|iii) (?:to|and) (?=(?:4|iv) (?!and |to ))|^third (?:and )?(?=fourth)/;
+const RANGE_SEPARATOR_PATTERN = /(\d|\b[ivx]+)\s*(?:[/–—-]|through)\s*(?=(?:[qr]\.?\s*)?\d|[ivx]+\b)/g;
+// The comma of "XI, 1" separates a chapter from its paragraph, so both numbers of a list use the same numerals.
+const LIST_SEPARATOR_PATTERN = /(\d(?=\s*[,;&]\s*(?:q\.?\s*)?\d)|\b[ivx]+(?=\s*[,;&]\s*[ivx]+\b))/g;
 const NAMED_LOCATORS = ['preface', 'conclusion'];
 const REJECTION_WORDS = ['r', 're', 'rej', 'rejection', 'rejections', 'error'];
 const ORDINAL_WORDS = ['first', 'second', 'third', 'fourth', 'fifth'];
 const FILLER_WORDS = new Set(
-  `a and answer art article articles ch chap chapter doctrine errors head heads in main no number of p par para
+  `a answer art article articles ch chap chapter doctrine errors head heads in main no number of p par para
   paragraph part point q qa qq qu question questions s sec sect section the verse verses`.split(/\s+/),
 );
 
@@ -43,25 +52,48 @@ export function parseCitation(text: string, names: CitationName[]): ParsedCitati
   return locator && { documentIds, locator };
 }
 
-/** Returns words and numbers separated by single spaces. The slash or dash of "3/4" or "1–3" becomes "to". */
+/** Whether `text` starts like "Q33" or "question 1". */
+export function isQuestionCitation(text: string): boolean {
+  return QUESTION_PATTERN.test(normalizeCitationText(text));
+}
+
+/** Returns words and numbers separated by single spaces. "1–3" becomes "1 to 3", and "4, 5" becomes "4 and 5". */
 export function normalizeCitationText(text: string): string {
-  const plainText = normalizeSpelling(text).replace(/(\d|\b[ivx]+)\s*(?:[/&–-]|and)\s*(?=\d|[ivx]+\b)/g, '$1 to ');
+  const plainText = normalizeSpelling(text)
+    .replace(RANGE_SEPARATOR_PATTERN, '$1 to ')
+    .replace(LIST_SEPARATOR_PATTERN, '$1 and ');
   return (plainText.match(/[a-z]+|\d+/g) ?? []).join(' ');
 }
 
 function parseLocator(text: string): Locator | undefined {
-  // A range or a joint head is cited by its first number.
-  const words = text
-    .replace(/ to (?:\d+|[ivx]+)\b|\bthird (?:and )?(?=fourth)/g, '')
+  const locatorText = text
     .split(' ')
-    .filter((word) => word !== '' && !FILLER_WORDS.has(word));
-  const locatorText = words.join(' ');
-  if (words.length === 0) return { type: 'document' };
+    .filter((word) => !FILLER_WORDS.has(word))
+    .join(' ')
+    .replace(/^(?:and\b ?)+| and$| and(?= and )/g, '')
+    .replace(JOINT_HEAD_PATTERN, '');
+  if (locatorText === '') return { type: 'document' };
   if (NAMED_LOCATORS.includes(locatorText)) return { type: 'named', name: locatorText };
 
-  const lordsDay = parseNumber(LORDS_DAY_PATTERN.exec(locatorText)?.[1] ?? '');
-  if (lordsDay !== undefined) return { type: 'lordsDay', number: lordsDay };
+  const ranges = parseRanges(locatorText.replace(LORDS_DAY_PATTERN, ''));
+  return ranges && { type: LORDS_DAY_PATTERN.test(locatorText) ? 'lordsDay' : 'numbered', ranges };
+}
 
+function parseRanges(text: string): LocatorRange[] | undefined {
+  const ranges: LocatorRange[] = [];
+  for (const rangeText of text.split(' and ')) {
+    const endTexts = rangeText.split(' to ');
+    const first = parseParts(endTexts[0] ?? '', ranges.at(-1)?.last ?? []);
+    const last = first && parseParts(endTexts.at(-1) ?? '', first);
+    if (!first || !last) return undefined;
+    ranges.push({ first, last });
+  }
+  return ranges;
+}
+
+/** A locator shorter than `previousParts` inherits their leading parts, so the "3" of "11.1–3" is 11.3. */
+function parseParts(text: string, previousParts: LocatorPart[]): LocatorPart[] | undefined {
+  const words = text.split(' ');
   const parts: LocatorPart[] = [];
   for (const [index, word] of words.entries()) {
     if (REJECTION_WORDS.includes(word)) continue;
@@ -69,7 +101,14 @@ function parseLocator(text: string): Locator | undefined {
     if (number === undefined) return undefined;
     parts.push({ number, isRejection: REJECTION_WORDS.includes(words[index - 1] ?? '') });
   }
-  return parts.length > 0 ? { type: 'numbered', parts } : undefined;
+  if (parts.length === 0) return undefined;
+  if (parts.length >= previousParts.length) return parts;
+
+  const inheritsRejection = previousParts.some((part) => part.isRejection);
+  return [
+    ...previousParts.slice(0, -parts.length),
+    ...parts.map(({ number, isRejection }) => ({ number, isRejection: isRejection || inheritsRejection })),
+  ];
 }
 
 function parseNumber(word: string): number | undefined {

@@ -15,8 +15,6 @@ export const MAX_RESULT_COUNT = 200;
 
 /** The weight of a completion beside the word that the user most likely means. */
 const COMPLETION_WEIGHT = 0.4;
-/** A word that no passage contains counts like one that this share of them does. */
-const UNKNOWN_WORD_FREQUENCY = 0.1;
 /** Key passages define a doctrine, so they count less in a quotation or a question of "why" or "how". */
 const MENTIONED_CONCEPT_WEIGHT = 0.4;
 /** A concept's topic is offered when its name makes up this share of the query. */
@@ -27,7 +25,7 @@ const MIN_FULL_MATCH_COUNT = 10;
 const PARTIAL_MATCH_THRESHOLD = { strict: 0.5, relaxed: 0.12 };
 
 /** What the index holds for one query. A passage is identified by its ordinal, its position in the library. */
-export interface SearchEvidence extends Pick<ScoringInput, 'passageCount' | 'phraseMatches'> {
+export interface RankingInput extends Pick<ScoringInput, 'passageCount' | 'phraseMatches'> {
   query: SearchQuery;
   indexedTerms: ReadonlyMap<string, IndexedTerm>;
   conceptPhrases: { concept: Concept; phrase: QueryToken[] }[];
@@ -41,11 +39,11 @@ export interface Ranking {
 }
 
 /** Ranks the passages from `firstOrdinal` to `lastOrdinal`. */
-export function rankPassages(evidence: SearchEvidence, [firstOrdinal, lastOrdinal]: [number, number]): Ranking {
-  const { query, passageCount, indexedTerms, phraseMatches } = evidence;
-  const keywords = weighKeywords(evidence);
+export function rankPassages(input: RankingInput, [firstOrdinal, lastOrdinal]: [number, number]): Ranking {
+  const { query, passageCount, indexedTerms, phraseMatches } = input;
+  const keywords = getWeightedKeywords(input);
   const questionType = getQuestionType(query.tokens.map((token) => token.term));
-  const conceptMatches = evidence.conceptPhrases.map(({ concept, phrase }) => ({
+  const conceptMatches = input.conceptPhrases.map(({ concept, phrase }) => ({
     concept,
     weight: isAskingForDefinition(query, questionType, phrase) ? 1 : MENTIONED_CONCEPT_WEIGHT,
     coverage: sumWeights(keywords.filter(({ term }) => phrase.some((token) => token.term === term))),
@@ -61,11 +59,11 @@ export function rankPassages(evidence: SearchEvidence, [firstOrdinal, lastOrdina
 }
 
 /** Returns each distinct keyword with its postings and its share of the query, in which rare words count more. */
-function weighKeywords({ query, indexedTerms, passageCount }: SearchEvidence) {
+function getWeightedKeywords({ query, indexedTerms, passageCount }: RankingInput) {
   const tokensByTerm = new Map(listKeywords(query).map((token) => [token.term, token]));
   const keywords = [...tokensByTerm].map(([term, token]) => {
     const postings = mergePostings(token, indexedTerms);
-    const matchCount = indexedTerms.get(term)?.postings.length || passageCount * UNKNOWN_WORD_FREQUENCY;
+    const matchCount = indexedTerms.get(term)?.postings.length ?? 0;
     return { term, postings, weight: getInverseDocumentFrequency(matchCount, passageCount) };
   });
   const totalWeight = sumWeights(keywords);
@@ -73,7 +71,7 @@ function weighKeywords({ query, indexedTerms, passageCount }: SearchEvidence) {
 }
 
 /** Returns one posting for each passage that contains the keyword or one of its completions. */
-function mergePostings({ term, completions }: QueryToken, indexedTerms: SearchEvidence['indexedTerms']): Posting[] {
+function mergePostings({ term, completions }: QueryToken, indexedTerms: RankingInput['indexedTerms']): Posting[] {
   const postings = indexedTerms.get(term)?.postings ?? [];
   const otherTerms = completions.filter((completion) => completion !== term);
   if (otherTerms.length === 0) return postings;

@@ -36,6 +36,8 @@ export interface Concept {
   passages: [ordinal: number, weight: number][];
 }
 
+/** A term that no passage contains is weighted like one that this share of them contains. */
+const UNKNOWN_WORD_FREQUENCY = 0.1;
 const PACKING_RADIX = POSTING_SCALE + 1;
 const CONNECTIVE_TERMS = new Set(['a', 'an', 'and', 'of', 'the']);
 
@@ -76,5 +78,6 @@ export function getConceptKey(terms: string[]): string {
 
 /** Returns the BM25 weight of a term that occurs in `matchCount` of `passageCount` passages. */
 export function getInverseDocumentFrequency(matchCount: number, passageCount: number): number {
-  return Math.log(1 + (passageCount - matchCount + 0.5) / (matchCount + 0.5));
+  const documentFrequency = matchCount > 0 ? matchCount : passageCount * UNKNOWN_WORD_FREQUENCY;
+  return Math.log(1 + (passageCount - documentFrequency + 0.5) / (documentFrequency + 0.5));
 }

@@ -1,7 +1,7 @@
 import { containsRange, type TextRange } from '../text/text-range';
 import { isStopTerm, type Token, tokenizeText } from './tokenize-text';
 
-export const MIN_QUERY_LENGTH = 2;
+const MIN_QUERY_LENGTH = 2;
 /** Characters past this length are ignored. */
 export const MAX_QUERY_LENGTH = 200;
 
@@ -46,6 +46,10 @@ export function parseSearchQuery(typedText: string): SearchQuery {
     end: match.index + match[0].length,
   }));
   return { text, tokens, quotations };
+}
+
+export function removeQuotationMarks(text: string): string {
+  return text.replace(/["“”„]/g, ' ');
 }
 
 /** Returns the tokens that select passages: all but the stop words, unless the query has nothing else. */

@@ -17,7 +17,7 @@ export function MergedTitle({ chapterPair: { sections, titleDiff } }: { chapterP
       <Text variant="overline" color="textSecondary">
         Title
       </Text>
-      <DiffText diff={titleDiff} variant="title" />
+      <DiffText diff={titleDiff} variant="compactPassageTitle" />
     </View>
   );
 }
@@ -42,7 +42,7 @@ export function SideBySideTitles({
               {documents[side].name}
             </Heading>
             {chapterPair.sections[side] && (
-              <DiffText diff={selectSideSegments(chapterPair.titleDiff, side)} variant="title" />
+              <DiffText diff={selectSideSegments(chapterPair.titleDiff, side)} variant="compactPassageTitle" />
             )}
           </View>
         </View>

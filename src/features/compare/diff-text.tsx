@@ -46,5 +46,5 @@ export function DiffLegend({ documents }: { documents: ComparedDocuments }) {
 const useStyles = createStylesHook(({ colors }) => ({
   ins: { color: colors.insertion, backgroundColor: colors.insertionBackground, textDecorationLine: 'underline' },
   del: { color: colors.deletion, backgroundColor: colors.deletionBackground, textDecorationLine: 'line-through' },
-  legend: { alignItems: 'flex-start', gap: 3 },
+  legend: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 3, paddingVertical: 4 },
 }));

@@ -24,7 +24,8 @@ export function UnchangedToggle({
   hiddenCount,
   itemNoun,
 }: UnchangedToggleProps) {
-  useAnnounceChanges(isHidingUnchanged ? `${formatCount(hiddenCount, itemNoun)} hidden` : '');
+  const status = hiddenCount === 0 ? `Every ${itemNoun} has changes` : `${formatCount(hiddenCount, itemNoun)} hidden`;
+  useAnnounceChanges(isHidingUnchanged ? status : '');
   return (
     <View style={styles.row}>
       <View style={styles.labels}>
@@ -33,7 +34,7 @@ export function UnchangedToggle({
         </Text>
         {isHidingUnchanged && (
           <Text variant="caption" color="textSecondary" style={styles.label}>
-            {formatCount(hiddenCount, itemNoun)} hidden
+            {status}
           </Text>
         )}
       </View>
@@ -43,7 +44,7 @@ export function UnchangedToggle({
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexBasis: 148, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  row: { flexGrow: 1, flexBasis: 190, flexDirection: 'row', alignItems: 'center', gap: 8 },
   labels: { flex: 1 },
   label: { textAlign: 'right' },
 });

@@ -1,12 +1,10 @@
-import { memo, useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
-import { Chip } from '../../ui/chip';
-import { SCREEN_COLUMN, SCREEN_MARGIN } from '../../ui/theme/layout';
-
-/** How much of the chips before the selected one stays visible. */
-const SCROLL_INSET = 96;
+import { Chip, ChipGroup } from '../../ui/chip';
+import { ChipScroller } from '../../ui/chip-scroller';
+import { SCREEN_COLUMN, useIsWideLayout } from '../../ui/theme/layout';
 
 interface DocumentFilterProps {
   /** Null for all documents. */
@@ -16,40 +14,30 @@ interface DocumentFilterProps {
 
 export const DocumentFilter = memo(function DocumentFilter({ documentId, onChange }: DocumentFilterProps) {
   const { documents } = useContent();
-  const scrollViewRef = useRef<ScrollView>(null);
+  const isWideLayout = useIsWideLayout();
   const options = [{ id: null, shortName: 'All', name: 'All documents' }, ...documents];
-
-  function revealChip({ nativeEvent }: LayoutChangeEvent) {
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - SCROLL_INSET), animated: false });
-  }
+  const chips = options.map(({ id, shortName, name }) => ({
+    role: 'radio' as const,
+    label: shortName,
+    'aria-label': name,
+    'aria-checked': id === documentId,
+    isSelected: id === documentId,
+    onPress: () => onChange(id),
+  }));
 
   return (
-    <View role="radiogroup" aria-label="Document filter" style={[SCREEN_COLUMN, styles.filter]}>
-      <ScrollView
-        ref={scrollViewRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
-        {options.map(({ id, shortName, name }) => (
-          <Chip
-            key={name}
-            role="radio"
-            label={shortName}
-            aria-label={name}
-            aria-checked={id === documentId}
-            isSelected={id === documentId}
-            onPress={() => onChange(id)}
-            onLayout={(event) => id === documentId && revealChip(event)}
-          />
-        ))}
-      </ScrollView>
+    <View role="radiogroup" aria-label="Document filter" style={[isWideLayout && SCREEN_COLUMN, styles.filter]}>
+      {isWideLayout ? (
+        <ChipGroup>
+          {chips.map((chip) => (
+            <Chip key={chip.label} {...chip} />
+          ))}
+        </ChipGroup>
+      ) : (
+        <ChipScroller chips={chips} activeIndex={chips.findIndex((chip) => chip.isSelected)} />
+      )}
     </View>
   );
 });
 
-const styles = StyleSheet.create({
-  filter: { paddingHorizontal: 0, paddingBottom: 2 },
-  chips: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
-});
+const styles = StyleSheet.create({ filter: { paddingBottom: 2 } });

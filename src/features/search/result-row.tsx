@@ -13,7 +13,7 @@ import { Text } from '../../ui/text';
 import { useIsWideLayout } from '../../ui/theme/layout';
 import { RejectionLabel } from '../../ui/warning-label';
 
-const SNIPPET_LENGTHS = { narrow: 110, wide: 220 };
+const SNIPPET_LENGTHS = { narrow: 80, wide: 160 };
 
 interface ResultRowProps {
   passageId: string;
@@ -39,15 +39,15 @@ export function ResultRow({ passageId, matchPattern, onPress }: ResultRowProps) 
           {passage.label === '' ? document.name : `${document.name} · ${passage.label}`}
         </Text>
       </View>
+      {passage.isRejection && <RejectionLabel />}
       {title !== null && (
         <Text variant="title" numberOfLines={passage.title === null ? 1 : 3}>
           {highlightMatches(title)}
         </Text>
       )}
       {passage.editorialHeading !== null && (
-        <EditorialHeading>{highlightMatches(passage.editorialHeading)}</EditorialHeading>
+        <EditorialHeading color="textSecondary">{highlightMatches(passage.editorialHeading)}</EditorialHeading>
       )}
-      {passage.isRejection && <RejectionLabel />}
       <Text variant="excerpt" color="textSecondary">
         <HighlightedText {...createSnippet(passage.body, matchPattern, snippetLength)} />
       </Text>

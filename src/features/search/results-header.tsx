@@ -16,13 +16,19 @@ interface ResultsHeaderProps {
   outcome: SearchOutcome;
   /** Whether the typed text is longer than the part that was searched. */
   isTruncated: boolean;
+  /** Whether only one document was searched. */
+  isFiltered: boolean;
   onOpen: (href: Href) => void;
 }
 
 /** What precedes the passages: the shortcuts, and how the text was understood. */
-export function ResultsHeader({ outcome, isTruncated, onOpen }: ResultsHeaderProps) {
-  const { kind, shortcuts, problems, correctedText, passageIds } = outcome;
-  useAnnounceChanges(problems[0] ?? formatResultCount(outcome));
+export function ResultsHeader({ outcome, isTruncated, isFiltered, onOpen }: ResultsHeaderProps) {
+  const { kind, shortcuts, problems, correctedText, relaxedText, passageIds } = outcome;
+  const isUncitedVerse = kind === 'verses' && shortcuts.length > 0 && passageIds.length === 0;
+  const summary = isUncitedVerse
+    ? `Not cited in ${isFiltered ? 'this document' : 'these documents'}`
+    : formatResultCount(outcome);
+  useAnnounceChanges(problems[0] ?? summary);
   return (
     <View style={[SCREEN_COLUMN, styles.header]}>
       {shortcuts.map((shortcut, index) => (
@@ -30,17 +36,25 @@ export function ResultsHeader({ outcome, isTruncated, onOpen }: ResultsHeaderPro
       ))}
       <View style={styles.status}>
         {problems.map((problem) => (
-          <Notice key={problem} title={kind === 'verses' ? 'No such verse' : 'No such passage'} message={problem} />
+          <Notice
+            key={problem}
+            isWarning
+            title={kind === 'verses' ? 'No such verse' : 'No such passage'}
+            message={problem}
+          />
         ))}
         {isTruncated && <Text color="textSecondary">Only the first {MAX_QUERY_LENGTH} characters were searched.</Text>}
+        {relaxedText !== null && passageIds.length > 0 && (
+          <Text color="textSecondary">No passage has that exact phrase. Showing results for its words.</Text>
+        )}
         {correctedText !== null && passageIds.length > 0 && (
           <Text color="textSecondary">
             Showing results for <Span style={styles.correction}>{correctedText}</Span>
           </Text>
         )}
-        {passageIds.length > 0 && (
+        {(passageIds.length > 0 || isUncitedVerse) && (
           <Text variant="caption" color="textSecondary">
-            {formatResultCount(outcome)}
+            {summary}
           </Text>
         )}
       </View>
@@ -50,7 +64,7 @@ export function ResultsHeader({ outcome, isTruncated, onOpen }: ResultsHeaderPro
 
 function formatResultCount({ kind, passageIds }: SearchOutcome): string {
   const passageCount = formatCount(passageIds.length, 'passage');
-  const isCapped = passageIds.length === MAX_RESULT_COUNT;
+  const isCapped = kind !== 'citation' && passageIds.length === MAX_RESULT_COUNT;
   if (kind === 'verses') return `Cited in ${isCapped ? 'at least ' : ''}${passageCount}`;
   return isCapped ? `The best ${passageCount}` : passageCount;
 }

@@ -33,15 +33,15 @@ export const SearchResults = memo(function SearchResults({ text, documentId, onC
     router.push(href);
   }
 
-  const readerOptions = outcome.kind === 'words' ? { query: truncateQuery(text) } : {};
-  const isAnswered = outcome.shortcuts.length > 0 || outcome.problems.length > 0;
+  const readerOptions = outcome.kind === 'words' ? { query: outcome.relaxedText ?? truncateQuery(text) } : {};
+  const hasShortcutsOrProblems = outcome.shortcuts.length > 0 || outcome.problems.length > 0;
   const isFilterHidingResults = documentId !== null && outcome.kind === 'words';
   const noMatchesView = (
     <MessageView
       icon={SearchX}
       title="No matches"
       {...(documentId === null
-        ? { message: 'Try fewer or different words, and leave out any quotation marks.' }
+        ? { message: 'Try fewer or different words.' }
         : {
             message: `Only ${content.getDocument(documentId).name} was searched. Remove the filter to search the whole library.`,
             action: { label: 'Search all documents', onPress: () => onChangeDocumentId(null) },
@@ -67,9 +67,14 @@ export const SearchResults = memo(function SearchResults({ text, documentId, onC
         </View>
       )}
       ListHeaderComponent={
-        <ResultsHeader outcome={outcome} isTruncated={text.length > MAX_QUERY_LENGTH} onOpen={openResult} />
+        <ResultsHeader
+          outcome={outcome}
+          isTruncated={text.length > MAX_QUERY_LENGTH}
+          isFiltered={documentId !== null}
+          onOpen={openResult}
+        />
       }
-      ListEmptyComponent={isFilterHidingResults || !isAnswered ? noMatchesView : null}
+      ListEmptyComponent={isFilterHidingResults || !hasShortcutsOrProblems ? noMatchesView : null}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={styles.list}

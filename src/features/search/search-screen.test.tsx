@@ -61,6 +61,23 @@ describe('results', () => {
     expect(screen.getByText('Only the first 200 characters were searched.')).toBeVisible();
   });
 
+  it('searches the words of a quotation that no passage has, and says so', async () => {
+    await renderApp('/search');
+
+    await typeQuery('"heart whole"');
+
+    expect(screen.getByText(/^No passage has that exact phrase/)).toBeVisible();
+    expect(screen.getAllByTestId('search-result')[0]).toHaveTextContent(/Q\. 8/);
+  });
+
+  it('says when no passage cites a verse', async () => {
+    await renderApp('/search');
+
+    await typeQuery('Jude 3');
+
+    expect(screen.getByText('Not cited in these documents')).toBeVisible();
+  });
+
   it('explains a verse that does not exist', async () => {
     await renderApp('/search');
 
@@ -71,6 +88,8 @@ describe('results', () => {
 
   it.each([
     ['Rom 8:28', /Open verse/, '/verse/ROM.8.28'],
+    ['Psalm 23', /Open chapter/, '/verse/PSA.23'],
+    ['Romans', /Open in the Scripture Index/, '/scripture/ROM'],
     ['SCA 7', /Open passage/, '/passage/catechism.7'],
     ['sample primer', /Open document/, '/document/primer'],
     ['sola fide', /compare every document/, '/topic/justification'],

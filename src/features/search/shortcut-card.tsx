@@ -6,14 +6,11 @@ import LibraryBig from 'lucide-react-native/icons/library-big';
 import Tags from 'lucide-react-native/icons/tags';
 import { View } from 'react-native';
 
-import type { Content } from '../../content/content';
-import { useContent } from '../../content/content-context';
 import type { Shortcut } from '../../content/search/search-library';
-import { formatCitation } from '../../domain/library/passage';
 import { formatReference } from '../../domain/scripture/reference';
 import { Icon } from '../../ui/icon';
 import { Chevron } from '../../ui/list-row';
-import { getDocumentHref, getPassageHref, getTopicHref, getVerseHref } from '../../ui/navigation/hrefs';
+import { getBookHref, getDocumentHref, getPassageHref, getTopicHref, getVerseHref } from '../../ui/navigation/hrefs';
 import { Text } from '../../ui/text';
 import { CARD_RADIUS } from '../../ui/theme/layout';
 import { createStylesHook } from '../../ui/theme/theme';
@@ -29,7 +26,7 @@ interface ShortcutLink {
 
 export function ShortcutCard({ shortcut, onOpen }: { shortcut: Shortcut; onOpen: (href: Href) => void }) {
   const styles = useStyles();
-  const { icon, title, caption, href } = createLink(shortcut, useContent());
+  const { icon, title, caption, href } = createLink(shortcut);
   return (
     <Touchable onPress={() => onOpen(href)} style={styles.card}>
       <Icon icon={icon} color="primary" />
@@ -45,20 +42,23 @@ export function ShortcutCard({ shortcut, onOpen }: { shortcut: Shortcut; onOpen:
   );
 }
 
-function createLink(shortcut: Shortcut, { getDocument }: Content): ShortcutLink {
+function createLink(shortcut: Shortcut): ShortcutLink {
   switch (shortcut.type) {
     case 'verse': {
       const { reference } = shortcut;
       return {
         icon: BookOpenText,
         title: formatReference(reference),
-        caption: 'Open verse',
+        caption: reference.startVerse === null ? 'Open chapter' : 'Open verse',
         href: getVerseHref(reference),
       };
     }
+    case 'book': {
+      const { name, code } = shortcut.book;
+      return { icon: BookOpenText, title: name, caption: 'Open in the Scripture Index', href: getBookHref(code) };
+    }
     case 'passage': {
-      const { passage } = shortcut;
-      const title = formatCitation(getDocument(passage.documentId), passage);
+      const { passage, title } = shortcut;
       return { icon: BookOpen, title, caption: 'Open passage', href: getPassageHref(passage.id) };
     }
     case 'document': {

@@ -77,7 +77,7 @@ function PassageContent({ passage }: { passage: TopicPassage }) {
           {passage.isRejection && <RejectionLabel />}
         </View>
       )}
-      {passage.title && <Text variant="title">{passage.title}</Text>}
+      {passage.title && <Text variant="compactPassageTitle">{passage.title}</Text>}
       {passage.editorialHeading && (
         <EditorialHeading color="textSecondary">{passage.editorialHeading}</EditorialHeading>
       )}

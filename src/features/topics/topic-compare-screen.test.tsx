@@ -55,9 +55,10 @@ describe('columns', () => {
   it('gathers the documents without a passage in one column', async () => {
     await renderApp('/topic/justification');
 
-    await press('Not addressed in 2');
+    await press('Not addressed in 2 documents');
 
-    expect(screen.getAllByText('Not addressed')).toHaveLength(2);
+    expect(screen.getByRole('heading', { name: 'Not addressed' })).toBeVisible();
+    expect(screen.getByText('Sample Creed')).toBeVisible();
     expect(screen.getByText('Sample Creed')).toBeVisible();
   });
 

@@ -1,10 +1,17 @@
+import type { StyleProp, ViewStyle } from 'react-native';
+
 import type { TopicMatch } from '../../domain/topics/filter-topics';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 
-export function TopicRow({ topic, alias, onPress }: TopicMatch & { onPress: () => void }) {
+interface TopicRowProps extends TopicMatch {
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TopicRow({ topic, alias, onPress, style }: TopicRowProps) {
   return (
-    <ListRow onPress={onPress}>
+    <ListRow onPress={onPress} style={style}>
       <Text variant="title">{topic.name}</Text>
       {alias !== undefined && (
         <Text variant="captionBold" color="primary">

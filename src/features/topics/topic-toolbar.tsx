@@ -6,11 +6,12 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Topic } from '../../domain/library/topic';
+import { formatCount } from '../../domain/text/format-count';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
 import { FONTS } from '../../ui/theme/typography';
-import { Touchable } from '../../ui/touchable';
+import { Touchable, type TouchableProps } from '../../ui/touchable';
 import { RelatedTopicsSheet } from './related-topics-sheet';
 import { TopicVersesSheet } from './topic-verses-sheet';
 
@@ -33,7 +34,8 @@ export function TopicToolbar({ topic, unlinkedDocumentCount, onShowUnlinkedDocum
       {unlinkedDocumentCount > 0 && (
         <ToolbarButton
           icon={CircleDashed}
-          label={`Not addressed in ${unlinkedDocumentCount}`}
+          label="Not addressed"
+          aria-label={`Not addressed in ${formatCount(unlinkedDocumentCount, 'document')}`}
           onPress={onShowUnlinkedDocuments}
         />
       )}
@@ -43,9 +45,14 @@ export function TopicToolbar({ topic, unlinkedDocumentCount, onShowUnlinkedDocum
   );
 }
 
-function ToolbarButton({ icon, label, onPress }: { icon: LucideIcon; label: string; onPress: () => void }) {
+interface ToolbarButtonProps extends Pick<TouchableProps, 'aria-label' | 'onPress'> {
+  icon: LucideIcon;
+  label: string;
+}
+
+function ToolbarButton({ icon, label, ...props }: ToolbarButtonProps) {
   return (
-    <Touchable onPress={onPress} style={styles.button}>
+    <Touchable {...props} style={styles.button}>
       <Icon icon={icon} size={20} color="primary" />
       <Text maxFontSizeMultiplier={1.2} style={styles.label}>
         {label}
@@ -56,6 +63,6 @@ function ToolbarButton({ icon, label, onPress }: { icon: LucideIcon; label: stri
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', paddingHorizontal: 6 },
-  button: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 6 },
+  button: { flexGrow: 1, flexBasis: 0, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 6 },
   label: { fontFamily: FONTS.sansMedium, fontSize: 12, lineHeight: 16, textAlign: 'center' },
 });

@@ -12,7 +12,7 @@ import { getTopicHref } from '../../ui/navigation/hrefs';
 import { Screen } from '../../ui/screen';
 import { TabHeader } from '../../ui/screen-header';
 import { SearchField } from '../../ui/search-field';
-import { SCREEN_COLUMN } from '../../ui/theme/layout';
+import { SCREEN_COLUMN, SCREEN_MARGIN, useIsWideLayout } from '../../ui/theme/layout';
 import { TopicRow } from './topic-row';
 
 const MAX_FILTER_LENGTH = 100;
@@ -24,6 +24,7 @@ export function TopicsScreen() {
   const matches = useMemo(() => filterTopics(topics, query), [topics, query]);
   const listRef = useRef<FlashListRef<TopicMatch>>(null);
   useScrollToTop(listRef);
+  const columnCount = useIsWideLayout() ? 2 : 1;
 
   function changeQuery(text: string) {
     setQuery(text);
@@ -35,34 +36,40 @@ export function TopicsScreen() {
       <View style={[SCREEN_COLUMN, styles.filter]}>
         <SearchField label="Filter topics" value={query} onChangeText={changeQuery} maxLength={MAX_FILTER_LENGTH} />
       </View>
-      {matches.length === 0 ? (
-        <MessageView
-          icon={SearchX}
-          title="No matching topics"
-          message="Try another name for the doctrine, or look for your words in Search."
-          action={{ label: 'Show all topics', onPress: () => setQuery('') }}
-        />
-      ) : (
-        <FlashList
-          ref={listRef}
-          data={matches}
-          keyExtractor={({ topic }) => topic.id}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={styles.list}
-          renderItem={({ item }) => (
-            <View style={SCREEN_COLUMN}>
-              <TopicRow {...item} onPress={() => router.push(getTopicHref(item.topic.id))} />
-            </View>
-          )}
-        />
-      )}
+      <FlashList
+        key={columnCount}
+        ref={listRef}
+        data={matches}
+        numColumns={columnCount}
+        keyExtractor={({ topic }) => topic.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.list}
+        style={styles.column}
+        ListEmptyComponent={
+          <MessageView
+            icon={SearchX}
+            title="No matching topics"
+            message="Try another name for the doctrine, or look for your words in Search."
+            action={{ label: 'Show all topics', onPress: () => setQuery('') }}
+          />
+        }
+        renderItem={({ item }) => (
+          <View style={styles.cell}>
+            <TopicRow {...item} onPress={() => router.push(getTopicHref(item.topic.id))} style={styles.row} />
+          </View>
+        )}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   filter: { paddingBottom: 6 },
+  column: { ...SCREEN_COLUMN, paddingHorizontal: 0 },
   list: { paddingBottom: 32 },
+  // Neighboring rows grow to the same height, so that their separators align.
+  cell: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
+  row: { flexGrow: 1 },
 });

@@ -14,17 +14,14 @@ export function UnlinkedDocumentsColumn({ documents, isVisible }: UnlinkedDocume
   return (
     <ScrollView tabIndex={isVisible ? 0 : -1} contentContainerStyle={styles.column}>
       <Heading variant="overline" color="textSecondary">
-        No passage on this topic
+        Not addressed
       </Heading>
       {documents.map((document) => (
         <View key={document.id} accessible style={styles.document}>
           <DocumentCover document={document} width={36} />
-          <View style={styles.names}>
-            <Text variant="title">{document.name}</Text>
-            <Text variant="caption" color="textSecondary">
-              Not addressed
-            </Text>
-          </View>
+          <Text variant="title" style={styles.name}>
+            {document.name}
+          </Text>
         </View>
       ))}
     </ScrollView>
@@ -34,5 +31,5 @@ export function UnlinkedDocumentsColumn({ documents, isVisible }: UnlinkedDocume
 const styles = StyleSheet.create({
   column: { gap: 14, padding: 18 },
   document: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  names: { flex: 1 },
+  name: { flex: 1 },
 });

@@ -1,0 +1,60 @@
+import { type ComponentProps, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+
+import { Chip } from './chip';
+import { SCREEN_MARGIN } from './theme/layout';
+
+/** How much of the chips before the active one stays in view. */
+const LEADING_SPACE = 88;
+
+interface ChipScrollerProps extends Pick<ViewProps, 'role' | 'aria-label'> {
+  /** Their labels must be distinct. */
+  chips: ComponentProps<typeof Chip>[];
+  /** The index of the chip that is scrolled into view. */
+  activeIndex: number;
+}
+
+/** One row of chips that scrolls horizontally from edge to edge. */
+export function ChipScroller({ chips, activeIndex, ...groupProps }: ChipScrollerProps) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const chipOffsetsRef = useRef(new Map<number, number>());
+
+  useEffect(
+    () => scrollToChip(scrollViewRef.current, chipOffsetsRef.current.get(activeIndex) ?? 0, true),
+    [activeIndex],
+  );
+
+  function recordChipOffset(index: number, offset: number) {
+    chipOffsetsRef.current.set(index, offset);
+    if (index === activeIndex) scrollToChip(scrollViewRef.current, offset, false);
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
+      <View {...groupProps} style={styles.chips}>
+        {chips.map((chip, index) => (
+          <Chip
+            key={chip.label}
+            {...chip}
+            onLayout={({ nativeEvent }) => recordChipOffset(index, nativeEvent.layout.x)}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+function scrollToChip(scrollView: ScrollView | null, chipOffset: number, animated: boolean): void {
+  scrollView?.scrollTo({ x: Math.max(0, chipOffset - LEADING_SPACE), animated });
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  chips: { flexDirection: 'row', gap: 8, paddingHorizontal: SCREEN_MARGIN },
+});
