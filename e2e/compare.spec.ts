@@ -22,3 +22,12 @@ test('opens Compare from the Reader, scrolled to that paragraph', async ({ page 
 
   await expect(page.getByRole('button', { name: 'Read Westminster Confession 25.6' })).toBeInViewport();
 });
+
+test('says that every chapter has changes when the picker hides none', async ({ page }) => {
+  await page.goto('/compare');
+  await page.getByRole('switch', { name: 'Hide unchanged' }).click();
+
+  await page.getByRole('button', { name: /choose a chapter/ }).click();
+
+  await expect(page.getByText('Every chapter has changes').first()).toBeVisible();
+});

@@ -1,7 +1,7 @@
 import { type IndexedTerm, type ParaphrasePosting, POSTING_SCALE } from './search-index';
 
 /** How much a paraphrase counts, by how its question type compares with the query's. */
-const TYPE_WEIGHTS = { sameType: 1, otherType: 0.75, subject: 0.5, statementQuery: 0.3 };
+const TYPE_WEIGHTS = { sameType: 1, otherType: 0.75, subject: 0.5, statementQuery: 0.5 };
 const MIN_SIMILARITY = 0.25;
 
 export interface WeightedKeyword {
