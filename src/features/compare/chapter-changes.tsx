@@ -4,14 +4,18 @@ import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-nati
 import { listComparePairs } from '../../content/comparison-queries';
 import { useContent } from '../../content/content-context';
 import type { ChapterPair, ComparedDocuments } from '../../domain/compare/comparison';
+import { Deferred } from '../../ui/deferred';
 import { Notice } from '../../ui/notice';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
+import { useDeferredSlice } from '../../ui/use-deferred-slice';
 import { MergedTitle, SideBySideTitles } from './chapter-titles';
 import { STATUS_LABELS } from './compare-labels';
 import { MergedPair, SideBySidePair } from './compare-pair';
 import { DiffLegend } from './diff-text';
 import { WIDE_COLUMN } from './side-by-side';
 import { type UnchangedFilterProps, UnchangedToggle } from './unchanged-toggle';
+
+const INITIAL_PAIR_COUNT = 2;
 
 interface ChapterChangesProps extends UnchangedFilterProps {
   documents: ComparedDocuments;
@@ -34,6 +38,11 @@ export function ChapterChanges({
   const { database } = useContent();
   const pairs = useMemo(() => listComparePairs(database, chapterPair.number), [database, chapterPair.number]);
   const listedPairs = pairs.filter(({ status }) => !unchangedFilter.isHidingUnchanged || status !== 'unchanged');
+  const linkedIndex = Math.max(
+    0,
+    listedPairs.findIndex(({ id }) => id === linkedPairId),
+  );
+  const renderedPairs = useDeferredSlice(listedPairs, linkedIndex + INITIAL_PAIR_COUNT);
   const Pair = isSideBySide ? SideBySidePair : MergedPair;
   const columnStyle = isSideBySide ? WIDE_COLUMN : SCREEN_COLUMN;
   const scrollViewRef = useRef<ScrollView>(null);
@@ -60,12 +69,12 @@ export function ChapterChanges({
           <MergedTitle chapterPair={chapterPair} />
         )}
       </View>
-      {listedPairs.map((pair) => (
+      {renderedPairs.map((pair) => (
         <View key={pair.id} onLayout={pair.id === linkedPairId ? scrollToLinkedPair : undefined} style={columnStyle}>
           <Pair documents={documents} pair={pair} />
         </View>
       ))}
-      {footer}
+      <Deferred>{footer}</Deferred>
     </ScrollView>
   );
 }

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
 import { listSectionPassages } from '../../content/passage-queries';
@@ -11,6 +10,8 @@ import { getPassageHref } from '../../ui/navigation/hrefs';
 import { Notice } from '../../ui/notice';
 import { Heading, Text } from '../../ui/text';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
+
+const INITIAL_ROW_COUNT = 2;
 
 interface ChapterTextProps {
   document: LibraryDocument;
@@ -27,7 +28,8 @@ export function ChapterText({ document, section, footer }: ChapterTextProps) {
     [database, document.id, section],
   );
   return (
-    <FlashList
+    <FlatList
+      initialNumToRender={INITIAL_ROW_COUNT}
       data={passages}
       keyExtractor={(passage) => passage.id}
       ListHeaderComponent={

@@ -7,6 +7,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { createStudyPlan, type StudyInput } from '../../domain/learn/create-study-plan';
 import { TouchableCard } from '../../ui/card';
+import { Deferred } from '../../ui/deferred';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
@@ -14,6 +15,7 @@ import { TabHeader } from '../../ui/screen-header';
 import { ScrollColumn } from '../../ui/scroll-column';
 import { SectionHeading } from '../../ui/section-heading';
 import { Text } from '../../ui/text';
+import { useDeferredSlice } from '../../ui/use-deferred-slice';
 import { DeckRow } from './deck-row';
 import { ProgressLegend } from './progress-grid';
 import { StudyInputLoader } from './study-input-loader';
@@ -36,6 +38,7 @@ function LearnHeader() {
 
 function LearnView({ input }: { input: StudyInput }) {
   const plan = createStudyPlan(input);
+  const decks = useDeferredSlice(input.decks, 1);
   return (
     <Screen hasTabBar header={<LearnHeader />}>
       <ScrollColumn>
@@ -45,10 +48,12 @@ function LearnView({ input }: { input: StudyInput }) {
           <ActivityLink icon={BookCheck} label="Proof drill" href="/drill" />
         </View>
         <SectionHeading>Decks</SectionHeading>
-        {input.decks.map((deck) => (
+        {decks.map((deck) => (
           <DeckRow key={deck.id} deck={deck} plan={plan} cardStates={input.cardStates} />
         ))}
-        <ProgressLegend />
+        <Deferred>
+          <ProgressLegend />
+        </Deferred>
       </ScrollColumn>
     </Screen>
   );

@@ -10,11 +10,14 @@ import { ListRow } from '../../ui/list-row';
 import { Heading, Text } from '../../ui/text';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
 import { useTheme } from '../../ui/theme/theme';
+import { useDeferredSlice } from '../../ui/use-deferred-slice';
 import { RejectionLabel } from '../../ui/warning-label';
 import { ReadingListButton, SavedMarks } from '../saved-items';
 import type { ContentsEntry } from './use-document-contents';
 
 const NUMBER_COLUMN_WIDTH = 30;
+/** As many as show beneath the Document screen's header. */
+const INITIAL_ENTRY_COUNT = 4;
 
 interface TableOfContentsProps extends Pick<ScrollViewProps, 'onScroll'> {
   entries: ContentsEntry[];
@@ -34,6 +37,7 @@ export function TableOfContents({
   listRef,
 }: TableOfContentsProps) {
   const currentIndex = entries.findIndex((entry) => entry.type === 'passage' && entry.passage.id === currentPassageId);
+  const renderedEntries = useDeferredSlice(entries, header ? INITIAL_ENTRY_COUNT : entries.length);
   const [isLoaded, setIsLoaded] = useState(false);
 
   // `initialScrollIndex` leaves a gap after rows of uneven height in FlashList 2.0.2.
@@ -48,7 +52,7 @@ export function TableOfContents({
   return (
     <FlashList
       ref={listRef}
-      data={entries}
+      data={renderedEntries}
       keyExtractor={(entry) => (entry.type === 'passage' ? entry.passage.id : entry.section.label)}
       getItemType={(entry) => entry.type}
       onLoad={() => setIsLoaded(true)}

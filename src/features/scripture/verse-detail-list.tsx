@@ -18,6 +18,7 @@ import { getBookHref, getVerseHref } from '../../ui/navigation/hrefs';
 import { SectionHeading } from '../../ui/section-heading';
 import { Text } from '../../ui/text';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
+import { useDeferredSlice } from '../../ui/use-deferred-slice';
 import { NoteCard } from '../saved-items';
 import { CitingPassageRow } from './citing-passage-row';
 import { createVerseDetailRows, type VerseDetailRow } from './create-verse-detail-rows';
@@ -26,6 +27,7 @@ import { VerseText } from './verse-text';
 
 /** With more verses than this, the citations start below the first screenful. */
 const MAX_VERSE_COUNT_WITHOUT_SHORTCUT = 3;
+const INITIAL_ROW_COUNT = 4;
 
 interface VerseDetailListProps {
   reference: ScriptureReference;
@@ -41,6 +43,7 @@ export function VerseDetailList({ reference, verses, highlightedReference }: Ver
     () => createVerseDetailRows(reference, verses, listCitations(database, reference)),
     [database, reference, verses],
   );
+  const renderedRows = useDeferredSlice(rows, highlightedReference ? rows.length : INITIAL_ROW_COUNT);
   const citingPassageCount = rows.filter((row) => row.type === 'citingPassage').length;
   const target = createVerseTarget(reference);
   const scrollToRow = (index: number) => void listRef.current?.scrollToIndex({ index });
@@ -97,7 +100,7 @@ export function VerseDetailList({ reference, verses, highlightedReference }: Ver
   return (
     <FlashList
       ref={listRef}
-      data={rows}
+      data={renderedRows}
       getItemType={(row) => row.type}
       onLoad={scrollToHighlight}
       contentContainerStyle={styles.list}

@@ -10,6 +10,7 @@ import { ScrollColumn } from '../../ui/scroll-column';
 import { SectionHeading } from '../../ui/section-heading';
 import { Heading, Text } from '../../ui/text';
 import { createStylesHook } from '../../ui/theme/theme';
+import { useDeferredSlice } from '../../ui/use-deferred-slice';
 import { type Credit, CREDIT_SECTIONS } from './credits';
 
 export function AboutScreen() {
@@ -18,7 +19,7 @@ export function AboutScreen() {
     title,
     text: `${edition}. ${license}.`,
   }));
-  const sections = [{ heading: 'Editions', credits: documentCredits }, ...CREDIT_SECTIONS];
+  const sections = useDeferredSlice([{ heading: 'Editions', credits: documentCredits }, ...CREDIT_SECTIONS], 1);
 
   return (
     <Screen header={<ScreenHeader title="About" />}>

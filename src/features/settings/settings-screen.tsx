@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { TRANSLATION_NAMES } from '../../domain/scripture/verse';
 import { Card, TouchableCard } from '../../ui/card';
+import { Deferred } from '../../ui/deferred';
 import { Chevron } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
@@ -32,13 +33,15 @@ export function SettingsScreen() {
 
         <LearnSettings />
 
-        <DataSettings />
+        <Deferred>
+          <DataSettings />
 
-        <TouchableCard onPress={() => router.push('/about')} style={styles.aboutLink}>
-          <SettingRow label="About" description="Privacy, editions, credits and licenses">
-            <Chevron />
-          </SettingRow>
-        </TouchableCard>
+          <TouchableCard onPress={() => router.push('/about')} style={styles.aboutLink}>
+            <SettingRow label="About" description="Privacy, editions, credits and licenses">
+              <Chevron />
+            </SettingRow>
+          </TouchableCard>
+        </Deferred>
       </ScrollColumn>
     </Screen>
   );

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { formatCount } from '../../domain/text/format-count';
 import type { TopicColumn, TopicPassage } from '../../domain/topics/topic-comparison';
@@ -13,6 +12,8 @@ import { Touchable } from '../../ui/touchable';
 import { RejectionLabel } from '../../ui/warning-label';
 import type { ColumnState } from './column-pager';
 
+const INITIAL_ROW_COUNT = 2;
+
 /** One document's passages on a topic, in full. */
 export function DocumentColumn({ column, isVisible, isPagerAtRest }: ColumnState & { column: TopicColumn }) {
   const styles = useStyles();
@@ -22,7 +23,8 @@ export function DocumentColumn({ column, isVisible, isPagerAtRest }: ColumnState
   }
 
   return (
-    <FlashList
+    <FlatList
+      initialNumToRender={INITIAL_ROW_COUNT}
       data={column.passages}
       keyExtractor={(passage) => passage.id}
       contentContainerStyle={styles.list}

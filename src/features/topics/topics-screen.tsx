@@ -1,8 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router, useScrollToTop } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
 import { listTopics } from '../../content/topic-queries';
@@ -15,6 +14,7 @@ import { SearchField } from '../../ui/search-field';
 import { SCREEN_COLUMN, SCREEN_MARGIN, useIsWideLayout } from '../../ui/theme/layout';
 import { TopicRow } from './topic-row';
 
+const INITIAL_ROW_COUNT = 9;
 const MAX_FILTER_LENGTH = 100;
 
 export function TopicsScreen() {
@@ -22,13 +22,13 @@ export function TopicsScreen() {
   const topics = useMemo(() => listTopics(database), [database]);
   const [query, setQuery] = useState('');
   const matches = useMemo(() => filterTopics(topics, query), [topics, query]);
-  const listRef = useRef<FlashListRef<TopicMatch>>(null);
+  const listRef = useRef<FlatList<TopicMatch>>(null);
   useScrollToTop(listRef);
   const columnCount = useIsWideLayout() ? 2 : 1;
 
   function changeQuery(text: string) {
     setQuery(text);
-    listRef.current?.scrollToTop();
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   return (
@@ -36,13 +36,13 @@ export function TopicsScreen() {
       <View style={[SCREEN_COLUMN, styles.filter]}>
         <SearchField label="Filter topics" value={query} onChangeText={changeQuery} maxLength={MAX_FILTER_LENGTH} />
       </View>
-      <FlashList
+      <FlatList
+        initialNumToRender={INITIAL_ROW_COUNT}
         key={columnCount}
         ref={listRef}
         data={matches}
         numColumns={columnCount}
         keyExtractor={({ topic }) => topic.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}
@@ -56,7 +56,7 @@ export function TopicsScreen() {
           />
         }
         renderItem={({ item }) => (
-          <View style={styles.cell}>
+          <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
             <TopicRow {...item} onPress={() => router.push(getTopicHref(item.topic.id))} style={styles.row} />
           </View>
         )}
@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
   column: { ...SCREEN_COLUMN, paddingHorizontal: 0 },
   list: { paddingBottom: 32 },
   // Neighboring rows grow to the same height, so that their separators align.
-  cell: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
+  cell: { paddingHorizontal: SCREEN_MARGIN },
   row: { flexGrow: 1 },
 });
