@@ -1,4 +1,10 @@
-import { findMatches, getMatchingExcerpt, matchesFilter, parseTextFilter } from './text-filter';
+import {
+  createFilterableText,
+  findFilterMatches,
+  getMatchingExcerpt,
+  matchesFilter,
+  parseTextFilter,
+} from './text-filter';
 
 it.each([
   ['ROM', true],
@@ -8,11 +14,33 @@ it.each([
   ['.*', false],
   ['(', false],
 ])('matches the filter "%s": %s', (filterText, expected) => {
-  expect(matchesFilter(parseTextFilter(filterText), ['Romans 8:28–39', null, 'God’s free grace'])).toBe(expected);
+  const text = createFilterableText(['Romans 8:28–39', null, 'God’s free grace']);
+
+  expect(matchesFilter(parseTextFilter(filterText), text)).toBe(expected);
+});
+
+it.each([
+  ['savior', 'our Saviour,'],
+  ['saviour', 'our Savior'],
+  ['saviou', 'our Saviour'],
+  ['lords', 'the Lord’s Supper'],
+  ['beze', 'Théodore de Bèze'],
+  ['🙏', 'Amen🙏'],
+  ['שלום', 'שלום עליכם'],
+])('matches "%s" in "%s"', (filterText, text) => {
+  expect(matchesFilter(parseTextFilter(filterText), createFilterableText([text]))).toBe(true);
+});
+
+it.each(['🙏', 'שלום'])('does not match "%s" in a text without it', (filterText) => {
+  expect(matchesFilter(parseTextFilter(filterText), createFilterableText(['Amen 😀 עליכם']))).toBe(false);
+});
+
+it('finds the whole of a word in another spelling', () => {
+  expect(findFilterMatches(parseTextFilter('savior'), 'our Saviour,')).toEqual([{ start: 4, end: 11 }]);
 });
 
 it('finds every match of a word', () => {
-  expect(findMatches(parseTextFilter('ab'), 'Ab ab')).toEqual([
+  expect(findFilterMatches(parseTextFilter('ab'), 'Ab ab')).toEqual([
     { start: 0, end: 2 },
     { start: 3, end: 5 },
   ]);

@@ -1,36 +1,84 @@
 import type { TextRange } from '../text/text-range';
+import { normalizeSpelling, splitWords } from '../text/words';
 
 const MAX_EXCERPT_LENGTH = 320;
 const MAX_LEAD_LENGTH = 40;
 
-/** One pattern for each word of the filter text. Empty when nothing is filtered. */
-export type TextFilter = RegExp[];
+interface FilterTerm {
+  /** Matches the term as typed, which covers unfinished words, emoji and every script. */
+  pattern: RegExp;
+  normalizedText: string;
+}
 
-/** Matching ignores case, and treats the typographic apostrophe and dash as their keyboard forms. */
+/** One term for each word of the filter text. Empty when nothing is filtered. */
+export type TextFilter = FilterTerm[];
+
+export interface FilterableText {
+  text: string;
+  normalizedText: string;
+}
+
+/** `normalizeSpelling` is too slow to repeat for every word of every note. The cache grows only with the vocabulary. */
+const normalizedTokens = new Map<string, string>();
+
+/** Matching ignores case, accents, apostrophes and spelling variants, and treats a dash as a hyphen. */
 export function parseTextFilter(filterText: string): TextFilter {
-  return (filterText.match(/\S+/g) ?? []).map((word) => {
-    const source = word
+  return (filterText.match(/\S+/g) ?? []).map((token) => {
+    const source = token
       .replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
       .replace(/['’]/g, "['’]")
       .replace(/[-–]/g, '[-–]');
-    return new RegExp(source, 'gi');
+    return { pattern: new RegExp(source, 'gi'), normalizedText: normalizeToken(token) };
   });
 }
 
-export function matchesFilter(filter: TextFilter, texts: (string | null | undefined)[]): boolean {
-  return filter.every((pattern) => texts.some((text) => text && text.search(pattern) !== -1));
+/** Does the work that is independent of the filter, so that a caller can keep the result between keystrokes. */
+export function createFilterableText(texts: (string | null | undefined)[]): FilterableText {
+  const text = texts.join(' ');
+  return { text, normalizedText: text.split(/\s+/).map(normalizeToken).join(' ') };
 }
 
-export function findMatches(filter: TextFilter, text: string): TextRange[] {
-  return filter
-    .flatMap((pattern) => [...text.matchAll(pattern)])
-    .map((match) => ({ start: match.index, end: match.index + match[0].length }));
+export function matchesFilter(filter: TextFilter, { text, normalizedText }: FilterableText): boolean {
+  return filter.every((term) => normalizedText.includes(term.normalizedText) || text.search(term.pattern) !== -1);
+}
+
+export function findFilterMatches(filter: TextFilter, text: string): TextRange[] {
+  return filter.flatMap((term) => findTermMatches(term, text));
 }
 
 /** Returns a part of `text` on one line, which starts shortly before the first match, or at the start without one. */
 export function getMatchingExcerpt(filter: TextFilter, text: string): string {
   const line = text.replace(/\s+/g, ' ').trim();
-  const matchOffset = filter.map((pattern) => line.search(pattern)).find((offset) => offset !== -1) ?? 0;
+  const matchOffset = findFilterMatches(filter, line)[0]?.start ?? 0;
   const start = matchOffset <= MAX_LEAD_LENGTH ? 0 : line.lastIndexOf(' ', matchOffset - MAX_LEAD_LENGTH / 2) + 1;
   return (start > 0 ? '…' : '') + line.slice(start, start + MAX_EXCERPT_LENGTH);
+}
+
+/** A word that matches only in another spelling is a match as a whole. */
+function findTermMatches({ pattern, normalizedText }: FilterTerm, text: string): TextRange[] {
+  const typedMatches = [...text.matchAll(pattern)].map((match) => ({
+    start: match.index,
+    end: match.index + match[0].length,
+  }));
+  const variantMatches = splitWords(text).filter(({ start, end }) => {
+    const word = text.slice(start, end);
+    return normalizeToken(word).includes(normalizedText) && word.search(pattern) === -1;
+  });
+  return [...typedMatches, ...variantMatches].sort((left, right) => left.start - right.start);
+}
+
+/** Normalizes the words of `token`, which has no white space, and keeps the characters between them. */
+function normalizeToken(token: string): string {
+  const cachedToken = normalizedTokens.get(token);
+  if (cachedToken !== undefined) return cachedToken;
+
+  let normalizedToken = '';
+  let offset = 0;
+  for (const { start, end } of splitWords(token)) {
+    normalizedToken += token.slice(offset, start) + normalizeSpelling(token.slice(start, end));
+    offset = end;
+  }
+  normalizedToken += token.slice(offset);
+  normalizedTokens.set(token, normalizedToken);
+  return normalizedToken;
 }

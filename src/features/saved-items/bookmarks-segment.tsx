@@ -16,6 +16,7 @@ import { useTargetDescription } from './use-target-description';
 
 const EMPTY_STATE = {
   icon: BookmarkIcon,
+  title: 'No bookmarks yet',
   message: 'Tap the bookmark under any passage or above any verse to keep it here.',
 };
 

@@ -18,6 +18,7 @@ import { useTargetDescription } from './use-target-description';
 
 const EMPTY_STATE = {
   icon: NotebookPen,
+  title: 'No notes yet',
   message: 'Tap the notebook under any passage or above any verse to write a note.',
 };
 

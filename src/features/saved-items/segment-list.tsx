@@ -1,17 +1,21 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
-import type { LucideIcon } from 'lucide-react-native';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
 import { describeTargets } from '../../content/describe-targets';
-import { matchesFilter, parseTextFilter, type TextFilter } from '../../domain/saved-items/text-filter';
-import { MessageView } from '../../ui/message-view';
+import {
+  createFilterableText,
+  matchesFilter,
+  parseTextFilter,
+  type TextFilter,
+} from '../../domain/saved-items/text-filter';
+import { Button } from '../../ui/button';
 import { SearchField } from '../../ui/search-field';
+import { Heading, Text } from '../../ui/text';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
 import { useSettings } from '../../user-data/user-data-context';
+import { EmptySegment, type EmptySegmentProps } from './empty-segment';
 import type { SavedEntry } from './saved-entries';
 
 /** Lets the last row scroll clear of the snackbar. */
@@ -20,7 +24,7 @@ export const LIST_BOTTOM_PADDING = 80;
 interface SegmentListProps<Entry> {
   entries: Entry[];
   filterLabel: string;
-  emptyState: { icon: LucideIcon; message: string };
+  emptyState: EmptySegmentProps;
   renderRow: (entry: Entry, filter: TextFilter) => ReactElement;
   /** Replaces the virtualized list while no filter is set. */
   unfilteredList?: ReactElement;
@@ -33,16 +37,10 @@ export function SegmentList<Entry extends SavedEntry>(props: SegmentListProps<En
   const filter = useMemo(() => parseTextFilter(filterText), [filterText]);
   const matchingEntries = useMatchingEntries(entries, filter);
 
-  if (entries.length === 0) {
-    const action = { label: 'Open the Library', onPress: () => router.navigate('/') };
-    return <MessageView title="Nothing saved yet" action={action} {...emptyState} />;
-  }
+  if (entries.length === 0) return <EmptySegment {...emptyState} />;
 
   function renderList() {
-    if (matchingEntries.length === 0) {
-      const action = { label: 'Clear the filter', onPress: () => setFilterText('') };
-      return <MessageView icon={SearchX} title="No matches" message="Try fewer or shorter words." action={action} />;
-    }
+    if (matchingEntries.length === 0) return <NoMatchesMessage onClearFilter={() => setFilterText('')} />;
     if (unfilteredList && filter.length === 0) return unfilteredList;
     return (
       <FlashList
@@ -68,26 +66,40 @@ export function SegmentList<Entry extends SavedEntry>(props: SegmentListProps<En
   );
 }
 
+/** Sits just under the field, where the keyboard does not cover it. */
+function NoMatchesMessage({ onClearFilter }: { onClearFilter: () => void }) {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[SCREEN_COLUMN, styles.noMatches]}>
+      <Heading variant="headline">No matches</Heading>
+      <Text color="textSecondary">Try fewer or shorter words.</Text>
+      <Button variant="text" label="Clear the filter" onPress={onClearFilter} />
+    </ScrollView>
+  );
+}
+
 /** Looks up the text of every target only while a filter is set; otherwise each visible row looks up its own. */
 function useMatchingEntries<Entry extends SavedEntry>(entries: Entry[], filter: TextFilter): Entry[] {
   const content = useContent();
   const { translation } = useSettings();
   const isFiltered = filter.length > 0;
-  const getDescription = useMemo(() => {
-    const targets = isFiltered ? entries.map((entry) => entry.target) : [];
-    return describeTargets(content, targets, translation);
+  const candidates = useMemo(() => {
+    if (!isFiltered) return [];
+    const targets = entries.map((entry) => entry.target);
+    const getDescription = describeTargets(content, targets, translation);
+    return entries.map((entry) => {
+      const { citation, title, excerpt } = getDescription(entry.target);
+      return { entry, text: createFilterableText([citation, title, excerpt, entry.body]) };
+    });
   }, [content, entries, isFiltered, translation]);
 
   return useMemo(() => {
     if (filter.length === 0) return entries;
-    return entries.filter(({ target, body }) => {
-      const { citation, title, excerpt } = getDescription(target);
-      return matchesFilter(filter, [citation, title, excerpt, body]);
-    });
-  }, [entries, filter, getDescription]);
+    return candidates.filter(({ text }) => matchesFilter(filter, text)).map(({ entry }) => entry);
+  }, [candidates, entries, filter]);
 }
 
 const styles = StyleSheet.create({
   filter: { paddingTop: 12, paddingBottom: 4 },
+  noMatches: { alignItems: 'center', gap: 4, paddingTop: 20 },
   list: { paddingBottom: LIST_BOTTOM_PADDING },
 });

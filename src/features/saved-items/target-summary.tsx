@@ -2,7 +2,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import { StyleSheet, View } from 'react-native';
 
 import type { TargetDescription } from '../../content/describe-targets';
-import { findMatches, type TextFilter } from '../../domain/saved-items/text-filter';
+import { findFilterMatches, type TextFilter } from '../../domain/saved-items/text-filter';
 import { DocumentMark } from '../../ui/document-cover';
 import { HighlightedText } from '../../ui/highlighted-text';
 import { Icon } from '../../ui/icon';
@@ -28,7 +28,7 @@ export function TargetSummary({ description, lineCount, caption, isDimmed, filte
       <View style={styles.header}>
         {document ? <DocumentMark document={document} /> : <Icon icon={BookOpen} size={14} color="textSecondary" />}
         <Text variant="overline" color="textSecondary" style={styles.citation}>
-          <FilterMatches text={citation} filter={filter} />
+          <FilterMatches text={bindNumbers(citation)} filter={filter} />
         </Text>
         {caption !== undefined && (
           <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
@@ -53,7 +53,12 @@ export function TargetSummary({ description, lineCount, caption, isDimmed, filte
 }
 
 export function FilterMatches({ text, filter }: { text: string; filter: TextFilter }) {
-  return <HighlightedText text={text} ranges={findMatches(filter, text)} />;
+  return <HighlightedText text={text} ranges={findFilterMatches(filter, text)} />;
+}
+
+/** Replaces the space before each number with a no-break space, so that no line starts with the number. */
+function bindNumbers(citation: string): string {
+  return citation.replace(/ (?=\d)/g, '\u00A0');
 }
 
 const styles = StyleSheet.create({
