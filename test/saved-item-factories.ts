@@ -4,7 +4,7 @@ import type { ExportData } from '../src/domain/saved-items/export-format';
 import type { Bookmark, Note, ReadingListItem } from '../src/domain/saved-items/saved-item';
 import { createDefaultSettings } from '../src/domain/settings/settings';
 
-export const SAVED_AT = '2027-01-10T09:00:00.000Z';
+const SAVED_AT = '2027-01-10T09:00:00.000Z';
 
 export function createBookmark(fields: Partial<Bookmark> = {}): Bookmark {
   return { id: randomUUID(), targetType: 'passage', targetId: 'catechism.1', createdAt: SAVED_AT, ...fields };

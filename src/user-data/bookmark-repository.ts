@@ -25,7 +25,7 @@ export function createBookmarkRepository(
     addBookmark: ({ targetType, targetId }) =>
       insertBookmark({ id: randomSource.createUuid(), targetType, targetId, createdAt: clock.getNow().toISOString() }),
     async removeBookmark(target) {
-      const bookmark = await enqueue(() => bookmarks.removeItem(getTargetKey(target)));
+      const [bookmark] = await enqueue(() => bookmarks.removeItems([getTargetKey(target)]));
       return async () => bookmark && insertBookmark(bookmark);
     },
   };

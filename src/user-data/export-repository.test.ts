@@ -51,7 +51,7 @@ it('restores everything from an export on a fresh install', async () => {
         for (const bookmarkTarget of bookmarkTargets) await bookmarks.addBookmark(bookmarkTarget);
         for (const noteInput of noteInputs) await notes.saveNote(noteInput.target, noteInput.body);
         await readingList.addPassages(passageIds);
-        await readingList.removePassage('catechism.1');
+        await readingList.removePassages(['catechism.1']);
         await readingList.setDone('catechism.2', true);
         await cardStates.saveCardState(createCardState({ ease }));
         await settings.updateSettings({ newPerDay, theme: 'sepia' });

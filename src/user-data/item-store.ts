@@ -19,8 +19,8 @@ export interface LiveItems<Item> extends LiveValue<ItemsState<Item>> {
 export interface ItemStore<Item> extends LiveItems<Item> {
   /** Inserts or replaces `items`. */
   putItems: (items: Item[]) => Promise<void>;
-  /** Resolves with the removed item, if there was one. */
-  removeItem: (key: string) => Promise<Item | undefined>;
+  /** Removes all of `keys` or none, and resolves with the items that they had. */
+  removeItems: (keys: string[]) => Promise<Item[]>;
 }
 
 /** The store must be the only writer of `collection`. */
@@ -65,11 +65,13 @@ export function createItemStore<Item extends object>(
         await loadItems();
       }
     },
-    async removeItem(key) {
-      const item = (await loadItems()).get(key);
-      await awaitBulkWrite(collection.bulkRemove(loadedRecords.filter((record) => record.primary === key)));
+    async removeItems(keys) {
       await loadItems();
-      return item;
+      const keySet = new Set(keys);
+      const records = loadedRecords.filter((record) => keySet.has(record.primary));
+      await awaitBulkWrite(collection.bulkRemove(records));
+      await loadItems();
+      return records.map(getEntry).map(([, item]) => item);
     },
   };
 }

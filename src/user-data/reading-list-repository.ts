@@ -15,7 +15,8 @@ export interface ReadingListRepository extends LiveItems<ReadingListItem> {
   addPassages: (passageIds: string[]) => Promise<number>;
   setDone: (passageId: string, done: boolean) => Promise<unknown>;
   movePassage: (passageId: string, toIndex: number) => Promise<unknown>;
-  removePassage: (passageId: string) => Promise<RestoreItem>;
+  /** Removes all of the passages or none. */
+  removePassages: (passageIds: string[]) => Promise<RestoreItem>;
 }
 
 export function createReadingListRepository(
@@ -45,10 +46,10 @@ export function createReadingListRepository(
     setDone: (passageId, done) =>
       updateList((list) => list.filter((item) => item.passageId === passageId).map((item) => ({ ...item, done }))),
     movePassage: (passageId, toIndex) => updateList((list) => moveInReadingList(list, passageId, toIndex)),
-    async removePassage(passageId) {
-      const item = await enqueue(() => readingList.removeItem(getTargetKey(createPassageTarget(passageId))));
+    async removePassages(passageIds) {
+      const items = await enqueue(() => readingList.removeItems(passageIds.map(createPassageTarget).map(getTargetKey)));
       return async () => {
-        if (item) await updateList((list) => restoreToReadingList(list, item));
+        await updateList((list) => restoreToReadingList(list, items));
       };
     },
   };

@@ -11,11 +11,12 @@ const TARGET = createPassageTarget('catechism.1');
 let userData: UserData;
 let clock: FakeClock;
 let statements: string[];
+let connection: Database.Database;
 
 beforeEach(async () => {
   clock = new FakeClock();
   statements = [];
-  const connection = new Database(':memory:', { verbose: (statement) => statements.push(String(statement)) });
+  connection = new Database(':memory:', { verbose: (statement) => statements.push(String(statement)) });
   userData = await openTestUserData(createTestStorage(connection), clock);
 });
 
@@ -23,6 +24,13 @@ afterEach(() => userData.close());
 
 const readData = () => userData.exports.readExportData();
 const listDrafts = async () => [...(await userData.notes.drafts.loadItems()).values()];
+
+/** Makes SQLite reject the updates of `tableName` that meet the SQL `condition`. RxDB removes a record by an update. */
+function rejectUpdates(tableName: string, condition = 'TRUE') {
+  connection.exec(
+    `CREATE TRIGGER reject BEFORE UPDATE ON "${tableName}" WHEN ${condition} BEGIN SELECT RAISE(ROLLBACK, 'Rejected'); END`,
+  );
+}
 
 it('reads no saved item at launch', () => {
   const tableNames = statements.flatMap((statement) => /^SELECT.*"(\w+)-0"/.exec(statement)?.[1] ?? []);
@@ -109,6 +117,27 @@ describe('notes', () => {
     expect(await listDrafts()).toMatchObject([{ body: 'Draft' }]);
   });
 
+  it.each(['notes-0', 'noteDrafts-0'])('keeps the note and its draft when removal from %s fails', async (tableName) => {
+    await userData.notes.saveNote(TARGET, 'Saved');
+    await userData.notes.saveDraft(TARGET, 'Draft');
+    rejectUpdates(tableName);
+
+    await expect(userData.notes.removeNote(TARGET)).rejects.toMatchObject({ message: 'Rejected' });
+
+    expect((await readData()).notes).toMatchObject([{ body: 'Saved' }]);
+    expect(await listDrafts()).toMatchObject([{ body: 'Draft' }]);
+  });
+
+  it('saves only the drafts within the limit as notes', async () => {
+    await userData.notes.saveDraft(TARGET, 'Draft');
+    await userData.notes.saveDraft(createPassageTarget('catechism.2'), 'x'.repeat(10_001));
+
+    await userData.notes.saveDraftsAsNotes();
+
+    expect((await readData()).notes).toMatchObject([{ body: 'Draft' }]);
+    expect(await listDrafts()).toMatchObject([{ targetId: 'catechism.2' }]);
+  });
+
   it('does not restore a note over a newer one', async () => {
     await userData.notes.saveNote(TARGET, 'Older');
     const restoreNote = await userData.notes.removeNote(TARGET);
@@ -117,5 +146,17 @@ describe('notes', () => {
     await restoreNote();
 
     expect((await readData()).notes).toMatchObject([{ body: 'Newer' }]);
+  });
+});
+
+describe('reading list', () => {
+  it('removes no passage when the removal of one fails', async () => {
+    const passageIds = ['catechism.1', 'catechism.2'];
+    await userData.readingList.addPassages(passageIds);
+    rejectUpdates('readingListItems-0', `OLD.id = 'passage:catechism.2'`);
+
+    await expect(userData.readingList.removePassages(passageIds)).rejects.toMatchObject({ message: 'Rejected' });
+
+    expect(connection.prepare('SELECT deleted FROM "readingListItems-0"').pluck().all()).toEqual([0, 0]);
   });
 });

@@ -32,7 +32,7 @@ afterEach(async () => {
   jest.restoreAllMocks();
 });
 
-const connect = () => new Database(filePath, { timeout: 0 });
+const openConnection = () => new Database(filePath, { timeout: 0 });
 
 async function launch(storage: UserDataStorage) {
   userData = await openTestUserData(storage);
@@ -40,7 +40,7 @@ async function launch(storage: UserDataStorage) {
 }
 
 function readStoredNotes(column: 'body' | 'targetId') {
-  return connect().prepare(`SELECT data ->> '${column}' FROM "notes-0" WHERE NOT deleted`).pluck().all();
+  return openConnection().prepare(`SELECT data ->> '${column}' FROM "notes-0" WHERE NOT deleted`).pluck().all();
 }
 
 function limitFreePages(connection: Database.Database, freePageCount: number) {
@@ -48,7 +48,7 @@ function limitFreePages(connection: Database.Database, freePageCount: number) {
 }
 
 it('uses a write-ahead log that is synced at every commit', async () => {
-  const connection = connect();
+  const connection = openConnection();
 
   await launch(createTestStorage(connection));
 
@@ -62,7 +62,7 @@ describe('a full disk', () => {
   );
 
   it('stores no part of a batch that does not fit', async () => {
-    const connection = connect();
+    const connection = openConnection();
     const { exports } = await launch(createTestStorage(connection));
     limitFreePages(connection, 10);
 
@@ -72,7 +72,7 @@ describe('a full disk', () => {
   });
 
   it('keeps the earlier text of a note whose update does not fit', async () => {
-    const connection = connect();
+    const connection = openConnection();
     const { notes } = await launch(createTestStorage(connection));
     await notes.saveNote(TARGET, 'Earlier');
     limitFreePages(connection, 0);
@@ -83,7 +83,7 @@ describe('a full disk', () => {
   });
 
   it('accepts the same update once there is space', async () => {
-    const connection = connect();
+    const connection = openConnection();
     const { notes } = await launch(createTestStorage(connection));
     await notes.saveNote(TARGET, 'Earlier');
     limitFreePages(connection, 0);
@@ -98,8 +98,8 @@ describe('a full disk', () => {
 
 describe('a locked database', () => {
   it('rejects a write while another connection writes, and accepts it afterwards', async () => {
-    const { notes } = await launch(createTestStorage(connect()));
-    const writer = connect().exec('BEGIN IMMEDIATE');
+    const { notes } = await launch(createTestStorage(openConnection()));
+    const writer = openConnection().exec('BEGIN IMMEDIATE');
     await expect(notes.saveNote(TARGET, 'First')).rejects.toMatchObject({ code: 'SQLITE_BUSY' });
     writer.exec('ROLLBACK');
 
@@ -110,9 +110,9 @@ describe('a locked database', () => {
 
   it('accepts a write after a COMMIT has failed', async () => {
     // A reader blocks COMMIT only with a rollback journal.
-    const driver = { ...createSqliteDriver(connect()), journalMode: 'DELETE' as const };
+    const driver = { ...createSqliteDriver(openConnection()), journalMode: 'DELETE' as const };
     const { notes } = await launch(createStorage(guardSqliteBasics(driver)));
-    const reader = connect().exec('BEGIN; SELECT * FROM "notes-0"');
+    const reader = openConnection().exec('BEGIN; SELECT * FROM "notes-0"');
     await expect(notes.saveNote(TARGET, 'First')).rejects.toMatchObject({ code: 'SQLITE_BUSY' });
     reader.exec('ROLLBACK');
 
@@ -126,13 +126,13 @@ describe('a database that fails to open', () => {
   it('is left as it is when it is corrupt', async () => {
     fs.writeFileSync(filePath, 'Not a database. '.repeat(100));
 
-    await expect(launch(createTestStorage(connect()))).rejects.toMatchObject({ code: 'SQLITE_NOTADB' });
+    await expect(launch(createTestStorage(openConnection()))).rejects.toMatchObject({ code: 'SQLITE_NOTADB' });
 
     expect(fs.readFileSync(filePath, 'utf8')).toBe('Not a database. '.repeat(100));
   });
 
   it('opens on a retry once the cause is gone', async () => {
-    const driver = createSqliteDriver(connect());
+    const driver = createSqliteDriver(openConnection());
     const open = jest.fn().mockRejectedValue(new Error('unable to open database file'));
     const storage = createStorage(guardSqliteBasics({ ...driver, open }));
     await expect(launch(storage)).rejects.toThrow('unable to open database file');
@@ -151,7 +151,7 @@ it('loses no acknowledged write when the process is killed', async () => {
     if (acknowledgedIds.push(targetId) === 40) child.kill('SIGKILL');
   }
 
-  const { notes } = await launch(createTestStorage(connect()));
+  const { notes } = await launch(createTestStorage(openConnection()));
 
   const storedIds = [...(await notes.loadItems()).values()].map((note) => note.targetId);
   expect(acknowledgedIds.length).toBeGreaterThanOrEqual(40);

@@ -33,9 +33,9 @@ it.each([
 it('restores an item ahead of one that has taken its position', () => {
   const removedItem = createReadingListItem({ passageId: 'b', position: 1 });
 
-  expect(getPositions(restoreToReadingList(createList({ a: 0, c: 1 }), removedItem))).toEqual({ b: 1, c: 2 });
+  expect(getPositions(restoreToReadingList(createList({ a: 0, c: 1 }), [removedItem]))).toEqual({ b: 1, c: 2 });
 });
 
 it('does not restore a passage that was added again', () => {
-  expect(restoreToReadingList(createList({ a: 3 }), createReadingListItem({ passageId: 'a' }))).toEqual([]);
+  expect(restoreToReadingList(createList({ a: 3 }), [createReadingListItem({ passageId: 'a' })])).toEqual([]);
 });

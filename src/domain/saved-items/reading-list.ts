@@ -14,11 +14,14 @@ export function appendToReadingList(list: ReadingListItem[], newItems: ReadingLi
   return makePositionsIncrease([...list, ...unlistedItems]).slice(list.length);
 }
 
-/** Returns `removedItem` to its position, ahead of any item that has taken that position since. */
-export function restoreToReadingList(list: ReadingListItem[], removedItem: ReadingListItem): ReadingListItem[] {
-  if (list.some((item) => item.passageId === removedItem.passageId)) return [];
+/** Returns each of `removedItems` to its position, ahead of any item that has taken that position since. */
+export function restoreToReadingList(list: ReadingListItem[], removedItems: ReadingListItem[]): ReadingListItem[] {
+  const passageIds = new Set(list.map((item) => item.passageId));
+  const unlistedItems = removedItems.filter((item) => !passageIds.has(item.passageId));
   const unchangedItems = new Set(list);
-  return makePositionsIncrease(sortReadingList([removedItem, ...list])).filter((item) => !unchangedItems.has(item));
+  return makePositionsIncrease(sortReadingList([...unlistedItems, ...list])).filter(
+    (item) => !unchangedItems.has(item),
+  );
 }
 
 /** Moves the item of `passageId` to index `toIndex` of `list`. */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/icon-button';
 import { MIN_TOUCH_TARGET } from '../../ui/theme/layout';
 import type { LiveItems } from '../../user-data/item-store';
-import { useLoadStatus } from './use-target-item';
+import { useLoadStatus } from './use-load-status';
 
 /** An icon button that is an empty space until `liveItems` has loaded, so that it never shows a wrong state. */
 export function ItemButton({

@@ -8,7 +8,7 @@ import { ScreenHeader } from '../../ui/screen-header';
 import { useUserData } from '../../user-data/user-data-context';
 import { LoadFailureMessage } from './load-failure-message';
 import { NoteEditor } from './note-editor';
-import { useLoadStatus } from './use-target-item';
+import { useLoadStatus } from './use-load-status';
 
 export function NoteEditorScreen() {
   const { targetType: typeParam, targetId } = useLocalSearchParams<Record<keyof Target, string>>();

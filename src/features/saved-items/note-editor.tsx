@@ -17,6 +17,7 @@ import { useShowSnackbar } from '../../ui/snackbar';
 import { TextField } from '../../ui/text-field';
 import { MIN_TOUCH_TARGET, SCREEN_COLUMN } from '../../ui/theme/layout';
 import { createStylesHook, useTheme } from '../../ui/theme/theme';
+import { useBlockTouches } from '../../ui/touch-blocker';
 import { useUserData } from '../../user-data/user-data-context';
 import { NoteStatusBar } from './note-status-bar';
 import { getTargetHref } from './target-hrefs';
@@ -36,6 +37,8 @@ export function NoteEditor({ target }: { target: Target }) {
   const { notes } = useUserData();
   const { haptics } = useServices();
   const showSnackbar = useShowSnackbar();
+  const showUndoSnackbar = useShowSnackbar('undoDiscard');
+  const blockTouches = useBlockTouches();
   const removeWithUndo = useRemoveWithUndo();
   const description = useTargetDescription(target);
   const { note, latestVersion } = useNote(target);
@@ -49,8 +52,12 @@ export function NoteEditor({ target }: { target: Target }) {
     if (isClosingRef.current) return;
     isClosingRef.current = true;
     flushDraft();
-    if (await write()) goBack();
-    else isClosingRef.current = false;
+    if (await write()) {
+      blockTouches();
+      goBack();
+    } else {
+      isClosingRef.current = false;
+    }
   }
 
   async function removeNote() {
@@ -70,7 +77,7 @@ export function NoteEditor({ target }: { target: Target }) {
 
   function discardChanges() {
     changeBody(note?.body ?? '');
-    showSnackbar({ message: 'Changes discarded', action: { label: 'Undo', onPress: () => changeBody(body) } });
+    showUndoSnackbar({ message: 'Changes discarded', action: { label: 'Undo', onPress: () => changeBody(body) } });
   }
 
   /** Closes the editor too: one left in the stack would hold stale text if the note were edited above it. */

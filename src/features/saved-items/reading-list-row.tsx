@@ -57,7 +57,7 @@ export function ReadingListRow({ passageId, done, filter, dragHandle, moveAction
       trailing={dragHandle}
       actions={moveActions}
       onPress={() => router.navigate(getPassageHref(passageId))}
-      onRemove={() => removeWithUndo('passage', readingList.removePassage(passageId))}
+      onRemove={() => removeWithUndo('passage', readingList.removePassages([passageId]))}
     >
       <TargetSummary description={description} lineCount={2} isDimmed={done} filter={filter} />
     </RemovableRow>

@@ -17,6 +17,7 @@ import { useRemoveWithUndo } from './use-remove-with-undo';
 
 const EMPTY_STATE = {
   icon: ListPlus,
+  title: 'Nothing to read yet',
   message: 'Tap the list under any passage or beside any chapter to read it later.',
 };
 
@@ -49,7 +50,7 @@ function ReadingProgress({ entries }: { entries: ReadingListEntry[] }) {
           <Button
             variant="text"
             label="Clear done"
-            onPress={() => void removeWithUndo('passage', ...doneIds.map(readingList.removePassage))}
+            onPress={() => void removeWithUndo('passage', readingList.removePassages(doneIds), doneIds.length)}
           />
         )}
       </View>

@@ -30,6 +30,16 @@ it.each(['bookmarks', 'notes', 'readingList'])('explains how to save when %s is 
   expect(screen.getByText(/^Tap the/)).toBeVisible();
 });
 
+it.each([
+  ['bookmarks', 'No bookmarks yet', { notes: [createNote()] }],
+  ['notes', 'No notes yet', { bookmarks: [createBookmark()] }],
+  ['readingList', 'Nothing to read yet', { bookmarks: [createBookmark()] }],
+])('titles empty %s "%s" when something else is saved', async (segment, expectedTitle, data) => {
+  await renderWithSavedItems(`/saved?segment=${segment}`, data);
+
+  expect(await screen.findByRole('heading', { name: expectedTitle })).toBeVisible();
+});
+
 it('says when the saved items cannot be read', async () => {
   const connection = new Database(':memory:');
   const services = { ...createTestServices(), userDataStorage: createTestStorage(connection) };
@@ -158,6 +168,17 @@ describe('reading list', () => {
     await press('Clear done');
 
     expectRows([2]);
+  });
+
+  it('restores the cleared passages with one Undo', async () => {
+    const readingList = READING_LIST.map((item) => ({ ...item, done: item.position !== 2 }));
+    await renderWithSavedItems(READING_LIST_URL, { readingList });
+    await press('Clear done');
+    expect(screen.getByText('2 passages removed')).toBeVisible();
+
+    await press('Undo');
+
+    expectRows([1, 2, 3]);
   });
 
   it('has no drag handles while it is filtered', async () => {

@@ -9,6 +9,7 @@ type ItemNoun = 'bookmark' | 'note' | 'passage';
 
 interface Removal {
   noun: ItemNoun;
+  itemCount: number;
   restoreItem: RestoreItem;
 }
 
@@ -16,36 +17,41 @@ interface UndoSnackbar extends Snackbar {
   removals: Removal[];
 }
 
+type RemoveWithUndo = (noun: ItemNoun, operation: Promise<RestoreItem>, itemCount?: number) => Promise<boolean>;
+
 /**
- * Returns a function that awaits `operations`, offers Undo, and resolves with whether they succeeded. A removal made
+ * Returns a function that awaits `operation`, offers Undo, and resolves with whether it succeeded. A removal made
  * while Undo is showing joins the earlier ones, so that none of them loses its undo.
  */
-export function useRemoveWithUndo(): (noun: ItemNoun, ...operations: Promise<RestoreItem>[]) => Promise<boolean> {
+export function useRemoveWithUndo(): RemoveWithUndo {
   const showSnackbar = useShowSnackbar();
+  const showUndoSnackbar = useShowSnackbar('undoRemoval');
 
   return useCallback(
-    async (noun, ...operations) => {
-      function createUndoSnackbar(removals: Removal[], message = formatRemovals(removals)): UndoSnackbar {
-        const undoRemovals = () =>
-          restoreItems(removals).catch(() => showSnackbar(createUndoSnackbar(removals, 'Couldn’t undo, try again')));
-        return { message, removals, action: { label: 'Undo', onPress: () => void undoRemovals() } };
+    async (noun, operation, itemCount = 1) => {
+      function offerUndo(newRemovals: Removal[], message?: string) {
+        showUndoSnackbar((snackbar): UndoSnackbar => {
+          const removals = [...getRemovals(snackbar), ...newRemovals];
+          const undoRemovals = () =>
+            restoreItems(removals).catch(() => offerUndo(removals, 'Couldn’t undo, try again'));
+          const action = { label: 'Undo', onPress: () => void undoRemovals() };
+          return { message: message ?? formatRemovals(removals), removals, action };
+        });
       }
 
       try {
-        const removals = (await Promise.all(operations)).map((restoreItem) => ({ noun, restoreItem }));
-        showSnackbar((snackbar) => createUndoSnackbar([...getRemovals(snackbar), ...removals]));
+        offerUndo([{ noun, itemCount, restoreItem: await operation }]);
         return true;
       } catch {
-        const message = `Couldn’t remove the ${noun}, try again`;
-        showSnackbar((snackbar) => (getRemovals(snackbar).length > 0 ? { ...snackbar, message } : { message }));
+        showSnackbar({ message: `Couldn’t remove the ${itemCount === 1 ? noun : `${noun}s`}, try again` });
         return false;
       }
     },
-    [showSnackbar],
+    [showSnackbar, showUndoSnackbar],
   );
 }
 
-function getRemovals(snackbar: Snackbar | UndoSnackbar | null): Removal[] {
+function getRemovals(snackbar: Snackbar | UndoSnackbar | undefined): Removal[] {
   return snackbar && 'removals' in snackbar ? snackbar.removals : [];
 }
 
@@ -56,5 +62,6 @@ async function restoreItems(removals: Removal[]): Promise<void> {
 function formatRemovals(removals: Removal[]): string {
   const nouns = [...new Set(removals.map((removal) => removal.noun))];
   const noun = nouns.length === 1 ? nouns.join() : 'item';
-  return `${removals.length === 1 ? capitalizeText(noun) : formatCount(removals.length, noun)} removed`;
+  const itemCount = removals.reduce((sum, removal) => sum + removal.itemCount, 0);
+  return `${itemCount === 1 ? capitalizeText(noun) : formatCount(itemCount, noun)} removed`;
 }

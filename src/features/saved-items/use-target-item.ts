@@ -7,7 +7,3 @@ import type { LiveItems } from '../../user-data/item-store';
 export function useTargetItem<Item>({ subscribe, getValue }: LiveItems<Item>, target: Target): Item | undefined {
   return useSyncExternalStore(subscribe, () => getValue().items?.get(getTargetKey(target)));
 }
-
-export function useLoadStatus({ subscribe, getValue }: LiveItems<unknown>) {
-  return useSyncExternalStore(subscribe, () => getValue().status);
-}
