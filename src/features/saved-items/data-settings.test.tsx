@@ -4,6 +4,7 @@ import { flushUpdates, press, renderApp } from '../../../test/render-app';
 import { renderWithSavedItems } from '../../../test/render-with-saved-items';
 import { createBookmark, createExportData, createNote } from '../../../test/saved-item-factories';
 import { type ExportData, formatExport } from '../../domain/saved-items/export-format';
+import { createPassageTarget } from '../../domain/saved-items/target';
 
 const createExportText = (data: Partial<ExportData>) => formatExport(createExportData(data), new Date());
 
@@ -61,6 +62,51 @@ describe('export', () => {
   });
 });
 
+describe('export with drafts', () => {
+  async function renderWithDrafts(bodies: string[]) {
+    return renderApp('/settings', {
+      seedUserData: ({ notes }) =>
+        Promise.all(bodies.map((body, index) => notes.saveDraft(createPassageTarget(`catechism.${index + 1}`), body))),
+    });
+  }
+
+  it.each(['Export data', 'Export notes'])('asks before %s shares a file', async (label) => {
+    const { services } = await renderWithDrafts(['First', 'Second']);
+
+    await press(new RegExp(`^${label}`));
+
+    expect(screen.getByRole('heading', { name: '2 unsaved drafts are not included' })).toBeVisible();
+    expect(services.fileTransfer.sharedFiles).toEqual([]);
+  });
+
+  it('includes the drafts once they are saved', async () => {
+    const { services } = await renderWithDrafts(['First', 'Second']);
+    await press(/^Export notes/);
+
+    await press('Save them and export');
+
+    expect(services.fileTransfer.sharedFiles[0]?.text).toMatch(/First[^]*Second/);
+  });
+
+  it('can leave the drafts out', async () => {
+    const { services } = await renderWithDrafts(['First', 'Second']);
+    await press(/^Export data/);
+
+    await press('Export without them');
+
+    expect(JSON.parse(services.fileTransfer.sharedFiles[0]!.text)).toMatchObject({ notes: [] });
+  });
+
+  it('does not offer to save a draft over the limit', async () => {
+    await renderWithDrafts(['x'.repeat(10_001)]);
+
+    await press(/^Export data/);
+
+    expect(screen.getByText('1 draft is too long to save')).toBeVisible();
+    expect(screen.queryByRole('button', { name: /and export$/ })).toBeNull();
+  });
+});
+
 describe('import', () => {
   it('previews the changes without writing them', async () => {
     const notes = [createNote({ body: 'Theirs' }), createNote({ targetId: 'catechism.2' })];
@@ -69,6 +115,13 @@ describe('import', () => {
 
     expect(screen.getByText('1 new, 1 extended')).toBeVisible();
     expect((await userData.exports.readExportData()).notes).toMatchObject([{ body: 'Mine' }]);
+  });
+
+  it('previews only the kinds of item that change', async () => {
+    await pickFile(createExportText({ bookmarks: [createBookmark()] }));
+
+    expect(screen.getByText('Bookmarks')).toBeVisible();
+    expect(screen.queryByText('Reading list')).toBeNull();
   });
 
   it('writes the changes on confirmation', async () => {

@@ -17,24 +17,31 @@ import { useTheme } from '../../ui/theme/theme';
 import { useReportFailure } from '../../ui/use-report-failure';
 import { useUserData } from '../../user-data/user-data-context';
 import { createDataFile, createNotesFile } from './create-export-files';
+import { DraftsSheet, type PendingExport } from './drafts-sheet';
+import { EXPORT_FAILURE_MESSAGE } from './export-failure-message';
 import { ImportSheet } from './import-sheet';
 import { type PickedImport, pickImport } from './pick-import';
-
-const EXPORT_FAILURE_MESSAGE = 'Export failed, try again';
 
 /** The section of Settings that exports and imports the user's data. */
 export function DataSettings() {
   const content = useContent();
-  const { exports } = useUserData();
+  const { exports, notes } = useUserData();
   const { clock, fileTransfer } = useServices();
   const showSnackbar = useShowSnackbar();
   const [pickedImport, setPickedImport] = useState<PickedImport>();
+  const [pendingExport, setPendingExport] = useState<PendingExport>();
 
-  async function exportData() {
+  async function startExport(shareFile: () => Promise<void>) {
+    const drafts = [...(await notes.drafts.loadItems()).values()];
+    if (drafts.length > 0) setPendingExport({ drafts, shareFile });
+    else await shareFile();
+  }
+
+  async function shareDataFile() {
     await fileTransfer.shareTextFile(createDataFile(await exports.readExportData(), clock.getNow()));
   }
 
-  async function exportNotes() {
+  async function shareNotesFile() {
     const data = await exports.readExportData();
     if (data.notes.length === 0) showSnackbar({ message: 'You have no saved notes yet' });
     else await fileTransfer.shareTextFile(createNotesFile(data, content, clock.getNow()));
@@ -48,14 +55,14 @@ export function DataSettings() {
           icon={Share}
           label="Export data"
           description="Bookmarks, notes, reading list, cards and settings"
-          runTask={exportData}
+          runTask={() => startExport(shareDataFile)}
           failureMessage={EXPORT_FAILURE_MESSAGE}
         />
         <TaskRow
           icon={FileText}
           label="Export notes"
           description="A readable Markdown file with citations"
-          runTask={exportNotes}
+          runTask={() => startExport(shareNotesFile)}
           failureMessage={EXPORT_FAILURE_MESSAGE}
         />
         <TaskRow
@@ -69,6 +76,7 @@ export function DataSettings() {
           Nothing is backed up to the cloud. Export is the way to keep a copy, or to move to a new phone.
         </Text>
       </Card>
+      {pendingExport && <DraftsSheet {...pendingExport} onClose={() => setPendingExport(undefined)} />}
       {pickedImport && <ImportSheet pickedImport={pickedImport} onClose={() => setPickedImport(undefined)} />}
     </>
   );

@@ -25,22 +25,24 @@ export function ImportPreview({ plan }: { plan: ImportPlan }) {
       change: plan.newSettings ? 'From the file' : '',
       fallback: plan.areSettingsIgnored && 'Yours are kept',
     },
-  ];
+  ].filter(({ change, fallback }) => change || fallback);
   return (
     <>
       <Heading level={3} variant="headline">
         {hasChanges(plan) ? 'What this file adds' : 'Nothing to import'}
       </Heading>
-      <View>
-        {rows.map(({ label, change, fallback }) => (
-          <View key={label} accessible style={styles.row}>
-            <Text>{label}</Text>
-            <Text variant={change ? 'label' : 'body'} color={change ? 'primary' : 'textSecondary'}>
-              {change || fallback || 'No change'}
-            </Text>
-          </View>
-        ))}
-      </View>
+      {rows.length > 0 && (
+        <View>
+          {rows.map(({ label, change, fallback }) => (
+            <View key={label} accessible style={styles.row}>
+              <Text>{label}</Text>
+              <Text variant={change ? 'label' : 'body'} color={change ? 'primary' : 'textSecondary'}>
+                {change || fallback}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
       {plan.oversizedNotes.length > 0 && <OversizedNotesNotice notes={plan.oversizedNotes} />}
       <Text variant="caption" color="textSecondary">
         Importing never removes anything of yours.
@@ -59,6 +61,7 @@ function OversizedNotesNotice({ notes }: { notes: Note[] }) {
   if (notes.length > listedNotes.length) citations.push(`${notes.length - listedNotes.length} more`);
   return (
     <Notice
+      isWarning
       title={`${formatCount(notes.length, 'note')} will be left out`}
       message={`Added to yours, the text would pass ${formatCount(MAX_NOTE_LENGTH, 'character')}, so yours stays as it is: ${citations.join('; ')}.`}
     />

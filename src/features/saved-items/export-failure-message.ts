@@ -1,0 +1,1 @@
+export const EXPORT_FAILURE_MESSAGE = 'Export failed, try again';
