@@ -87,6 +87,18 @@ test('does not open a row that the mouse swipes away', async ({ page }) => {
   await expect(getVisibleText(page, 'Nothing saved yet')).toBeVisible();
 });
 
+test('keeps the second tap on Save from the Note button beneath it', async ({ page }) => {
+  await page.goto('/verse/ROM.8.28');
+  const noteButton = (await page.getByRole('button', { name: 'Add note' }).boundingBox())!;
+  await press(page, 'Add note');
+  await page.getByRole('textbox').fill('All things');
+
+  await page.mouse.dblclick(noteButton.x + noteButton.width - 8, noteButton.y + noteButton.height / 2, { delay: 80 });
+
+  await expect(page.getByRole('button', { name: /^My note/ })).toBeVisible();
+  await expect(page.getByRole('textbox')).toBeHidden();
+});
+
 test('keeps saved items through a reload', async ({ page }) => {
   await saveAllThree(page);
 

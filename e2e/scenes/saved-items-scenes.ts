@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createCardState } from '../../test/create-card-state';
 import { createBookmark, createNote, createReadingListItem } from '../../test/saved-item-factories';
+import { press } from '../fixtures';
 import { createExportText, pickImportFile, seedSavedItems, swipeRowAway } from '../saved-items-actions';
 import type { Scene } from './scene';
 
@@ -46,6 +47,21 @@ const pickFile = (text: string) => async (page: Page) => {
   await page.getByRole('dialog').waitFor();
 };
 
+async function exportWithDraft(page: Page) {
+  await page.getByRole('textbox').fill('Half a thought');
+  await press(page, 'Back');
+  await page.getByRole('tab', { name: 'My Stuff' }).click();
+  await press(page, 'Settings');
+  await press(page, /^Export data/);
+  await page.getByRole('dialog').waitFor();
+}
+
+async function showMessageWithUndo(page: Page) {
+  await press(page, 'Remove bookmark');
+  await press(page, 'Add to reading list');
+  await page.getByText('Added to reading list').waitFor();
+}
+
 export const SAVED_ITEMS_SCENES: Scene[] = [
   { name: 'saved-bookmarks-empty', url: '/saved' },
   { name: 'saved-notes-empty', url: '/saved?segment=notes' },
@@ -57,15 +73,19 @@ export const SAVED_ITEMS_SCENES: Scene[] = [
   createSeededScene('saved-filter-no-matches', '/saved', fillFilter('Melchizedek')),
   createSeededScene('saved-undo', '/saved', (page) => swipeRowAway(page, /^Heidelberg Catechism 1/)),
   createSeededScene('saved-in-reader', '/passage/wsc.33'),
+  createSeededScene('saved-undo-with-message', '/passage/wsc.33', showMessageWithUndo),
+  createSeededScene('saved-reading-progress', '/passage/wcf.5.1', (page) => page.getByText('Mark done').hover()),
   createSeededScene('saved-in-contents', '/document/heidelberg'),
   createSeededScene('saved-in-verse', '/verse/ROM.8.28'),
   createSeededScene('saved-in-range', '/verse/ROM.8.28-ROM.8.39'),
+  createSeededScene('saved-in-chapter', '/verse/ROM.8'),
   { name: 'note-new', url: '/note/passage/wsc.33' },
   createSeededScene('note-edit', '/note/passage/wsc.33'),
   createSeededScene('note-draft', '/note/verse/ROM.8.28', fillNote('The good is likeness to Christ.')),
   { name: 'note-near-limit', url: '/note/passage/wcf.11.1', prepare: fillNote(LONG_BODY) },
   { name: 'note-over-limit', url: '/note/passage/wcf.11.1', prepare: fillNote(LONG_BODY.repeat(2)) },
   { name: 'settings-data', url: '/settings', prepare: (page) => page.getByText('Nothing is backed up').hover() },
+  { name: 'export-drafts', url: '/note/passage/wsc.33', prepare: exportWithDraft },
   { name: 'import-preview', url: '/settings', prepare: pickFile(createExportText(SAVED_ITEMS)) },
   createSeededScene(
     'import-preview-merge',

@@ -11,10 +11,15 @@ import { useTheme } from '../../ui/theme/theme';
 import { getNoteHref } from './target-hrefs';
 import { useNote } from './use-note';
 
-const MAX_LINE_COUNT = 10;
+interface NoteCardProps {
+  target: Target;
+  title?: string;
+  maxLineCount?: number;
+  style?: StyleProp<ViewStyle>;
+}
 
 /** The note of `target`, which opens the editor. Renders nothing when there is none. */
-export function NoteCard({ target, style }: { target: Target; style?: StyleProp<ViewStyle> }) {
+export function NoteCard({ target, title = 'My note', maxLineCount = 10, style }: NoteCardProps) {
   const { typography } = useTheme();
   const { draft, latestVersion } = useNote(target);
   if (!latestVersion) return null;
@@ -22,14 +27,14 @@ export function NoteCard({ target, style }: { target: Target; style?: StyleProp<
     <TouchableCard onPress={() => router.navigate(getNoteHref(target))} style={[styles.card, style]}>
       <View style={styles.header}>
         <Text variant="overline" color="primary" style={styles.title}>
-          My note
+          {title}
         </Text>
         <Text variant="caption" color="textSecondary" style={styles.status}>
           {draft ? 'Unsaved draft' : formatDate(latestVersion.updatedAt)}
         </Text>
         <Icon icon={Pencil} size={15} color="textSecondary" />
       </View>
-      <Text numberOfLines={MAX_LINE_COUNT} style={typography.note}>
+      <Text numberOfLines={maxLineCount} style={typography.note}>
         {latestVersion.body.trim()}
       </Text>
     </TouchableCard>
@@ -39,6 +44,6 @@ export function NoteCard({ target, style }: { target: Target; style?: StyleProp<
 const styles = StyleSheet.create({
   card: { gap: 8 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  title: { flexGrow: 1 },
-  status: { flexShrink: 1 },
+  title: { flex: 1 },
+  status: { maxWidth: '45%' },
 });

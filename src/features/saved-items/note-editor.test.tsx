@@ -63,6 +63,25 @@ it('deletes a note with the Delete button', async () => {
   expect((await userData.notes.loadItems()).size).toBe(0);
 });
 
+it('keeps Undo for its 5 seconds beside a later message', async () => {
+  await openEditorOnNote('On creation');
+  await press('Delete note');
+
+  await press('Add to reading list');
+  act(() => jest.advanceTimersByTime(4_500));
+
+  expect(screen.getByText('Added to reading list')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeVisible();
+});
+
+it.each(['MAT.10.29', 'MAT.10.29-MAT.10.30'])('shows the note of an overlapping range on %s', async (referenceId) => {
+  const notes = [createNote({ targetType: 'verse', targetId: 'MAT.10.29-MAT.10.31', body: 'Sparrows' })];
+
+  await renderWithSavedItems(`/verse/${referenceId}`, { notes });
+
+  expect(await screen.findByRole('button', { name: 'Your note on Matthew 10:29–31' })).toHaveTextContent(/Sparrows/);
+});
+
 it('keeps the text and shows an error when saving fails', async () => {
   const { services } = await renderApp(EDITOR_URL);
   await typeNote('On creation');
