@@ -9,6 +9,7 @@ import { ServicesContext } from '../services/services-context';
 import { ErrorScreen } from '../ui/error-screen';
 import { SnackbarProvider } from '../ui/snackbar';
 import { ThemeProvider } from '../ui/theme/theme-provider';
+import { TouchBlockerProvider } from '../ui/touch-blocker';
 import { UserDataContext } from '../user-data/user-data-context';
 import { SettingsThemeProvider } from './settings-theme-provider';
 import { startApp, type Stores } from './start-app';
@@ -47,7 +48,9 @@ export function AppShell({ services, children }: { services: Services; children:
           <SavedItemsPreloader />
           <SettingsThemeProvider>
             <SnackbarProvider>
-              <AudioProvider>{children}</AudioProvider>
+              <TouchBlockerProvider>
+                <AudioProvider>{children}</AudioProvider>
+              </TouchBlockerProvider>
             </SnackbarProvider>
           </SettingsThemeProvider>
         </UserDataContext>

@@ -11,7 +11,7 @@ import { Heading, Text } from '../../ui/text';
 import { READING_COLUMN } from '../../ui/theme/layout';
 import { CompareLink } from '../compare';
 import { LordsDayPanel } from '../learn';
-import { NoteCard } from '../saved-items';
+import { NoteCard, ReadingListProgress } from '../saved-items';
 import { PassageTopics, RelatedPassages } from '../topics';
 import { PassageText } from './passage-text';
 import { ProofList } from './proof-list';
@@ -64,6 +64,7 @@ export function PassagePage({ document, passage }: { document: LibraryDocument; 
             </Text>
           )}
           <NoteCard target={createPassageTarget(passage.id)} style={styles.note} />
+          <ReadingListProgress passageId={passage.id} />
           <Deferred>
             {proofs.length > 0 && <ProofList proofs={proofs} onSelectProof={setSelectedProof} />}
             <LordsDayPanel passage={passage} />

@@ -19,7 +19,7 @@ import { SectionHeading } from '../../ui/section-heading';
 import { Text } from '../../ui/text';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
 import { useDeferredSlice } from '../../ui/use-deferred-slice';
-import { NoteCard } from '../saved-items';
+import { NoteCard, OverlappingNotes } from '../saved-items';
 import { CitingPassageRow } from './citing-passage-row';
 import { createVerseDetailRows, type VerseDetailRow } from './create-verse-detail-rows';
 import { VerseRow } from './verse-row';
@@ -74,6 +74,7 @@ export function VerseDetailList({ reference, verses, highlightedReference }: Ver
           <>
             <ContextLink reference={reference} />
             {verses.length === 1 && <NoteCard target={target} style={styles.noteBelow} />}
+            {verses.length === 1 && <OverlappingNotes reference={reference} cardStyle={styles.noteBelow} />}
           </>
         );
       case 'heading':
@@ -107,6 +108,7 @@ export function VerseDetailList({ reference, verses, highlightedReference }: Ver
       ListHeaderComponent={
         <View style={SCREEN_COLUMN}>
           {verses.length > 1 && <NoteCard target={target} style={styles.noteAbove} />}
+          {verses.length > 1 && <OverlappingNotes reference={reference} cardStyle={styles.noteAbove} />}
           {verses.length > MAX_VERSE_COUNT_WITHOUT_SHORTCUT && citingPassageCount > 0 && (
             <Button
               variant="text"
