@@ -51,6 +51,17 @@ test('keeps the current passage in view in the tablet sidebar', async ({ page })
   await expect(page.locator('[aria-current=true]')).toBeInViewport();
 });
 
+test('returns to the same place in the table of contents', async ({ page }) => {
+  await page.goto('/document/heidelberg');
+  await press(page, 'Jump to');
+  await press(page, 'Lord’s Day 23');
+  await press(page, /How art thou righteous/);
+
+  await press(page, 'Back');
+
+  await expect(page.getByRole('heading', { name: 'Lord’s Day 23' })).toBeInViewport();
+});
+
 test('pages to the next passage with a swipe', async ({ page }) => {
   await page.goto('/passage/wsc.33');
   await page.getByRole('heading', { name: 'What is justification?' }).hover({ position: { x: 260, y: 10 } });

@@ -3,7 +3,6 @@ import { type ReactNode, useEffect, useState } from 'react';
 
 import { ContentContext } from '../content/content-context';
 import { AudioProvider } from '../features/audio';
-import { SavedItemsPreloader } from '../features/saved-items';
 import type { Services } from '../services/services';
 import { ServicesContext } from '../services/services-context';
 import { ErrorScreen } from '../ui/error-screen';
@@ -13,6 +12,7 @@ import { TouchBlockerProvider } from '../ui/touch-blocker';
 import { UserDataContext } from '../user-data/user-data-context';
 import { SettingsThemeProvider } from './settings-theme-provider';
 import { startApp, type Stores } from './start-app';
+import { UserDataPreloader } from './user-data-preloader';
 
 type StartupState = { status: 'loading' } | { status: 'failed'; error: unknown } | { status: 'ready'; stores: Stores };
 
@@ -45,7 +45,7 @@ export function AppShell({ services, children }: { services: Services; children:
     <ServicesContext value={services}>
       <ContentContext value={startup.stores.content}>
         <UserDataContext value={startup.stores.userData}>
-          <SavedItemsPreloader />
+          <UserDataPreloader />
           <SettingsThemeProvider>
             <SnackbarProvider>
               <TouchBlockerProvider>

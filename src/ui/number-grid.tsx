@@ -10,7 +10,7 @@ import { useDeferredSlice } from './use-deferred-slice';
 
 const MIN_CELL_WIDTH = 54;
 const CELL_PADDING = 3;
-const INITIAL_CELL_COUNT = 54;
+const INITIAL_CELL_COUNT = 36;
 
 export interface NumberGridCell {
   text: string;

@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
   overview: { gap: 14, paddingBottom: 4 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 18 },
   titles: { flex: 1, gap: 4 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  button: { flexGrow: 1, minWidth: '45%' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  button: { flexGrow: 1, paddingHorizontal: 12 },
 });

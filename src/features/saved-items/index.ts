@@ -6,6 +6,5 @@ export { NoteEditorScreen } from './note-editor-screen';
 export { OverlappingNotes } from './overlapping-notes';
 export { ReadingListButton } from './reading-list-button';
 export { ReadingListProgress } from './reading-list-progress';
-export { SavedItemsPreloader } from './saved-items-preloader';
 export { SavedItemsScreen } from './saved-items-screen';
 export { SavedMarks } from './saved-marks';

@@ -2,7 +2,7 @@ import { type Citation, type CitingDocument, type CitingPassage, groupCitations 
 import { isWholeChapter, type ScriptureReference } from '../../domain/scripture/reference';
 import type { Verse } from '../../domain/scripture/verse';
 
-const MIN_PASSAGE_COUNT_FOR_DOCUMENT_LINKS = 12;
+const MIN_PASSAGE_COUNT_FOR_DOCUMENT_LINKS = 20;
 
 export interface CitingPassageRowData extends CitingPassage {
   type: 'citingPassage';

@@ -13,7 +13,7 @@ import { ResultRow } from './result-row';
 import { ResultsHeader } from './results-header';
 import { useRecordSearch } from './use-record-search';
 
-const INITIAL_ROW_COUNT = 6;
+const INITIAL_ROW_COUNT = 4;
 const RENDERED_SCREEN_COUNT = 7;
 
 interface SearchResultsProps {
