@@ -1,4 +1,5 @@
 import { expect, getVisibleText, press, test } from './fixtures';
+import { waitForStableLayout } from './scenes/scene';
 
 test('follows a proof of Shorter Catechism 33 to the other passages that cite it', async ({ page }) => {
   await page.goto('/');
@@ -38,7 +39,8 @@ for (const verseId of ['PSA.119.105', 'PSA.119.176', 'MAT.26.75', 'JHN.6.71']) {
 
     await press(page, 'Read in context');
 
-    await expect(page.getByRole('button').and(page.locator('[aria-current=true]'))).toBeInViewport();
+    await waitForStableLayout(page);
+    await expect(page.locator('[aria-current=true]')).toBeInViewport({ ratio: 1 });
   });
 }
 

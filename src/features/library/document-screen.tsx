@@ -7,6 +7,7 @@ import { useRef, useState } from 'react';
 import { useContent } from '../../content/content-context';
 import type { LibraryDocument, Section } from '../../domain/library/document';
 import { IconButton } from '../../ui/icon-button';
+import { jumpToRow } from '../../ui/jump-to-row';
 import { getDocumentSearchHref, getPassageHref } from '../../ui/navigation/hrefs';
 import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Screen } from '../../ui/screen';
@@ -40,7 +41,7 @@ function DocumentView({ document }: { document: LibraryDocument }) {
   function scrollToSection(section: Section) {
     setIsJumpSheetOpen(false);
     const index = contents.entries.findIndex((entry) => entry.type === 'section' && entry.section === section);
-    void listRef.current?.scrollToIndex({ index });
+    jumpToRow(listRef.current, index);
   }
 
   const actions = (

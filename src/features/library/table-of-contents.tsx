@@ -6,6 +6,7 @@ import type { Section } from '../../domain/library/document';
 import type { PassageSummary } from '../../domain/library/passage';
 import { createPassageTarget } from '../../domain/saved-items/target';
 import { EditorialHeading } from '../../ui/editorial-heading';
+import { jumpToRow } from '../../ui/jump-to-row';
 import { ListRow } from '../../ui/list-row';
 import { Heading, Text } from '../../ui/text';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
@@ -40,13 +41,12 @@ export function TableOfContents({
   const renderedEntries = useDeferredSlice(entries, header ? INITIAL_ENTRY_COUNT : entries.length);
   const [isLoaded, setIsLoaded] = useState(false);
 
-  // `initialScrollIndex` leaves a gap after rows of uneven height in FlashList 2.0.2.
   useEffect(() => {
     const list = listRef.current;
     if (!isLoaded || !list || currentIndex < 0) return;
     const { startIndex, endIndex } = list.computeVisibleIndices();
     const isInView = startIndex < currentIndex && currentIndex < endIndex;
-    if (!isInView) void list.scrollToIndex({ index: currentIndex, viewPosition: 0.3 });
+    if (!isInView) jumpToRow(list, currentIndex, 0.3);
   }, [currentIndex, isLoaded, listRef]);
 
   return (

@@ -1,5 +1,6 @@
+import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
 import { describeTargets } from '../../content/describe-targets';
@@ -19,7 +20,6 @@ import type { SavedEntry } from './saved-entries';
 
 /** Lets the last row scroll clear of the snackbar. */
 export const LIST_BOTTOM_PADDING = 80;
-const INITIAL_ROW_COUNT = 5;
 
 interface SegmentListProps<Entry> {
   entries: Entry[];
@@ -43,11 +43,12 @@ export function SegmentList<Entry extends SavedEntry>(props: SegmentListProps<En
     if (matchingEntries.length === 0) return <NoMatchesMessage onClearFilter={() => setFilterText('')} />;
     if (unfilteredList && filter.length === 0) return unfilteredList;
     return (
-      <FlatList
-        initialNumToRender={INITIAL_ROW_COUNT}
+      <FlashList
         data={matchingEntries}
         keyExtractor={(entry) => entry.key}
         renderItem={({ item }) => renderRow(item, filter)}
+        // By default a new or restored first row is inserted above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}

@@ -14,6 +14,7 @@ import { getVerseKeyRange } from '../../domain/scripture/verse-key';
 import { formatCount } from '../../domain/text/format-count';
 import { Button } from '../../ui/button';
 import { Chip, ChipGroup } from '../../ui/chip';
+import { jumpToRow } from '../../ui/jump-to-row';
 import { getBookHref, getVerseHref } from '../../ui/navigation/hrefs';
 import { SectionHeading } from '../../ui/section-heading';
 import { Text } from '../../ui/text';
@@ -46,7 +47,7 @@ export function VerseDetailList({ reference, verses, highlightedReference }: Ver
   const renderedRows = useDeferredSlice(rows, highlightedReference ? rows.length : INITIAL_ROW_COUNT);
   const citingPassageCount = rows.filter((row) => row.type === 'citingPassage').length;
   const target = createVerseTarget(reference);
-  const scrollToRow = (index: number) => void listRef.current?.scrollToIndex({ index });
+  const scrollToRow = (index: number) => jumpToRow(listRef.current, index);
 
   function isHighlighted({ key }: Verse) {
     if (!highlightedReference) return false;
@@ -54,10 +55,9 @@ export function VerseDetailList({ reference, verses, highlightedReference }: Ver
     return firstKey <= key && key <= lastKey;
   }
 
-  // `initialScrollIndex` leaves a gap after rows of uneven height in FlashList 2.0.2.
   function scrollToHighlight() {
     const index = verses.findIndex(isHighlighted);
-    if (index > 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.25 });
+    if (index > 0) jumpToRow(listRef.current, index, 0.25);
   }
 
   function scrollToDocument(documentId: string) {
