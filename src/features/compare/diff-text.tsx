@@ -46,5 +46,13 @@ export function DiffLegend({ documents }: { documents: ComparedDocuments }) {
 const useStyles = createStylesHook(({ colors }) => ({
   ins: { color: colors.insertion, backgroundColor: colors.insertionBackground, textDecorationLine: 'underline' },
   del: { color: colors.deletion, backgroundColor: colors.deletionBackground, textDecorationLine: 'line-through' },
-  legend: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 3, paddingVertical: 4 },
+  legend: {
+    flexGrow: 1,
+    flexBasis: 130,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 12,
+    rowGap: 3,
+    paddingVertical: 4,
+  },
 }));
