@@ -48,3 +48,8 @@ export async function swipeRowAway(page: Page, name: RegExp) {
   await dragByTouch(page, row, { x: -140, y: 0 });
   await row.waitFor({ state: 'detached' });
 }
+
+/** The grid ignores touches until it has measured its rows and positioned them absolutely. */
+export function getFirstDragHandle(page: Page): Locator {
+  return page.locator('[style*="position: absolute"][style*="scale"]').getByTestId('drag-handle').first();
+}

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { createBookmark, createNote, createReadingListItem } from '../test/saved-item-factories';
 import { expect, getVisibleText, press, test } from './fixtures';
-import { dragByTouch, seedSavedItems, swipeRowAway } from './saved-items-actions';
+import { dragByTouch, getFirstDragHandle, seedSavedItems, swipeRowAway } from './saved-items-actions';
 
 const createReadingList = (passageIds: string[]) =>
   passageIds.map((passageId, position) => createReadingListItem({ passageId, position }));
@@ -121,8 +121,7 @@ test('returns reading list rows to their positions after several swipes', async 
 test('stores the order of a reading list of 300 after a drag', async ({ page }) => {
   const readingList = createReadingList([...createPassageIds('wsc', 107), ...createPassageIds('wlc', 193)]);
   await seedSavedItems(page, { readingList }, '/saved?segment=readingList');
-  // The grid ignores touches until it has measured its rows and positioned them absolutely.
-  const handle = page.locator('[style*="position: absolute"][style*="scale"]').getByTestId('drag-handle').first();
+  const handle = getFirstDragHandle(page);
 
   await dragByTouch(page, handle, { x: 0, y: 210 });
   // Writes are stored in order, so the drag is stored once this mark shows.
