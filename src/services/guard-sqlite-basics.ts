@@ -21,8 +21,8 @@ export function guardSqliteBasics<Connection>(
 class GuardedConnection<Connection> {
   private readonly enqueue = createTaskQueue();
   private connection: Connection | undefined;
-  /** The first error since the last BEGIN. */
-  private transactionError: unknown;
+  /** Defined from BEGIN until COMMIT or ROLLBACK. `error` is the first one in that time. */
+  private transaction: { error?: unknown } | undefined;
 
   constructor(
     private readonly driver: SQLiteBasics<Connection>,
@@ -48,7 +48,7 @@ class GuardedConnection<Connection> {
 
   /** RxDB retries a failed BEGIN forever, so the error is left for the transaction's next write to report. */
   private beginTransaction(statement: SQLiteQueryWithParams): Promise<SQLResultRow[]> {
-    this.transactionError = undefined;
+    this.transaction = {};
     return this.runStatement(statement).catch(() => []);
   }
 
@@ -59,17 +59,20 @@ class GuardedConnection<Connection> {
     } catch (error) {
       await this.rollBackTransaction();
       throw error;
+    } finally {
+      this.transaction = undefined;
     }
   }
 
   /** ROLLBACK fails when SQLite has already rolled back, as it does after SQLITE_FULL. */
   private rollBackTransaction(): Promise<SQLResultRow[]> {
+    this.transaction = undefined;
     return this.runStatement(createStatement('ROLLBACK;')).catch(() => []);
   }
 
   /** After an automatic rollback, each remaining write of the batch would commit by itself. */
   private async runWrite(statement: SQLiteQueryWithParams): Promise<SQLResultRow[]> {
-    if (this.transactionError) throw this.transactionError;
+    if (this.transaction?.error) throw this.transaction.error;
     return this.runStatement(statement);
   }
 
@@ -78,7 +81,7 @@ class GuardedConnection<Connection> {
       this.connection ??= await this.openConnection();
       return await this.driver.all(this.connection, statement);
     } catch (error) {
-      this.transactionError ??= error;
+      if (this.transaction) this.transaction.error ??= error;
       throw error;
     }
   }

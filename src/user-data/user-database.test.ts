@@ -19,3 +19,15 @@ it.each([
 
   expect(connection.prepare('SELECT COUNT(*) FROM "notes-0"').pluck().get()).toBe(expectedRowCount);
 });
+
+it('runs a cleanup after a failed write', async () => {
+  const storage = createTestStorage();
+  const database = await openUserDatabase(storage);
+  storage.setReadOnly(true);
+  await expect(database.notes.insert({ ...createNote(), key: 'passage:catechism.1' })).rejects.toBeDefined();
+  storage.setReadOnly(false);
+
+  const cleanup = database.notes.cleanup().finally(() => database.close());
+
+  await expect(cleanup).resolves.toBe(true);
+});
