@@ -51,3 +51,7 @@ it('starts an excerpt shortly before a match that is deep in the text', () => {
 
   expect(excerpt).toBe('…lorem lorem lorem lorem grace alone');
 });
+
+it('starts an excerpt at the match when no space precedes it', () => {
+  expect(getMatchingExcerpt(parseTextFilter('恩典'), `${'我'.repeat(400)}恩典`)).toBe('…恩典');
+});

@@ -2,7 +2,7 @@ import type { TextRange } from '../text/text-range';
 import { normalizeSpelling, splitWords } from '../text/words';
 
 const MAX_EXCERPT_LENGTH = 320;
-const MAX_LEAD_LENGTH = 40;
+const MAX_LEAD_IN_LENGTH = 40;
 
 interface FilterTerm {
   /** Matches the term as typed, which covers unfinished words, emoji and every script. */
@@ -50,8 +50,15 @@ export function findFilterMatches(filter: TextFilter, text: string): TextRange[]
 export function getMatchingExcerpt(filter: TextFilter, text: string): string {
   const line = text.replace(/\s+/g, ' ').trim();
   const matchOffset = findFilterMatches(filter, line)[0]?.start ?? 0;
-  const start = matchOffset <= MAX_LEAD_LENGTH ? 0 : line.lastIndexOf(' ', matchOffset - MAX_LEAD_LENGTH / 2) + 1;
+  const start = getExcerptStart(line, matchOffset);
   return (start > 0 ? '…' : '') + line.slice(start, start + MAX_EXCERPT_LENGTH);
+}
+
+/** Returns the start of a word shortly before `matchOffset`, or `matchOffset` itself in text without spaces. */
+function getExcerptStart(line: string, matchOffset: number): number {
+  if (matchOffset <= MAX_LEAD_IN_LENGTH) return 0;
+  const wordStart = line.lastIndexOf(' ', matchOffset - MAX_LEAD_IN_LENGTH / 2) + 1;
+  return matchOffset - wordStart <= MAX_LEAD_IN_LENGTH ? wordStart : matchOffset;
 }
 
 /** A word that matches only in another spelling is a match as a whole. */
