@@ -1,4 +1,5 @@
 import type { ComparisonSide } from '../../src/domain/compare/diff-segment';
+import { createWordSet } from '../../src/domain/text/words';
 import type { Token } from './split-tokens';
 
 export type TokenPair = Record<ComparisonSide, Token[]>;
@@ -6,11 +7,9 @@ export type TokenPair = Record<ComparisonSide, Token[]>;
 /** The tokens of the base that one change deletes, and those of the revision that it inserts. `end` is exclusive. */
 export type Hunk = Record<ComparisonSide, { start: number; end: number }>;
 
-const FUNCTION_WORDS = new Set(
+const FUNCTION_WORDS = createWordSet(
   `a all also an and any are as at be being but by for from hath have he her him his in into is it its may no nor not of
-   on or our shall so such that the their them these they this those to unto upon us was we were which who whom with`.split(
-    /\s+/,
-  ),
+   on or our shall so such that the their them these they this those to unto upon us was we were which who whom with`,
 );
 
 /** A run of only these words never separates two changes. */

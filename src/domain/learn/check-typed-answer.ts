@@ -1,7 +1,7 @@
 import { diffArrays } from 'diff';
 
 import type { TextRange } from '../text/text-range';
-import { normalizeSpelling, splitWords } from '../text/words';
+import { listNormalizedWords, type NormalizedWord } from '../text/words';
 
 /** More than twice the longest answer. */
 export const MAX_TYPED_ANSWER_LENGTH = 4_000;
@@ -15,13 +15,9 @@ export interface AnswerCheck {
   isPerfect: boolean;
 }
 
-interface Word extends TextRange {
-  spelling: string;
-}
-
 /** Aligns the two texts word by word. Case, punctuation, numerals, spelling variants and compounding are ignored. */
 export function checkTypedAnswer(answer: string, typedAnswer: string): AnswerCheck {
-  const [answerWords, typedWords] = [listWords(answer), listWords(typedAnswer)];
+  const [answerWords, typedWords] = [listWordsWithoutNumerals(answer), listWordsWithoutNumerals(typedAnswer)];
   const vocabulary = new Set([...answerWords, ...typedWords].map((word) => word.spelling));
   const expectedWords = joinCompounds(answerWords, vocabulary);
   const changes = diffArrays(expectedWords, joinCompounds(typedWords, vocabulary), {
@@ -37,15 +33,13 @@ export function checkTypedAnswer(answer: string, typedAnswer: string): AnswerChe
   };
 }
 
-function listWords(text: string): Word[] {
-  return splitWords(text)
-    .map((range) => ({ ...range, spelling: normalizeSpelling(text.slice(range.start, range.end)) }))
-    .filter((word) => !/^\d+$/.test(word.spelling));
+function listWordsWithoutNumerals(text: string): NormalizedWord[] {
+  return listNormalizedWords(text).filter((word) => !/^\d+$/.test(word.spelling));
 }
 
 /** Joins two adjacent words where `vocabulary` has them as one: "for ever" and "forever". */
-function joinCompounds(words: Word[], vocabulary: Set<string>): Word[] {
-  const joinedWords: Word[] = [];
+function joinCompounds(words: NormalizedWord[], vocabulary: Set<string>): NormalizedWord[] {
+  const joinedWords: NormalizedWord[] = [];
   for (const word of words) {
     const previousWord = joinedWords.at(-1);
     if (previousWord && vocabulary.has(previousWord.spelling + word.spelling)) {

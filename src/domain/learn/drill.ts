@@ -4,7 +4,7 @@ import { shuffle } from '../collections/shuffle';
 import type { PassageSummary } from '../library/passage';
 import type { Topic } from '../library/topic';
 import type { Verse } from '../scripture/verse';
-import { normalizeSpelling, splitWords } from '../text/words';
+import { listNormalizedWords } from '../text/words';
 
 const DRILL_ROUND_LENGTH = 10;
 const DISTRACTOR_COUNT = 3;
@@ -64,8 +64,8 @@ export function createDrillRound({ candidates, topics, getCitation, getFraction 
 
 /** Returns the stems of the words of `text`, without the generic ones. */
 export function listDistinctiveStems(text: string): string[] {
-  return splitWords(text)
-    .map(({ start, end }) => stemmer(normalizeSpelling(text.slice(start, end))))
+  return listNormalizedWords(text)
+    .map(({ spelling }) => stemmer(spelling))
     .filter((stem) => !GENERIC_STEMS.has(stem));
 }
 

@@ -1,12 +1,12 @@
 import { splitRange, type TextRange } from '../text/text-range';
-import { splitWords } from '../text/words';
+import { replaceWords } from '../text/words';
 
 /** The number of steps in which every word of an answer is hidden. */
 export const HIDING_STEP_COUNT = 4;
 
 /** Shortens each word to its first letter. Punctuation and numerals stay. */
 export function abbreviateWords(text: string): string {
-  return replaceRanges(text, splitWords(text), (word) => (/^\d/.test(word) ? word : word.charAt(0)));
+  return replaceWords(text, (word) => (/^\d/.test(word) ? word : word.charAt(0)));
 }
 
 /** Returns the words that are hidden after `step` of `HIDING_STEP_COUNT` steps. A hidden word stays hidden. */

@@ -1,5 +1,5 @@
-import type { TextRange } from '../text/text-range';
-import { normalizeSpelling, splitWords } from '../text/words';
+import { listMatchRanges, type TextRange } from '../text/text-range';
+import { normalizeSpelling, replaceWords, splitWords } from '../text/words';
 
 const MAX_EXCERPT_LENGTH = 320;
 const MAX_LEAD_IN_LENGTH = 40;
@@ -63,10 +63,7 @@ function getExcerptStart(line: string, matchOffset: number): number {
 
 /** A word that matches only in another spelling is a match as a whole. */
 function findTermMatches({ pattern, normalizedText }: FilterTerm, text: string): TextRange[] {
-  const typedMatches = [...text.matchAll(pattern)].map((match) => ({
-    start: match.index,
-    end: match.index + match[0].length,
-  }));
+  const typedMatches = listMatchRanges(text, pattern);
   const variantMatches = splitWords(text).filter(({ start, end }) => {
     const word = text.slice(start, end);
     return normalizeToken(word).includes(normalizedText) && word.search(pattern) === -1;
@@ -79,13 +76,7 @@ function normalizeToken(token: string): string {
   const cachedToken = normalizedTokens.get(token);
   if (cachedToken !== undefined) return cachedToken;
 
-  let normalizedToken = '';
-  let offset = 0;
-  for (const { start, end } of splitWords(token)) {
-    normalizedToken += token.slice(offset, start) + normalizeSpelling(token.slice(start, end));
-    offset = end;
-  }
-  normalizedToken += token.slice(offset);
+  const normalizedToken = replaceWords(token, normalizeSpelling);
   normalizedTokens.set(token, normalizedToken);
   return normalizedToken;
 }

@@ -1,4 +1,4 @@
-import { normalizeSpelling } from '../text/words';
+import { createWordSet, normalizeSpelling } from '../text/words';
 import { parseRomanNumeral } from './parse-roman-numeral';
 
 export interface CitationName {
@@ -37,9 +37,9 @@ const LIST_SEPARATOR_PATTERN = /(\d(?=\s*[,;&]\s*(?:q\.?\s*)?\d)|\b[ivx]+(?=\s*[
 const NAMED_LOCATORS = ['preface', 'conclusion'];
 const REJECTION_WORDS = ['r', 're', 'rej', 'rejection', 'rejections', 'error'];
 const ORDINAL_WORDS = ['first', 'second', 'third', 'fourth', 'fifth'];
-const FILLER_WORDS = new Set(
+const IGNORED_WORDS = createWordSet(
   `a answer art article articles ch chap chapter doctrine errors head heads in main no number of p par para
-  paragraph part point q qa qq qu question questions s sec sect section the verse verses`.split(/\s+/),
+  paragraph part point q qa qq qu question questions s sec sect section the verse verses`,
 );
 
 /** Parses text such as "WCF XI.1", "question 1 of the Heidelberg Catechism" or "Lord’s Day 10". */
@@ -68,7 +68,7 @@ export function normalizeCitationText(text: string): string {
 function parseLocator(text: string): Locator | undefined {
   const locatorText = text
     .split(' ')
-    .filter((word) => !FILLER_WORDS.has(word))
+    .filter((word) => !IGNORED_WORDS.has(word))
     .join(' ')
     .replace(/^(?:and\b ?)+| and$| and(?= and )/g, '')
     .replace(JOINT_HEAD_PATTERN, '');

@@ -1,4 +1,4 @@
-import { containsRange, type TextRange } from '../text/text-range';
+import { containsRange, listMatchRanges, type TextRange } from '../text/text-range';
 import { isStopTerm, type Token, tokenizeText } from './tokenize-text';
 
 const MIN_QUERY_LENGTH = 2;
@@ -41,11 +41,7 @@ export function parseSearchQuery(typedText: string): SearchQuery {
     completions: [],
     isCorrected: false,
   }));
-  const quotations = [...text.matchAll(QUOTATION_PATTERN)].map((match) => ({
-    start: match.index,
-    end: match.index + match[0].length,
-  }));
-  return { text, tokens, quotations };
+  return { text, tokens, quotations: listMatchRanges(text, QUOTATION_PATTERN) };
 }
 
 export function removeQuotationMarks(text: string): string {

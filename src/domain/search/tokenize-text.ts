@@ -4,27 +4,27 @@ import type { TextRange } from '../text/text-range';
 import { normalizeSpelling, splitWords } from '../text/words';
 import { BASE_WORDS, JOINED_WORDS, STOP_WORDS, UNSTEMMED_WORDS } from './word-forms';
 
-interface NormalizedWord {
+interface StemmedWord {
   /** The word in its normalized spelling: "pardoneth". */
   word: string;
   /** The key that all forms of the word share in the index: "pardon". */
   term: string;
 }
 
-export type Token = TextRange & NormalizedWord;
+export type Token = TextRange & StemmedWord;
 
 /** Highlighting tokenizes every visible passage at each keystroke, and most of its words repeat. */
-const normalizedWordCache = new Map<string, NormalizedWord>();
+const stemmedWordCache = new Map<string, StemmedWord>();
 
 /** The one normalization of text, for the index, the query and the highlights. */
 export function tokenizeText(text: string): Token[] {
   const tokens: Token[] = [];
   for (const { start, end } of splitWords(text)) {
-    const { word, term } = normalizeWord(text.slice(start, end));
+    const { word, term } = getStemmedWord(text.slice(start, end));
     const previousToken = tokens.at(-1);
     const joinedWord = previousToken?.end === start - 1 && JOINED_WORDS.get(`${previousToken.word} ${word}`);
     if (joinedWord) {
-      Object.assign(previousToken, normalizeWord(joinedWord), { end });
+      Object.assign(previousToken, getStemmedWord(joinedWord), { end });
     } else if (term !== '') {
       tokens.push({ start, end, word, term });
     }
@@ -45,13 +45,13 @@ export function isInflectedWord(word: string): boolean {
   return stemWord(word) === word || /(?:s|e[dr]|eth|ing|ly|ify|ize|ate)$/.test(word);
 }
 
-function normalizeWord(writtenWord: string): NormalizedWord {
-  const cachedWord = normalizedWordCache.get(writtenWord);
+function getStemmedWord(writtenWord: string): StemmedWord {
+  const cachedWord = stemmedWordCache.get(writtenWord);
   if (cachedWord) return cachedWord;
   const word = normalizeSpelling(writtenWord);
-  const normalizedWord = { word, term: stemWord(BASE_WORDS.get(word) ?? word) };
-  normalizedWordCache.set(writtenWord, normalizedWord);
-  return normalizedWord;
+  const stemmedWord = { word, term: stemWord(BASE_WORDS.get(word) ?? word) };
+  stemmedWordCache.set(writtenWord, stemmedWord);
+  return stemmedWord;
 }
 
 function stemWord(word: string): string {

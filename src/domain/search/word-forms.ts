@@ -1,3 +1,5 @@
+import { createWordSet } from '../text/words';
+
 /** Numeric, archaic and irregular forms, listed under the modern word whose search term they share. */
 const FORMS_BY_WORD: Record<string, string> = {
   first: '1st',
@@ -112,7 +114,3 @@ export const STOP_WORDS =
   had have he her him his how i if in into is it its may me my of on or our really shall she should so some than that the
   their them then there these they this those to upon us was we were what when where which who whom whose why with
   would you your`);
-
-function createWordSet(words: string): ReadonlySet<string> {
-  return new Set(words.split(/\s+/));
-}

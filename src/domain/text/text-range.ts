@@ -15,7 +15,12 @@ export function splitRange(range: TextRange, offsets: number[]): TextRange[] {
   return ends.map((end, index) => ({ start: ends[index - 1] ?? range.start, end }));
 }
 
+/** Returns the range of each match of `pattern`, which has the global flag. */
+export function listMatchRanges(text: string, pattern: RegExp): TextRange[] {
+  return [...text.matchAll(pattern)].map((match) => ({ start: match.index, end: match.index + match[0].length }));
+}
+
 /** Returns the range of each line of `text`, without its line feed. */
 export function getParagraphRanges(text: string): TextRange[] {
-  return [...text.matchAll(/.+/g)].map((match) => ({ start: match.index, end: match.index + match[0].length }));
+  return listMatchRanges(text, /.+/g);
 }

@@ -1,4 +1,4 @@
-import type { TextRange } from './text-range';
+import { listMatchRanges, type TextRange } from './text-range';
 
 // Digits, and Latin letters with their diacritics, whether precomposed or combining.
 const WORD_CHARACTER = '[0-9A-Za-zÀ-ÖØ-öø-ɏ\\u0300-\\u036f]';
@@ -29,9 +29,26 @@ const SPELLING_RULES: [pattern: RegExp, replacement: string][] = [
   [/^connexion/, 'connection'],
 ];
 
+export interface NormalizedWord extends TextRange {
+  spelling: string;
+}
+
 /** Returns the range of each word of `text`. An apostrophe inside a word belongs to it; a hyphen separates words. */
 export function splitWords(text: string): TextRange[] {
-  return [...text.matchAll(WORD_PATTERN)].map((match) => ({ start: match.index, end: match.index + match[0].length }));
+  return listMatchRanges(text, WORD_PATTERN);
+}
+
+/** Replaces each word of `text` and keeps the characters between the words. */
+export function replaceWords(text: string, replaceWord: (word: string) => string): string {
+  return text.replace(WORD_PATTERN, (word) => replaceWord(word));
+}
+
+/** Returns the range of each word of `text` with its normalized spelling. */
+export function listNormalizedWords(text: string): NormalizedWord[] {
+  return splitWords(text).map((range) => ({
+    ...range,
+    spelling: normalizeSpelling(text.slice(range.start, range.end)),
+  }));
 }
 
 /**
@@ -41,4 +58,9 @@ export function splitWords(text: string): TextRange[] {
 export function normalizeSpelling(word: string): string {
   const plainWord = word.toLowerCase().normalize('NFD').replace(IGNORED_CHARACTER_PATTERN, '');
   return SPELLING_RULES.reduce((text, [pattern, replacement]) => text.replace(pattern, replacement), plainWord);
+}
+
+/** Returns the set of the whitespace-separated `words`. */
+export function createWordSet(words: string): ReadonlySet<string> {
+  return new Set(words.split(/\s+/));
 }

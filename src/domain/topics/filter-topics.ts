@@ -1,5 +1,5 @@
 import type { Topic } from '../library/topic';
-import { normalizeSpelling, splitWords } from '../text/words';
+import { listNormalizedWords } from '../text/words';
 
 export interface TopicMatch {
   topic: Topic;
@@ -12,12 +12,12 @@ export interface TopicMatch {
  * matches come first; otherwise the order of `topics` is kept.
  */
 export function filterTopics(topics: Topic[], query: string): TopicMatch[] {
-  const queryWords = listWords(query);
+  const queryWords = listNormalizedWords(query);
   if (queryWords.length === 0) return topics.map((topic) => ({ topic }));
 
   const isMatch = (text: string) => {
-    const words = listWords(text);
-    return queryWords.every((queryWord) => words.some((word) => word.startsWith(queryWord)));
+    const words = listNormalizedWords(text);
+    return queryWords.every((queryWord) => words.some((word) => word.spelling.startsWith(queryWord.spelling)));
   };
   const nameMatches = topics.filter((topic) => isMatch(topic.name));
   const aliasMatches = topics
@@ -25,8 +25,4 @@ export function filterTopics(topics: Topic[], query: string): TopicMatch[] {
     .map((topic) => ({ topic, alias: topic.aliases.find(isMatch) }))
     .filter(({ alias }) => alias !== undefined);
   return [...nameMatches.map((topic) => ({ topic })), ...aliasMatches];
-}
-
-function listWords(text: string): string[] {
-  return splitWords(text).map(({ start, end }) => normalizeSpelling(text.slice(start, end)));
 }
