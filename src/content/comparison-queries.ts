@@ -1,30 +1,19 @@
-import { type ChapterPair, type ComparePair, getOppositeSide, getPassageSide } from '../domain/compare/comparison';
-import type { SqlDatabase, SqlParameter } from '../services/sql-database';
+import type { ChapterPair, ComparePair } from '../domain/compare/comparison';
+import type { SqlDatabase } from '../services/sql-database';
+import { selectJsonValues } from './json-rows';
 
 export function listChapterPairs(database: SqlDatabase): ChapterPair[] {
-  return selectJson(database, 'chapterPairs ORDER BY number', []);
+  return selectJsonValues(database, 'SELECT json FROM chapterPairs ORDER BY number');
 }
 
 /** Returns the paragraph pairs of a chapter pair, in the order of the base document. */
 export function listComparePairs(database: SqlDatabase, chapterPairNumber: number): ComparePair[] {
-  return selectJson(database, 'comparePairs WHERE chapterPairNumber = ? ORDER BY id', [chapterPairNumber]);
+  const sql = 'SELECT json FROM comparePairs WHERE chapterPairNumber = ? ORDER BY id';
+  return selectJsonValues(database, sql, [chapterPairNumber]);
 }
 
 /** Returns the pair that holds a passage of either compared document. */
 export function findComparePair(database: SqlDatabase, passageId: string): ComparePair | undefined {
-  const source = 'comparePairs JOIN comparedPassages ON comparePairId = id WHERE passageId = ?';
-  return selectJson<ComparePair>(database, source, [passageId])[0];
-}
-
-/** Returns the passages of the other document that are aligned with a passage: none when it was added or omitted. */
-export function listAlignedPassageIds(database: SqlDatabase, passageId: string): string[] {
-  const pair = findComparePair(database, passageId);
-  if (!pair) return [];
-  return pair.passages[getOppositeSide(getPassageSide(pair, passageId))].map((passage) => passage.id);
-}
-
-function selectJson<Value>(database: SqlDatabase, source: string, parameters: SqlParameter[]): Value[] {
-  return database
-    .getAll<{ json: string }>(`SELECT json FROM ${source}`, parameters)
-    .map((row) => JSON.parse(row.json) as Value);
+  const sql = 'SELECT json FROM comparePairs JOIN comparedPassages ON comparePairId = id WHERE passageId = ?';
+  return selectJsonValues<ComparePair>(database, sql, [passageId])[0];
 }

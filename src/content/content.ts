@@ -1,5 +1,6 @@
 import type { LibraryDocument } from '../domain/library/document';
 import type { SqlDatabase } from '../services/sql-database';
+import { selectJsonValues } from './json-rows';
 
 /** The content database, and the few rows of it that every screen needs. */
 export interface Content {
@@ -14,9 +15,7 @@ export interface Content {
 
 export function loadContent(database: SqlDatabase): Content {
   const [library] = database.getAll<{ isSample: number }>('SELECT isSample FROM library');
-  const documents = database
-    .getAll<{ json: string }>('SELECT json FROM documents ORDER BY rowid')
-    .map((row) => JSON.parse(row.json) as LibraryDocument);
+  const documents = selectJsonValues<LibraryDocument>(database, 'SELECT json FROM documents ORDER BY rowid');
 
   const findDocument = (documentId: string) => documents.find((document) => document.id === documentId);
   const getDocument = (documentId: string) => {

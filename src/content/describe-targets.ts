@@ -6,7 +6,7 @@ import { getVerseText, type Translation } from '../domain/scripture/verse';
 import { getEndpointVerseKeys } from '../domain/scripture/verse-key';
 import type { Content } from './content';
 import { decodePassageRow, PASSAGE_SUMMARY_COLUMNS, type PassageRow } from './passage-rows';
-import { decodeVerseRow, type VerseRow } from './verse-rows';
+import { decodeVerseRow, VERSE_COLUMNS, type VerseRow } from './verse-rows';
 
 /** What lists and exports show of a target. */
 export interface TargetDescription {
@@ -72,7 +72,7 @@ function describeReferences(
   });
   if (references.length === 0) return [];
   const rows = database.getAll<VerseRow>(
-    'SELECT key, citationCount, blbText, kjvText FROM verses WHERE key IN (SELECT value FROM json_each(?))',
+    `SELECT ${VERSE_COLUMNS} FROM verses WHERE key IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(references.flatMap(({ verseKeys }) => verseKeys))],
   );
   const versesByKey = new Map(rows.map((row) => [row.key, decodeVerseRow(row)]));

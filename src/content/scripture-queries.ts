@@ -5,7 +5,7 @@ import type { Verse } from '../domain/scripture/verse';
 import { decodeVerseKey, getEndpointVerseKeys, getVerseKeyRange } from '../domain/scripture/verse-key';
 import type { SqlDatabase } from '../services/sql-database';
 import { decodePassageRow, PASSAGE_SUMMARY_COLUMNS, type PassageRow } from './passage-rows';
-import { decodeVerseRow, type VerseRow } from './verse-rows';
+import { decodeVerseRow, VERSE_COLUMNS, type VerseRow } from './verse-rows';
 
 /** Both counts leave out whole-chapter references. A citation is one distinct (passage, verse) pair. */
 export interface CitationCounts {
@@ -28,7 +28,7 @@ export function isExistingReference(database: SqlDatabase, reference: ScriptureR
 export function listVerses(database: SqlDatabase, reference: ScriptureReference): Verse[] {
   return database
     .getAll<VerseRow>(
-      'SELECT key, citationCount, blbText, kjvText FROM verses WHERE key BETWEEN ? AND ? ORDER BY key',
+      `SELECT ${VERSE_COLUMNS} FROM verses WHERE key BETWEEN ? AND ? ORDER BY key`,
       getVerseKeyRange(reference),
     )
     .map(decodeVerseRow);
@@ -85,7 +85,7 @@ export function listChapters(database: SqlDatabase, bookCode: string): ChapterSt
 export function listMostCitedVerses(database: SqlDatabase, reference: ScriptureReference, limit: number): Verse[] {
   return database
     .getAll<VerseRow>(
-      `SELECT key, citationCount, blbText, kjvText FROM verses WHERE key BETWEEN ? AND ? AND citationCount > 0
+      `SELECT ${VERSE_COLUMNS} FROM verses WHERE key BETWEEN ? AND ? AND citationCount > 0
        ORDER BY citationCount DESC, key LIMIT ?`,
       [...getVerseKeyRange(reference), limit],
     )

@@ -1,10 +1,11 @@
 import type { Passage, PassageSummary } from '../domain/library/passage';
 import type { Topic } from '../domain/library/topic';
 import type { Verse } from '../domain/scripture/verse';
-import { decodeVerseKey } from '../domain/scripture/verse-key';
 import type { TopicPassage } from '../domain/topics/topic-comparison';
 import type { SqlDatabase } from '../services/sql-database';
+import { selectJsonValues } from './json-rows';
 import { decodePassageRow, PASSAGE_COLUMNS, PASSAGE_SUMMARY_COLUMNS, type PassageRow } from './passage-rows';
+import { decodeVerseRow, VERSE_COLUMNS, type VerseRow } from './verse-rows';
 
 export interface TopicVerse extends Verse {
   /** The number of documents that cite the verse in their passages on the topic. */
@@ -13,17 +14,18 @@ export interface TopicVerse extends Verse {
 
 /** Returns every topic in alphabetical order. */
 export function listTopics(database: SqlDatabase): Topic[] {
-  return selectTopics(database, `ORDER BY json ->> 'name' COLLATE NOCASE`, []);
+  return selectJsonValues(database, `SELECT json FROM topics ORDER BY json ->> 'name' COLLATE NOCASE`);
 }
 
 export function findTopic(database: SqlDatabase, topicId: string): Topic | undefined {
-  return selectTopics(database, 'WHERE id = ?', [topicId])[0];
+  return selectJsonValues<Topic>(database, 'SELECT json FROM topics WHERE id = ?', [topicId])[0];
 }
 
 /** Returns the topics of a passage in the order of its editorial row, which starts with the primary ones. */
 export function listPassageTopics(database: SqlDatabase, passageId: string): Topic[] {
-  const clauses = 'JOIN topicLinks ON topicId = topics.id WHERE passageId = ? ORDER BY topicLinks.rowid';
-  return selectTopics(database, clauses, [passageId]);
+  const sql =
+    'SELECT json FROM topics JOIN topicLinks ON topicId = topics.id WHERE passageId = ? ORDER BY topicLinks.rowid';
+  return selectJsonValues(database, sql, [passageId]);
 }
 
 /** Returns a topic's lead passages, other primary ones, remaining ones and then rejections, each in library order. */
@@ -43,8 +45,8 @@ export function listTopicPassages(database: SqlDatabase, topicId: string): Topic
  */
 export function listTopicVerses(database: SqlDatabase, topicId: string, limit: number): TopicVerse[] {
   return database
-    .getAll<Omit<TopicVerse, 'bookCode' | 'chapter' | 'verse'>>(
-      `SELECT key, citationCount, blbText, kjvText, documentCount FROM (
+    .getAll<VerseRow & { documentCount: number }>(
+      `SELECT ${VERSE_COLUMNS}, documentCount FROM (
          SELECT verseKey, count(DISTINCT documentId) AS documentCount, sum(isPrimary) AS primaryCitationCount
          FROM topicLinks JOIN passages ON passages.id = topicLinks.passageId JOIN citations USING (passageId)
          WHERE topicId = ? AND NOT (isWholeChapter OR isSuspectedMisprint OR isRejection)
@@ -53,7 +55,7 @@ export function listTopicVerses(database: SqlDatabase, topicId: string, limit: n
        ORDER BY documentCount DESC, primaryCitationCount DESC, key`,
       [topicId, limit],
     )
-    .map((row) => ({ ...row, ...decodeVerseKey(row.key) }));
+    .map(decodeVerseRow);
 }
 
 /** Returns the parallels of a passage in other documents, closest first. */
@@ -65,10 +67,4 @@ export function listRelatedPassages(database: SqlDatabase, passageId: string): P
       [passageId],
     )
     .map(decodePassageRow);
-}
-
-function selectTopics(database: SqlDatabase, clauses: string, parameters: string[]): Topic[] {
-  return database
-    .getAll<{ json: string }>(`SELECT json FROM topics ${clauses}`, parameters)
-    .map((row) => JSON.parse(row.json) as Topic);
 }

@@ -1,10 +1,6 @@
+import { listAlignedPassageIds } from '../../benchmarks/list-aligned-passage-ids';
 import { CONTENT_DATABASE_PATH } from '../../pipeline/paths';
-import {
-  findComparePair,
-  listAlignedPassageIds,
-  listChapterPairs,
-  listComparePairs,
-} from '../../src/content/comparison-queries';
+import { findComparePair, listChapterPairs, listComparePairs } from '../../src/content/comparison-queries';
 import { findPassage, listPassageSummaries } from '../../src/content/passage-queries';
 import { COMPARISON_SIDES, selectSideSegments } from '../../src/domain/compare/diff-segment';
 import { openSqlDatabase } from '../open-sql-database';

@@ -1,7 +1,7 @@
 import { MAX_EDIT_COUNT } from '../../domain/search/find-nearest-word';
 import type { CitationName } from '../../domain/search/parse-citation';
 import { type Concept, decodePostings, type IndexedTerm, type VocabularyWord } from '../../domain/search/search-index';
-import type { SqlDatabase } from '../../services/sql-database';
+import type { SqlDatabase, SqlParameter } from '../../services/sql-database';
 
 // Lists go in and come out as JSON, so that each step of a search is one statement with few rows.
 
@@ -99,7 +99,7 @@ export function listCitationNames(database: SqlDatabase): CitationName[] {
   return database.getAll('SELECT name, documentId FROM citationNames ORDER BY rowid');
 }
 
-function selectWords(database: SqlDatabase, condition: string, parameters: (string | number)[]): VocabularyWord[] {
+function selectWords(database: SqlDatabase, condition: string, parameters: SqlParameter[]): VocabularyWord[] {
   const [row] = database.getAll<{ words: string }>(
     `SELECT json_group_array(json_object('word', word, 'term', term, 'occurrenceCount', occurrenceCount)) AS words
      FROM searchWords WHERE ${condition}`,
