@@ -5,7 +5,7 @@ import { assembleLibrary } from './assemble/assemble-library';
 import { hashFiles } from './hash-files';
 import { PROJECT_DIRECTORY } from './paths';
 import { FileTextSource } from './read/file-text-source';
-import { readTextFile } from './read/text-file';
+import { readSourceFile } from './read/source-file';
 import { writeAssetsModule } from './write/write-assets-module';
 import { writeDatabase } from './write/write-database';
 
@@ -35,7 +35,7 @@ function buildDatabase(
 
   const library = assembleLibrary({
     textSource: new FileTextSource(sourceDirectory),
-    readEditorialFile: (fileName) => readTextFile(editorialDirectory, fileName),
+    readEditorialFile: (fileName) => readSourceFile(editorialDirectory, fileName),
   });
   fs.mkdirSync(outputDirectory, { recursive: true });
   fs.writeFileSync(databasePath, writeDatabase(library));

@@ -1,7 +1,7 @@
 import { assembleComparison } from '../compare/assemble-comparison';
 import { parseBible } from '../parse/parse-bible';
 import { parseManifest } from '../parse/parse-manifest';
-import type { TextFile } from '../read/text-file';
+import type { SourceFile } from '../read/source-file';
 import type { TextSource } from '../read/text-source';
 import { assertUniqueValues } from '../validate/assert-unique';
 import { assembleDocument } from './assemble-document';
@@ -15,7 +15,7 @@ import { markSuspectedMisprints } from './mark-suspected-misprints';
 export interface LibraryInput {
   textSource: TextSource;
   /** Reads a file of editorial data by its path relative to the content directory. */
-  readEditorialFile: (fileName: string) => TextFile;
+  readEditorialFile: (fileName: string) => SourceFile;
 }
 
 /** Reads, parses and validates all content. Throws a `ContentError` at the first fault. */

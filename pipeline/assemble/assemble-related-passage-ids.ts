@@ -1,12 +1,12 @@
 import { ContentError } from '../content-error';
 import { parseTsv, splitList } from '../parse/parse-tsv';
-import type { TextFile } from '../read/text-file';
+import type { SourceFile } from '../read/source-file';
 import { assertUnique, assertUniqueValues } from '../validate/assert-unique';
 import { getPassage } from './get-passage';
 import type { PassagesById } from './library';
 
 /** Maps each passage to the passages of other documents that share a row of `file` with it, in file order. */
-export function assembleRelatedPassageIds(file: TextFile, passagesById: PassagesById): Map<string, string[]> {
+export function assembleRelatedPassageIds(file: SourceFile, passagesById: PassagesById): Map<string, string[]> {
   const rows = parseTsv(file, ['subject', 'passages']);
   assertUnique(rows, 'subject', (row) => row.subject);
 

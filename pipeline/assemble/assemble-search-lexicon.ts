@@ -4,7 +4,7 @@ import { getConceptKey } from '../../src/domain/search/search-index';
 import { listTerms } from '../../src/domain/search/tokenize-text';
 import { ContentError, type SourceLocation } from '../content-error';
 import { parseTsv, splitList, type TsvRow } from '../parse/parse-tsv';
-import type { TextFile } from '../read/text-file';
+import type { SourceFile } from '../read/source-file';
 import { assertUnique, assertUniqueValues } from '../validate/assert-unique';
 import { getPassage } from './get-passage';
 import type { PassagesById } from './library';
@@ -21,7 +21,7 @@ export interface SearchLexicon {
 }
 
 interface SearchLexiconInput {
-  readEditorialFile: (fileName: string) => TextFile;
+  readEditorialFile: (fileName: string) => SourceFile;
   documentIds: string[];
   topics: Topic[];
   passagesById: PassagesById;

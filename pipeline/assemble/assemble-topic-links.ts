@@ -2,7 +2,7 @@ import { groupBy } from '../../src/domain/collections/group-by';
 import type { Topic, TopicLink } from '../../src/domain/library/topic';
 import { ContentError } from '../content-error';
 import { parseTsv, splitList, type TsvRow } from '../parse/parse-tsv';
-import type { TextFile } from '../read/text-file';
+import type { SourceFile } from '../read/source-file';
 import { assertUnique, assertUniqueValues } from '../validate/assert-unique';
 import { getPassage } from './get-passage';
 import type { AssembledPassage, Library, PassagesById } from './library';
@@ -15,8 +15,8 @@ export const REJECTION_HEADING_PREFIX = 'Rejected:';
 type LinkRow = TsvRow<(typeof COLUMNS)[number]>;
 
 interface TopicLinkInput {
-  linkFiles: TextFile[];
-  topicsFile: TextFile;
+  linkFiles: SourceFile[];
+  topicsFile: SourceFile;
   topics: Topic[];
   passagesById: PassagesById;
 }

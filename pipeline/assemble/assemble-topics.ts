@@ -3,7 +3,7 @@ import { array, object, string } from 'yup';
 import type { Topic } from '../../src/domain/library/topic';
 import { ContentError } from '../content-error';
 import { parseYaml } from '../parse/parse-yaml';
-import type { TextFile } from '../read/text-file';
+import type { SourceFile } from '../read/source-file';
 import { assertUniqueValues } from '../validate/assert-unique';
 
 const topicsSchema = array(
@@ -17,7 +17,7 @@ const topicsSchema = array(
   }).exact(),
 ).required();
 
-export function assembleTopics(file: TextFile): Topic[] {
+export function assembleTopics(file: SourceFile): Topic[] {
   const entries = parseYaml(file, topicsSchema);
   const topicIds = entries.map((entry) => entry.id);
   const names = entries.flatMap((entry) => [entry.name.toLowerCase(), ...entry.aliases]);

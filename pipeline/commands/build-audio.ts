@@ -5,14 +5,14 @@ import Tinypool from 'tinypool';
 
 import { buildAudio } from '../build-audio';
 import { CONTENT_DIRECTORY, GENERATED_DIRECTORY } from '../paths';
-import { readTextFile } from '../read/text-file';
+import { readSourceFile } from '../read/source-file';
 import { runCommand } from '../run-command';
 import { parseLexicon } from '../synthesize/parse-lexicon';
 
 const LOG_INTERVAL_MS = 10_000;
 
 void runCommand(async () => {
-  const lexicon = parseLexicon(readTextFile(CONTENT_DIRECTORY, 'lexicon.tsv'));
+  const lexicon = parseLexicon(readSourceFile(CONTENT_DIRECTORY, 'lexicon.tsv'));
   const workerPool = new Tinypool({
     filename: require.resolve('../synthesize/synthesis-worker.js'),
     minThreads: 0,

@@ -1,14 +1,14 @@
 import type { ComparePair } from '../../src/domain/compare/comparison';
 import type { AssembledDocument, AssembledPassage, Library, PassagesById } from '../assemble/library';
 import { ContentError } from '../content-error';
-import type { TextFile } from '../read/text-file';
+import type { SourceFile } from '../read/source-file';
 import { diffTexts } from './diff-texts';
 import { type AlignedPassages, parseAlignment } from './parse-alignment';
 import { summarizeChanges } from './summarize-changes';
 
 interface ComparisonInput {
-  manifestFile: TextFile;
-  readEditorialFile: (fileName: string) => TextFile;
+  manifestFile: SourceFile;
+  readEditorialFile: (fileName: string) => SourceFile;
   documents: AssembledDocument[];
   passagesById: PassagesById;
 }
@@ -36,7 +36,7 @@ export function assembleComparison({
   return { chapterPairs, comparePairs };
 }
 
-function findDocumentPair(documents: AssembledDocument[], manifestFile: TextFile) {
+function findDocumentPair(documents: AssembledDocument[], manifestFile: SourceFile) {
   const [revision, secondRevision] = documents.filter(({ document }) => document.baseDocumentId !== null);
   if (!revision) return undefined;
   if (secondRevision) {

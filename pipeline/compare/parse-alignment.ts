@@ -4,7 +4,7 @@ import { getPassage } from '../assemble/get-passage';
 import type { AssembledDocument, AssembledPassage, PassagesById } from '../assemble/library';
 import { ContentError, type SourceLocation } from '../content-error';
 import { parseTsv, splitList, type TsvRow } from '../parse/parse-tsv';
-import type { TextFile } from '../read/text-file';
+import type { SourceFile } from '../read/source-file';
 import { assertUnique } from '../validate/assert-unique';
 
 const SECTION_PREFIX = '#';
@@ -19,7 +19,11 @@ export interface AlignedChapter {
 }
 
 /** Reads `alignment.tsv`, which must list every passage of both `documents` once, under its own chapter. */
-export function parseAlignment(file: TextFile, documents: DocumentPair, passagesById: PassagesById): AlignedChapter[] {
+export function parseAlignment(
+  file: SourceFile,
+  documents: DocumentPair,
+  passagesById: PassagesById,
+): AlignedChapter[] {
   const rows = parseTsv(file, [...COMPARISON_SIDES]);
   const chapters: AlignedChapter[] = [];
   for (const row of rows) {

@@ -4,7 +4,7 @@ import { BOOKS } from '../../src/domain/scripture/books';
 import { isSingleVerse, parseReferenceId } from '../../src/domain/scripture/reference';
 import { encodeVerseKey, getVerseKeyRange } from '../../src/domain/scripture/verse-key';
 import { ContentError } from '../content-error';
-import type { TextFile } from '../read/text-file';
+import type { SourceFile } from '../read/source-file';
 import { applyTypography } from './apply-typography';
 import { parseTsv } from './parse-tsv';
 
@@ -17,7 +17,7 @@ const KJV_REFERENCE_PATTERN = /^(.+) (\d+):(\d+)$/;
 const KJV_MARKUP_PATTERN = /^# |[[\]]/g;
 
 /** Combines the KJV, which defines the versification, with the BLB rows of `blbFile`. */
-export function parseBible(blbFile: TextFile): Bible {
+export function parseBible(blbFile: SourceFile): Bible {
   const bible = parseKjv();
   for (const { verseId, text, location } of parseTsv(blbFile, ['verseId', 'text'], { hasHeader: false })) {
     const reference = parseReferenceId(verseId);

@@ -1,7 +1,7 @@
 import { type InferType, number, object, string } from 'yup';
 
 import { ContentError } from '../content-error';
-import type { TextFile } from '../read/text-file';
+import type { SourceFile } from '../read/source-file';
 import { markdownParser } from './markdown-parser';
 import { parseYaml } from './parse-yaml';
 
@@ -13,7 +13,7 @@ const frontMatterSchema = object({
   license: string().required(),
 });
 
-export function parseFrontMatter({ filePath, rawText }: TextFile): InferType<typeof frontMatterSchema> {
+export function parseFrontMatter({ filePath, rawText }: SourceFile): InferType<typeof frontMatterSchema> {
   const [firstToken] = markdownParser.parse(rawText, {});
   if (firstToken?.type !== 'front_matter') {
     throw new ContentError('Missing front matter', { filePath, lineNumber: 1 });

@@ -1,7 +1,7 @@
 import { array, boolean, type InferType, object, string } from 'yup';
 
 import { COVER_COLORS, DOCUMENT_KINDS } from '../../src/domain/library/document';
-import type { TextFile } from '../read/text-file';
+import type { SourceFile } from '../read/source-file';
 import { parseYaml } from './parse-yaml';
 
 const documentEntrySchema = object({
@@ -41,6 +41,6 @@ const manifestSchema = object({
 export type DocumentEntry = InferType<typeof documentEntrySchema>;
 export type DocumentGroup = InferType<typeof groupSchema>;
 
-export function parseManifest(file: TextFile): InferType<typeof manifestSchema> {
+export function parseManifest(file: SourceFile): InferType<typeof manifestSchema> {
   return parseYaml(file, manifestSchema);
 }

@@ -1,6 +1,6 @@
 import type { Section } from '../../src/domain/library/document';
 import { ContentError, type SourceLocation } from '../content-error';
-import type { TextFile } from '../read/text-file';
+import type { SourceFile } from '../read/source-file';
 import { applyTypography } from './apply-typography';
 import { markdownParser } from './markdown-parser';
 
@@ -32,7 +32,7 @@ interface Block extends SourceLine {
 const LOCATOR_PATTERN = /^([a-z]+|\d+(-\d+)?(\.r?\d+)?)$/;
 const DEFINITION_PATTERN = /^\[\^([a-z]+)\]:(.*)$/;
 
-export function parseSourceDocument(file: TextFile): { sections: Section[]; passages: SourcePassage[] } {
+export function parseSourceDocument(file: SourceFile): { sections: Section[]; passages: SourcePassage[] } {
   const sections: Section[] = [];
   const passages: SourcePassage[] = [];
   let currentPassage: SourcePassage | null = null;
@@ -58,7 +58,7 @@ export function parseSourceDocument(file: TextFile): { sections: Section[]; pass
 }
 
 /** Returns each heading, and each line of each paragraph, with its line number. */
-function parseBlocks({ filePath, rawText }: TextFile): Block[] {
+function parseBlocks({ filePath, rawText }: SourceFile): Block[] {
   const tokens = markdownParser.parse(rawText, {});
   return tokens.flatMap((token, tokenIndex) => {
     const openingToken = tokens[tokenIndex - 1];

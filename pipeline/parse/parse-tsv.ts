@@ -1,13 +1,13 @@
 import { CsvError, parse } from 'csv-parse/sync';
 
 import { ContentError, type SourceLocation } from '../content-error';
-import type { TextFile } from '../read/text-file';
+import type { SourceFile } from '../read/source-file';
 
 export type TsvRow<Column extends string> = Record<Column, string> & { location: SourceLocation };
 
 /** Parses tab-separated values without quoting. With `hasHeader`, the first line must equal `columns`. */
 export function parseTsv<Column extends string>(
-  { filePath, rawText }: TextFile,
+  { filePath, rawText }: SourceFile,
   columns: Column[],
   { hasHeader } = { hasHeader: true },
 ): TsvRow<Column>[] {

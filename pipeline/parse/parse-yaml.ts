@@ -2,10 +2,10 @@ import { isNode, LineCounter, parseDocument } from 'yaml';
 import { type Schema, ValidationError } from 'yup';
 
 import { ContentError } from '../content-error';
-import type { TextFile } from '../read/text-file';
+import type { SourceFile } from '../read/source-file';
 
 /** Parses `file` and validates it against `schema`. An error names the line of the invalid value. */
-export function parseYaml<Value>({ filePath, rawText }: TextFile, schema: Schema<Value>): Value {
+export function parseYaml<Value>({ filePath, rawText }: SourceFile, schema: Schema<Value>): Value {
   const lineCounter = new LineCounter();
   const document = parseDocument(rawText, { lineCounter, prettyErrors: false });
   const createError = (description: string, offset: number) =>

@@ -1,6 +1,6 @@
 import { ContentError } from '../content-error';
 import { parseTsv } from '../parse/parse-tsv';
-import type { TextFile } from '../read/text-file';
+import type { SourceFile } from '../read/source-file';
 
 const VOWEL_PATTERN = /^(aa|ae|ah|ao|aw|ax|ay|eh|er|ey|ih|iy|ow|oy|uh|uw)[01]$/;
 const CONSONANT_PATTERN = /^([bdfgklmnprstvwyz]|ch|dh|hh|jh|ng|sh|th|zh)$/;
@@ -12,7 +12,7 @@ export interface LexiconEntry {
   phrase: string;
 }
 
-export function parseLexicon(file: TextFile): LexiconEntry[] {
+export function parseLexicon(file: SourceFile): LexiconEntry[] {
   return parseTsv(file, ['word', 'phonemes', 'phrase']).map(({ word, phonemes, phrase, location }) => {
     if (!/^[a-z]+$/.test(word)) throw new ContentError(`Expected a lowercase word, found "${word}"`, location);
     if (phrase && !(/^[a-z ]+$/.test(phrase) && phrase.split(' ').includes(word))) {

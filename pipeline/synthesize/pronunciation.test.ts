@@ -1,11 +1,11 @@
 import { CONTENT_DIRECTORY } from '../paths';
-import { readTextFile } from '../read/text-file';
+import { readSourceFile } from '../read/source-file';
 import { createScript } from './create-script';
 import { getPhonemes } from './flite';
 import { parseLexicon } from './parse-lexicon';
 import { pronounceArchaicVerbs } from './pronounce-archaic-verbs';
 
-const lexicon = parseLexicon(readTextFile(CONTENT_DIRECTORY, 'lexicon.tsv'));
+const lexicon = parseLexicon(readSourceFile(CONTENT_DIRECTORY, 'lexicon.tsv'));
 
 function getSpokenPhonemes(body: string) {
   const { answerClauses, pronunciations } = createScript({ id: 'test.1', number: '1', title: 'Why?', body }, lexicon);

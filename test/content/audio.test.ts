@@ -5,7 +5,7 @@ import { MPEGDecoder } from 'mpg123-decoder';
 
 import { CONTENT_DIRECTORY, GENERATED_DIRECTORY } from '../../pipeline/paths';
 import { readAudioDocuments } from '../../pipeline/read/read-audio-documents';
-import { readTextFile } from '../../pipeline/read/text-file';
+import { readSourceFile } from '../../pipeline/read/source-file';
 import { createScript } from '../../pipeline/synthesize/create-script';
 import { parseLexicon } from '../../pipeline/synthesize/parse-lexicon';
 import { VOICE_SETTINGS } from '../../pipeline/synthesize/voice-settings';
@@ -23,7 +23,7 @@ const documents = readAudioDocuments(GENERATED_DIRECTORY).map(({ documentId, que
   tracks: JSON.parse(readAudioFile(`${documentId}.json`).toString()) as AudioTrack[],
 }));
 const allQuestions = documents.flatMap(({ questions }) => questions);
-const lexicon = parseLexicon(readTextFile(CONTENT_DIRECTORY, 'lexicon.tsv'));
+const lexicon = parseLexicon(readSourceFile(CONTENT_DIRECTORY, 'lexicon.tsv'));
 const scripts = allQuestions.map((question) => createScript(question, lexicon));
 
 function measureLevel(samples: Float32Array) {

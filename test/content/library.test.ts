@@ -2,7 +2,7 @@ import fs from 'node:fs';
 
 import { parseManifest } from '../../pipeline/parse/parse-manifest';
 import { CONTENT_DATABASE_PATH, CONTENT_DIRECTORY, SOURCE_DIRECTORIES } from '../../pipeline/paths';
-import { readTextFile } from '../../pipeline/read/text-file';
+import { readSourceFile } from '../../pipeline/read/source-file';
 import { loadContent } from '../../src/content/content';
 import { listPassages, listProofs } from '../../src/content/passage-queries';
 import { getCitationCountsByBook } from '../../src/content/scripture-queries';
@@ -12,7 +12,7 @@ const database = openSqlDatabase(CONTENT_DATABASE_PATH);
 const { documents } = loadContent(database);
 const passages = documents.flatMap((document) => listPassages(database, document.id));
 const sourceDirectory = SOURCE_DIRECTORIES.find((directory) => fs.existsSync(directory))!;
-const manifest = parseManifest(readTextFile(CONTENT_DIRECTORY, 'manifest.yaml'));
+const manifest = parseManifest(readSourceFile(CONTENT_DIRECTORY, 'manifest.yaml'));
 
 const countRows = (sql: string) => database.getAll(sql).length;
 const splitTokens = (text: string) =>
@@ -30,7 +30,7 @@ it('has 432 questions in decks', () => {
 
 // The source is split here without the pipeline's parser, so that a fault in the parser cannot hide itself.
 it.each(manifest.groups.flatMap((group) => group.documents))('holds every word of $file', ({ id, file }) => {
-  const sourcePassages = readTextFile(sourceDirectory, file).rawText.split(/^## /m).slice(1);
+  const sourcePassages = readSourceFile(sourceDirectory, file).rawText.split(/^## /m).slice(1);
   const expectedTokens = sourcePassages.map((text) =>
     splitTokens(text.replace(/^(# |\[\^\w+\]:).*$/gm, '').replace(/\[\^\w+\]/g, '')),
   );
@@ -48,7 +48,7 @@ it('holds every verse of the KJV', () => {
 });
 
 it('holds every verse of the BLB unaltered', () => {
-  const sourceLines = readTextFile(sourceDirectory, manifest.bibleFile).rawText.trimEnd().split(/\r?\n/);
+  const sourceLines = readSourceFile(sourceDirectory, manifest.bibleFile).rawText.trimEnd().split(/\r?\n/);
 
   const rows = database.getAll<{ blbText: string }>('SELECT blbText FROM verses WHERE blbText NOTNULL ORDER BY key');
 

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { evaluateFiles } from '../../benchmarks/evaluate-files';
 import { CONTENT_DATABASE_PATH, PROJECT_DIRECTORY } from '../../pipeline/paths';
-import { readTextFile } from '../../pipeline/read/text-file';
+import { readSourceFile } from '../../pipeline/read/source-file';
 import { loadContent } from '../../src/content/content';
 import { findPassage, listPassages } from '../../src/content/passage-queries';
 import { searchLibrary } from '../../src/content/search/search-library';
@@ -19,7 +19,7 @@ const passages = content.documents.flatMap(({ id }) => listPassages(content.data
 const search = (text: string) => searchLibrary(content, text, null);
 
 it('passes every evaluation case, with 90% of the searches first', () => {
-  const files = fs.readdirSync(CASE_DIRECTORY).map((fileName) => readTextFile(CASE_DIRECTORY, fileName));
+  const files = fs.readdirSync(CASE_DIRECTORY).map((fileName) => readSourceFile(CASE_DIRECTORY, fileName));
 
   const { lines } = evaluateFiles(content, files);
 

@@ -2,14 +2,14 @@ import path from 'node:path';
 
 import { parseFrontMatter } from '../../pipeline/parse/parse-front-matter';
 import { SAMPLE_DIRECTORY } from '../../pipeline/paths';
-import { readTextFile, type TextFile } from '../../pipeline/read/text-file';
+import { readSourceFile, type SourceFile } from '../../pipeline/read/source-file';
 import type { TextSource } from '../../pipeline/read/text-source';
 
 /** Functions that rewrite a sample file's text, by file name. */
 export type FileEdits = Record<string, (rawText: string) => string>;
 
-export function readEditedFile(directory: string, fileName: string, edits: FileEdits): TextFile {
-  const { rawText } = readTextFile(directory, fileName);
+export function readEditedFile(directory: string, fileName: string, edits: FileEdits): SourceFile {
+  const { rawText } = readSourceFile(directory, fileName);
   return { filePath: fileName, rawText: edits[fileName]?.(rawText) ?? rawText };
 }
 
