@@ -5,9 +5,9 @@ import { listTerms } from '../../src/domain/search/tokenize-text';
 import { ContentError, type SourceLocation } from '../content-error';
 import { parseTsv, splitList, type TsvRow } from '../parse/parse-tsv';
 import type { SourceFile } from '../read/source-file';
-import { assertUnique, assertUniqueValues } from '../validate/assert-unique';
-import { getPassage } from './get-passage';
+import { assertUnique } from '../validate/assert-unique';
 import type { PassagesById } from './library';
+import { parsePassageList } from './parse-passage-list';
 
 /** The editorial data that connects what people type with the documents' own words. */
 export interface SearchLexicon {
@@ -77,12 +77,8 @@ function assembleCitationNames({ readEditorialFile, documentIds }: SearchLexicon
   });
 }
 
-function parsePassageIds({ passages, location }: TsvRow<'passages'>, passagesById: PassagesById): string[] {
-  const passageIds = splitList(passages);
-  assertUniqueValues(passageIds, 'passage', location);
-  const rejectionId = passageIds.find((passageId) => getPassage(passagesById, passageId, location).isRejection);
-  if (rejectionId) throw new ContentError(`Rejection "${rejectionId}" is listed as a search answer`, location);
-  return passageIds;
+function parsePassageIds(row: TsvRow<'passages'>, passagesById: PassagesById): string[] {
+  return parsePassageList(row, passagesById, 'search answer').map((passage) => passage.id);
 }
 
 function splitNames(cell: string): string[] {

@@ -4,7 +4,7 @@ import type { Proof } from '../../src/domain/library/passage';
 import type { Topic } from '../../src/domain/library/topic';
 import { isWholeChapter } from '../../src/domain/scripture/reference';
 import type { Verse } from '../../src/domain/scripture/verse';
-import { getVerseKeyRange } from '../../src/domain/scripture/verse-key';
+import { listVerseKeys } from '../../src/domain/scripture/verse-key';
 import type { AssembledPassage, Library } from './library';
 
 /** A verse from a longer range is often only the context of the verse that makes the point. */
@@ -75,9 +75,9 @@ function listTopicCitations({ bible, topics, topicLinks, passagesById }: Library
 function listUsableVerseKeys({ references }: Proof): number[] {
   return references
     .filter((reference) => !isWholeChapter(reference) && !reference.isSuspectedMisprint)
-    .map(getVerseKeyRange)
-    .filter(([firstKey, lastKey]) => lastKey - firstKey < MAX_RANGE_VERSE_COUNT)
-    .flatMap(([firstKey, lastKey]) => Array.from({ length: lastKey - firstKey + 1 }, (_, index) => firstKey + index));
+    .map(listVerseKeys)
+    .filter((verseKeys) => verseKeys.length <= MAX_RANGE_VERSE_COUNT)
+    .flat();
 }
 
 /** A translation that omits much of a verse, as the BLB does in 1 John 5:7, may omit the words that make the point. */

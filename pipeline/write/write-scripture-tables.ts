@@ -2,7 +2,7 @@ import type { Database } from 'better-sqlite3';
 
 import { groupBy } from '../../src/domain/collections/group-by';
 import { isWholeChapter } from '../../src/domain/scripture/reference';
-import { decodeVerseKey, getVerseKeyRange } from '../../src/domain/scripture/verse-key';
+import { decodeVerseKey, listVerseKeys } from '../../src/domain/scripture/verse-key';
 import type { AssembledPassage, Library } from '../assemble/library';
 import type { Bible } from '../parse/parse-bible';
 import { insertRows } from './insert-rows';
@@ -56,9 +56,8 @@ export function writeScriptureTables(database: Database, { bible, passagesById }
 
 function createCitationRows(passage: AssembledPassage, bible: Bible) {
   return passage.proofs.flatMap((proof) =>
-    proof.references.flatMap((reference, referenceIndex) => {
-      const [firstKey, lastKey] = getVerseKeyRange(reference);
-      return Array.from({ length: lastKey - firstKey + 1 }, (_, index) => firstKey + index)
+    proof.references.flatMap((reference, referenceIndex) =>
+      listVerseKeys(reference)
         .filter((verseKey) => bible.has(verseKey))
         .map((verseKey) => ({
           verseKey,
@@ -67,8 +66,8 @@ function createCitationRows(passage: AssembledPassage, bible: Bible) {
           referenceIndex,
           isWholeChapter: isWholeChapter(reference),
           isSuspectedMisprint: reference.isSuspectedMisprint,
-        }));
-    }),
+        })),
+    ),
   );
 }
 

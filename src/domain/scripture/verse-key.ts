@@ -33,3 +33,9 @@ export function getVerseKeyRange(reference: ScriptureReference): [firstKey: numb
 export function getEndpointVerseKeys(reference: ScriptureReference): [startKey: number, endKey: number] {
   return getVerseKeyRange({ ...reference, endVerse: reference.endVerse ?? 1 });
 }
+
+/** Returns every key from the first to the last of `reference`, including those that belong to no verse. */
+export function listVerseKeys(reference: ScriptureReference): number[] {
+  const [firstKey, lastKey] = getVerseKeyRange(reference);
+  return Array.from({ length: lastKey - firstKey + 1 }, (_, index) => firstKey + index);
+}
