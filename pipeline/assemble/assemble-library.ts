@@ -18,7 +18,7 @@ export interface LibraryInput {
   readEditorialFile: (fileName: string) => SourceFile;
 }
 
-/** Reads, parses and validates all content. Throws a `ContentError` at the first fault. */
+/** Reads, parses and validates all content. Throws a `ContentError` at the first invalid input. */
 export function assembleLibrary({ textSource, readEditorialFile }: LibraryInput): Library {
   const manifestFile = readEditorialFile('manifest.yaml');
   const manifest = parseManifest(manifestFile);

@@ -65,7 +65,7 @@ function listTopicCitations({ bible, topics, topicLinks, passagesById }: Library
     return passage.proofs.flatMap((proof) =>
       listUsableVerseKeys(proof).flatMap((verseKey) => {
         const verseTexts = bible.get(verseKey);
-        if (!verseTexts || !isWholeInBothTranslations(verseTexts)) return [];
+        if (!verseTexts || !isCompleteInBothTranslations(verseTexts)) return [];
         return primaryTopics.map((topic) => ({ verseKey, verseTexts, topic, passage, proof, topicWeight }));
       }),
     );
@@ -81,7 +81,7 @@ function listUsableVerseKeys({ references }: Proof): number[] {
 }
 
 /** A translation that omits much of a verse, as the BLB does in 1 John 5:7, may omit the words that make the point. */
-function isWholeInBothTranslations({ blbText, kjvText }: VerseTexts): boolean {
+function isCompleteInBothTranslations({ blbText, kjvText }: VerseTexts): boolean {
   return blbText === null || blbText.length >= kjvText.length * MIN_TRANSLATION_LENGTH_RATIO;
 }
 

@@ -51,11 +51,11 @@ function findDocumentPair(documents: AssembledDocument[], manifestFile: SourceFi
 
 function comparePassages({ base, revision }: AlignedPassages, chapterPairNumber: number): Omit<ComparePair, 'id'> {
   const joinBodies = (passages: AssembledPassage[]) => passages.map((passage) => passage.body).join('\n');
-  const pickLabel = ({ id, number }: AssembledPassage) => ({ id, number });
+  const pickIdAndNumber = ({ id, number }: AssembledPassage) => ({ id, number });
   const diff = diffTexts(joinBodies(base), joinBodies(revision));
   return {
     chapterPairNumber,
-    passages: { base: base.map(pickLabel), revision: revision.map(pickLabel) },
+    passages: { base: base.map(pickIdAndNumber), revision: revision.map(pickIdAndNumber) },
     diff,
     ...summarizeChanges(diff, { base: base.length > 0, revision: revision.length > 0 }),
   };

@@ -29,10 +29,13 @@ export function parseAlignment(
   for (const row of rows) {
     const chapter = chapters.at(-1);
     if (COMPARISON_SIDES.every((side) => row[side].trim() === '')) throw new ContentError('Empty row', row.location);
-    if (COMPARISON_SIDES.some((side) => row[side].startsWith(SECTION_PREFIX)))
+    if (COMPARISON_SIDES.some((side) => row[side].startsWith(SECTION_PREFIX))) {
       chapters.push(parseChapterRow(row, documents));
-    else if (chapter) chapter.alignedPassages.push(parsePassageRow(row, chapter, documents, passagesById));
-    else throw new ContentError('Passages precede the first chapter row', row.location);
+    } else if (chapter) {
+      chapter.alignedPassages.push(parsePassageRow(row, chapter, documents, passagesById));
+    } else {
+      throw new ContentError('Passages precede the first chapter row', row.location);
+    }
   }
 
   for (const side of COMPARISON_SIDES) assertCompleteSide(rows, side, documents[side], file);

@@ -6,7 +6,8 @@ import type { Library } from '../assemble/library';
 const KEY_PASSAGE_WEIGHTS = { first: 100, step: 4 };
 /** An alias without key passages of its own takes those of its topic, but may be narrower than the topic. */
 const INHERITED_PASSAGE_WEIGHTS = { first: 55, step: 1 };
-const LINK_WEIGHTS = { primary: 35, other: 10 };
+const PRIMARY_LINK_WEIGHTS = { first: 35, step: 0 };
+const OTHER_LINK_WEIGHTS = { first: 10, step: 0 };
 
 /** Returns a concept for each topic name, topic alias and name of key passages. */
 export function indexConcepts(library: Library, getOrdinal: (passageId: string) => number): Concept[] {
@@ -19,11 +20,9 @@ export function indexConcepts(library: Library, getOrdinal: (passageId: string) 
     const rows = keyPassages.filter((row) => row.topicId === topicId);
     const topicPassageIds = rows.find(({ names }) => names.length === 0)?.passageIds ?? [];
     const links = library.topicLinks.filter((link) => link.topicId === topicId);
-    const getLinkWeights = (isPrimary: boolean) =>
-      getPassageWeights(
-        links.filter((link) => link.isPrimary === isPrimary).map((link) => link.passageId),
-        { first: LINK_WEIGHTS[isPrimary ? 'primary' : 'other'], step: 0 },
-      );
+    const primaryIds = links.filter((link) => link.isPrimary).map((link) => link.passageId);
+    const otherIds = links.filter((link) => !link.isPrimary).map((link) => link.passageId);
+    const primaryLinkWeights = getPassageWeights(primaryIds, PRIMARY_LINK_WEIGHTS);
 
     // A later entry replaces an earlier one with the same key, here and among a concept's passages.
     const passagesByKey = new Map<string, Concept['passages']>();
@@ -31,7 +30,7 @@ export function indexConcepts(library: Library, getOrdinal: (passageId: string) 
       const isDefinedElsewhere = keyPassages.some(({ names }) => names.map(getKey).includes(getKey(alias)));
       if (isDefinedElsewhere) continue;
       passagesByKey.set(getKey(alias), [
-        ...getLinkWeights(true),
+        ...primaryLinkWeights,
         ...getPassageWeights(topicPassageIds, INHERITED_PASSAGE_WEIGHTS),
       ]);
     }
@@ -39,14 +38,14 @@ export function indexConcepts(library: Library, getOrdinal: (passageId: string) 
       const isAlias = (key: string) => aliases.map(getKey).includes(key);
       for (const key of names.map(getKey)) {
         passagesByKey.set(key, [
-          ...(isAlias(key) ? getLinkWeights(true) : []),
+          ...(isAlias(key) ? primaryLinkWeights : []),
           ...getPassageWeights(passageIds, KEY_PASSAGE_WEIGHTS),
         ]);
       }
     }
     passagesByKey.set(getKey(name), [
-      ...getLinkWeights(false),
-      ...getLinkWeights(true),
+      ...getPassageWeights(otherIds, OTHER_LINK_WEIGHTS),
+      ...primaryLinkWeights,
       ...getPassageWeights(topicPassageIds, KEY_PASSAGE_WEIGHTS),
     ]);
     return [...passagesByKey].map(([key, passages]) => ({ key, topicId, passages: [...new Map(passages)] }));

@@ -11,6 +11,7 @@ import { isStopTerm, listTerms } from '../../src/domain/search/tokenize-text';
 import type { SearchLexicon } from '../assemble/assemble-search-lexicon';
 import { getTermFrequencies, type IndexedPassage } from './get-term-frequencies';
 
+/** BM25's k1. */
 const SATURATION = 1.2;
 const SYNONYM_WEIGHT = 0.75;
 /** A rejection mostly states what the document denies. */
@@ -18,7 +19,7 @@ const REJECTION_WEIGHT = 0.7;
 /** An editorial heading is weaker evidence than a title of the text itself. */
 const HEADING_WEIGHT = 0.7;
 
-type TermWeigher = (term: string) => number;
+type GetTermWeight = (term: string) => number;
 
 /** Returns the index entry of every term of the passages, the paraphrases and the synonyms. */
 export function indexTerms(
@@ -30,7 +31,7 @@ export function indexTerms(
   const occurrences = groupBy(frequencies, ({ term }) => term);
   const synonymsByTerm = getSynonymsByTerm(lexicon);
   // A word that the passages lack is as common as its synonyms.
-  const getTermWeight: TermWeigher = (term) => {
+  const getTermWeight: GetTermWeight = (term) => {
     const matchCounts = [term, ...(synonymsByTerm.get(term) ?? [])].map((key) => occurrences.get(key)?.length ?? 0);
     return getInverseDocumentFrequency(Math.max(...matchCounts), passages.length);
   };
@@ -59,7 +60,7 @@ export function indexTerms(
   return [...terms].map((term) => {
     const synonyms = synonymsByTerm.get(term) ?? [];
     const synonymPostings = synonyms.flatMap((synonym) => listPostings(synonym, SYNONYM_WEIGHT));
-    const postings = keepBestPostings([...listPostings(term, 1), ...synonymPostings]);
+    const postings = mergePostingsByPassage([...listPostings(term, 1), ...synonymPostings]);
     return { term, postings, paraphrases: listParaphrasePostings(term, synonyms), synonyms };
   });
 }
@@ -76,21 +77,21 @@ function getSynonymsByTerm({ synonyms }: SearchLexicon): Map<string, string[]> {
   return synonymsByTerm;
 }
 
-function getTitleShare(term: string, { terms }: IndexedPassage, getTermWeight: TermWeigher): number {
+function getTitleShare(term: string, { terms }: IndexedPassage, getTermWeight: GetTermWeight): number {
   return terms.title.length > 0
     ? getShare(term, terms.title, getTermWeight)
     : HEADING_WEIGHT * getShare(term, terms.heading, getTermWeight);
 }
 
 /** Returns the part of a short text that `term` makes up, by the weights of its distinct keywords. */
-function getShare(term: string, textTerms: string[], getTermWeight: TermWeigher): number {
+function getShare(term: string, textTerms: string[], getTermWeight: GetTermWeight): number {
   if (!textTerms.includes(term) || isStopTerm(term)) return 0;
   const keywords = [...new Set(textTerms)].filter((textTerm) => !isStopTerm(textTerm));
   return getTermWeight(term) / keywords.reduce((total, keyword) => total + getTermWeight(keyword), 0);
 }
 
 /** Returns one posting for each passage, in library order, with the greatest values among its postings. */
-function keepBestPostings(postings: Posting[]): Posting[] {
+function mergePostingsByPassage(postings: Posting[]): Posting[] {
   return [...groupBy(postings, (posting) => posting.ordinal)]
     .map(([ordinal, group]) => ({
       ordinal,

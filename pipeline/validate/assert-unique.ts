@@ -14,7 +14,7 @@ export function assertUnique<Item extends { location: SourceLocation }>(
   }
 }
 
-/** Throws when the list `values`, which stands at `location`, repeats a value. */
+/** Throws when the list `values`, which is at `location`, repeats a value. */
 export function assertUniqueValues(values: string[], valueName: string, location: SourceLocation): void {
   const items = values.map((value) => ({ value, location }));
   assertUnique(items, valueName, (item) => item.value);

@@ -6,7 +6,7 @@ export function insertRows(database: Database, tableName: string, rows: object[]
   if (!firstRow) return;
   const columnNames = Object.keys(firstRow);
   const parameters = columnNames.map((name) => `@${name}`);
-  const statement = database.prepare(`INSERT INTO ${tableName} (${columnNames}) VALUES (${parameters})`);
+  const statement = database.prepare(`INSERT INTO ${tableName} (${columnNames.join()}) VALUES (${parameters.join()})`);
   for (const row of rows) {
     statement.run(Object.fromEntries(Object.entries(row).map(([name, value]) => [name, encodeValue(value)])));
   }

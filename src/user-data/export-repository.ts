@@ -33,7 +33,7 @@ export function createExportRepository(
     const localData = {
       ...(await readExportData()),
       noteDrafts: await listItems(noteDrafts),
-      areSettingsUntouched: await settings.isUntouched(),
+      areSettingsUnmodified: await settings.isUnmodified(),
     };
     return planImport(localData, data);
   }

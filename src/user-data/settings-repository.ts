@@ -11,10 +11,10 @@ export interface SettingsRepository extends LiveValue<Settings> {
   /** Rejects, and stores nothing, when a value is out of range. */
   updateSettings: (changes: Partial<Settings>) => Promise<void>;
   /** Whether `updateSettings` has never stored a change. */
-  isUntouched: () => Promise<boolean>;
+  isUnmodified: () => Promise<boolean>;
 }
 
-/** No record exists until the first update, so its absence means that the settings are untouched. */
+/** No record exists until the first update, so its absence means that the settings are unmodified. */
 export async function createSettingsRepository(
   { settings: collection }: UserDatabase,
   defaultSettings: Settings,
@@ -30,7 +30,7 @@ export async function createSettingsRepository(
     await record.incrementalPatch(changes);
   }
 
-  return { ...liveSettings, updateSettings, isUntouched: async () => (await query.exec()) === null };
+  return { ...liveSettings, updateSettings, isUnmodified: async () => (await query.exec()) === null };
 }
 
 function removeKey({ key, ...settings }: SettingsRecord): Settings {

@@ -29,7 +29,7 @@ export type UserDatabase = RxDatabase<{
   readingListItems: RxCollection<ItemRecord<ReadingListItem>>;
 }>;
 
-/** Opens the user database. After a failure it is closed and otherwise untouched, so the call can be retried. */
+/** Opens the user database. After a failure it is closed and otherwise unmodified, so the call can be retried. */
 export async function openUserDatabase({
   databaseName,
   storage,

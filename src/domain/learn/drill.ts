@@ -81,12 +81,12 @@ function selectDistractors(topic: Topic, { verse, linkedTopicIds }: DrillCitatio
     linkedTopics.some((linkedTopic) => areRelated(linkedTopic, other)) ||
     listDistinctiveStems(other.name).some((stem) => verseStems.has(stem));
 
-  return shuffledTopics
-    .filter((other) => !linkedTopicIds.includes(other.id) && !areRelated(topic, other))
-    .map((other) => ({ other, penalty: Number(isAmbiguousDistractor(other)) }))
-    .sort((left, right) => left.penalty - right.penalty)
-    .slice(0, DISTRACTOR_COUNT)
-    .map(({ other }) => other);
+  const allowedTopics = shuffledTopics.filter(
+    (other) => !linkedTopicIds.includes(other.id) && !areRelated(topic, other),
+  );
+  const ambiguousTopics = allowedTopics.filter(isAmbiguousDistractor);
+  const unambiguousTopics = allowedTopics.filter((other) => !ambiguousTopics.includes(other));
+  return [...unambiguousTopics, ...ambiguousTopics].slice(0, DISTRACTOR_COUNT);
 }
 
 function areRelated(left: Topic, right: Topic): boolean {

@@ -9,7 +9,7 @@ import type { ExportData } from './export-format';
 import { type LocalData, planImport } from './plan-import';
 
 function createPlan(local: Partial<LocalData>, imported: Partial<ExportData>) {
-  const localData = { ...createExportData(), noteDrafts: [], areSettingsUntouched: true, ...local };
+  const localData = { ...createExportData(), noteDrafts: [], areSettingsUnmodified: true, ...local };
   return planImport(localData, createExportData(imported));
 }
 
@@ -85,12 +85,12 @@ it.each([
 describe('settings', () => {
   const settings = { ...createExportData().settings, translation: 'KJV' as const };
 
-  it('takes them while the local ones are untouched', () => {
-    expect(createPlan({ areSettingsUntouched: true }, { settings }).newSettings).toEqual(settings);
+  it('takes them while the local ones are unmodified', () => {
+    expect(createPlan({ areSettingsUnmodified: true }, { settings }).newSettings).toEqual(settings);
   });
 
   it('leaves them out once the local ones were changed', () => {
-    const plan = createPlan({ areSettingsUntouched: false }, { settings });
+    const plan = createPlan({ areSettingsUnmodified: false }, { settings });
 
     expect(plan).toMatchObject({ newSettings: undefined, areSettingsIgnored: true });
   });

@@ -8,7 +8,7 @@ import { getTargetKey } from './target';
 
 export interface LocalData extends ExportData {
   noteDrafts: NoteDraft[];
-  areSettingsUntouched: boolean;
+  areSettingsUnmodified: boolean;
 }
 
 /** The records that an import writes, and what it leaves out. It never removes a record. */
@@ -37,8 +37,8 @@ export function planImport(local: LocalData, imported: ExportData): ImportPlan {
     ...planNotes(local, imported.notes),
     newReadingListItems: appendToReadingList(local.readingList, sortReadingList(imported.readingList)),
     ...planCardStates(local.cardStates, imported.cardStates),
-    newSettings: hasOtherSettings && local.areSettingsUntouched ? imported.settings : undefined,
-    areSettingsIgnored: hasOtherSettings && !local.areSettingsUntouched,
+    newSettings: hasOtherSettings && local.areSettingsUnmodified ? imported.settings : undefined,
+    areSettingsIgnored: hasOtherSettings && !local.areSettingsUnmodified,
   };
 }
 

@@ -10,7 +10,11 @@ export function sortReadingList(items: Iterable<ReadingListItem>): ReadingListIt
 /** Positions `newItems` after `list`, in their given order. Passages that are already listed are left out. */
 export function appendToReadingList(list: ReadingListItem[], newItems: ReadingListItem[]): ReadingListItem[] {
   const passageIds = new Set(list.map((item) => item.passageId));
-  const unlistedItems = newItems.filter(({ passageId }) => !passageIds.has(passageId) && passageIds.add(passageId));
+  const unlistedItems: ReadingListItem[] = [];
+  for (const item of newItems) {
+    if (!passageIds.has(item.passageId)) unlistedItems.push(item);
+    passageIds.add(item.passageId);
+  }
   return makePositionsIncrease([...list, ...unlistedItems]).slice(list.length);
 }
 

@@ -16,8 +16,8 @@ export function createSnippet(body: string, pattern: MatchPattern, maxLength: nu
   const matches = findMatches(body, pattern);
   const leadInLength = Math.round(maxLength * LEAD_IN_SHARE);
   const bestMatches = findBestWindow(matches, maxLength - leadInLength);
-  const isNearBeginning = (bestMatches.at(-1)?.end ?? 0) <= maxLength;
-  const start = isNearBeginning ? 0 : findSnippetStart(body, bestMatches[0]?.start ?? 0, leadInLength);
+  const fitsFromStart = (bestMatches.at(-1)?.end ?? 0) <= maxLength;
+  const start = fitsFromStart ? 0 : findSnippetStart(body, bestMatches[0]?.start ?? 0, leadInLength);
 
   const prefix = start > 0 ? ELLIPSIS : '';
   const text = prefix + truncateText(body.slice(start), maxLength);

@@ -37,8 +37,8 @@ export function findMatches(text: string, { keywords, phrases }: MatchPattern): 
   const textTerms = new Set(tokens.map((token) => token.term));
   const keywordIndexByTerm = new Map<string, number>();
   keywords.forEach(({ term, alternativeTerms }, index) => {
-    for (const matchedTerm of textTerms.has(term) ? [term] : alternativeTerms)
-      keywordIndexByTerm.set(matchedTerm, index);
+    const matchedTerms = textTerms.has(term) ? [term] : alternativeTerms;
+    for (const matchedTerm of matchedTerms) keywordIndexByTerm.set(matchedTerm, index);
   });
 
   const matches: Match[] = [];

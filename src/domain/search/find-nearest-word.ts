@@ -3,6 +3,7 @@ import type { VocabularyWord } from './search-index';
 export const MIN_CORRECTED_WORD_LENGTH = 4;
 export const MAX_EDIT_COUNT = 2;
 
+const LONG_WORD_LENGTH = 8;
 const VOWELS = 'aeiouy';
 /** The cost of the commonest spelling errors: a wrong, extra or missing vowel, a doubled letter, a transposition. */
 const MINOR_EDIT_COST = 0.7;
@@ -31,7 +32,7 @@ export function findNearestWord(
 
 function getMaxDistance(wordLength: number): number {
   if (wordLength <= MIN_CORRECTED_WORD_LENGTH) return 1;
-  return wordLength < 8 ? MAX_EDIT_COUNT * MINOR_EDIT_COST : MAX_EDIT_COUNT + MINOR_EDIT_COST / 2;
+  return wordLength < LONG_WORD_LENGTH ? MAX_EDIT_COUNT * MINOR_EDIT_COST : MAX_EDIT_COUNT + MINOR_EDIT_COST / 2;
 }
 
 /**
@@ -39,7 +40,7 @@ function getMaxDistance(wordLength: number): number {
  * no distances once all of them must exceed `maxDistance`.
  */
 function getPrefixDistances(source: string, target: string, maxDistance: number): number[] {
-  let olderRow: number[] = [];
+  let secondPreviousRow: number[] = [];
   let previousRow = [0];
   for (let column = 1; column <= target.length; column++) previousRow.push(column);
 
@@ -55,12 +56,12 @@ function getPrefixDistances(source: string, target: string, maxDistance: number)
           (previousRow[targetIndex] ?? Infinity) + getSubstitutionCost(sourceLetter, targetLetter),
           (previousRow[targetIndex + 1] ?? Infinity) + deletionCost,
           (row[targetIndex] ?? Infinity) + getOmissionCost(target, targetIndex),
-          isTransposed ? (olderRow[targetIndex - 1] ?? Infinity) + MINOR_EDIT_COST : Infinity,
+          isTransposed ? (secondPreviousRow[targetIndex - 1] ?? Infinity) + MINOR_EDIT_COST : Infinity,
         ),
       );
     }
     if (Math.min(...row) > maxDistance) return [];
-    olderRow = previousRow;
+    secondPreviousRow = previousRow;
     previousRow = row;
   }
   return previousRow;

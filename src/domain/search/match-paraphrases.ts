@@ -3,6 +3,8 @@ import { type IndexedTerm, type ParaphrasePosting, POSTING_SCALE } from './searc
 /** How much a paraphrase counts, by how its question type compares with the query's. */
 const TYPE_WEIGHTS = { sameType: 1, otherType: 0.75, subject: 0.5, statementQuery: 0.5 };
 const MIN_SIMILARITY = 0.25;
+/** Above 1, so that a near match counts for much more than a partial one. */
+const SIMILARITY_EXPONENT = 1.5;
 
 export interface WeightedKeyword {
   term: string;
@@ -35,7 +37,7 @@ export function matchParaphrases(
   return [...overlaps.values()]
     .filter(({ paraphraseShare, queryShare }) => paraphraseShare * queryShare >= MIN_SIMILARITY)
     .map(({ posting: [, , paraphraseType, ordinals], paraphraseShare, queryShare }) => ({
-      similarity: (paraphraseShare * queryShare) ** 1.5 * getTypeWeight(paraphraseType, questionType),
+      similarity: (paraphraseShare * queryShare) ** SIMILARITY_EXPONENT * getTypeWeight(paraphraseType, questionType),
       ordinals,
     }));
 }

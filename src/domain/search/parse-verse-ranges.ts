@@ -22,7 +22,7 @@ interface ParsedEntity {
 }
 
 /** Abbreviations of older books that the parser lacks, by OSIS code. */
-const OLDER_BOOK_NAMES = {
+const ARCHAIC_BOOK_NAME_PATTERNS = {
   Rev: /Apoc(?:alypse)?/,
   Song: /Cant(?:icles?)?/,
   Isa: /Esa(?:ias|y)?/,
@@ -32,7 +32,7 @@ const OLDER_BOOK_NAMES = {
   Phil: /Philip/,
 };
 /** What may surround references in a text that is nothing but references. */
-const FILLER_PATTERN = /\b(?:see|cf|and|st|saint|kjv|blb|esv|niv|nkjv|nasb)\b|[^a-z0-9]/gi;
+const IGNORED_TEXT_PATTERN = /\b(?:see|cf|and|st|saint|kjv|blb|esv|niv|nkjv|nasb)\b|[^a-z0-9]/gi;
 
 let parser: BcvParser | undefined;
 
@@ -49,7 +49,7 @@ export function parseVerseRanges(text: string): VerseRange[] {
     (result, { indices: [start, end] }) => `${result.slice(0, start)} ${result.slice(end)}`,
     arabicText,
   );
-  if (remainingText.replace(FILLER_PATTERN, '') !== '') return [];
+  if (remainingText.replace(IGNORED_TEXT_PATTERN, '') !== '') return [];
 
   return groups
     .flatMap((group): ParsedEntity[] => group.entities)
@@ -69,7 +69,7 @@ function createParser(): BcvParser {
     invalid_sequence_strategy: 'include',
   });
   newParser.add_books({
-    books: Object.entries(OLDER_BOOK_NAMES).map(([osisCode, regexp]) => ({ osis: [osisCode], regexp })),
+    books: Object.entries(ARCHAIC_BOOK_NAME_PATTERNS).map(([osisCode, regexp]) => ({ osis: [osisCode], regexp })),
   });
   return newParser;
 }

@@ -45,7 +45,7 @@ export function rankPassages(input: RankingInput, [firstOrdinal, lastOrdinal]: [
   const questionType = getQuestionType(query.tokens.map((token) => token.term));
   const conceptMatches = input.conceptPhrases.map(({ concept, phrase }) => ({
     concept,
-    weight: isAskingForDefinition(query, questionType, phrase) ? 1 : MENTIONED_CONCEPT_WEIGHT,
+    weight: isDefinitionQuery(query, questionType, phrase) ? 1 : MENTIONED_CONCEPT_WEIGHT,
     coverage: sumWeights(keywords.filter(({ term }) => phrase.some((token) => token.term === term))),
   }));
   const paraphraseMatches = matchParaphrases(keywords, questionType, indexedTerms);
@@ -90,7 +90,7 @@ function mergePostings({ term, completions }: QueryToken, indexedTerms: RankingI
   return [...postingsByOrdinal.values()];
 }
 
-function isAskingForDefinition({ tokens }: SearchQuery, questionType: string | null, phrase: QueryToken[]): boolean {
+function isDefinitionQuery({ tokens }: SearchQuery, questionType: string | null, phrase: QueryToken[]): boolean {
   if (questionType !== null) return questionType === 'what';
   return tokens.every((token) => phrase.includes(token) || isConnectiveTerm(token.term) || !isStopTerm(token.term));
 }
