@@ -12,7 +12,7 @@ import { assembleTopics } from './assemble-topics';
 import type { Library } from './library';
 import { markSuspectedMisprints } from './mark-suspected-misprints';
 
-export interface LibraryInput {
+interface LibraryInput {
   textSource: TextSource;
   /** Reads a file of editorial data by its path relative to the content directory. */
   readEditorialFile: (fileName: string) => SourceFile;

@@ -16,7 +16,7 @@ const MIN_TRANSLATION_LENGTH_RATIO = 0.6;
 
 type VerseTexts = Pick<Verse, 'blbText' | 'kjvText'>;
 
-export interface DrillVerse extends DrillCandidate {
+interface DrillVerse extends DrillCandidate {
   /** The proof that the feedback shows. */
   passageId: string;
   proofNumber: number;

@@ -13,7 +13,7 @@ type AlignmentRow = TsvRow<ComparisonSide>;
 type DocumentPair = Record<ComparisonSide, AssembledDocument>;
 export type AlignedPassages = Record<ComparisonSide, AssembledPassage[]>;
 
-export interface AlignedChapter {
+interface AlignedChapter {
   sections: Record<ComparisonSide, Section | null>;
   alignedPassages: AlignedPassages[];
 }

@@ -15,7 +15,7 @@ export interface IndexedPassage {
   terms: Record<FieldName, string[]>;
 }
 
-export interface TermFrequency {
+interface TermFrequency {
   term: string;
   passage: IndexedPassage;
   frequency: number;

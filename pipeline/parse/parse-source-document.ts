@@ -16,7 +16,7 @@ export interface ProofDefinition {
 }
 
 /** A passage as written, with its proof markers still in the text. */
-export interface SourcePassage {
+interface SourcePassage {
   locator: string;
   section: Section | null;
   title: SourceLine | null;

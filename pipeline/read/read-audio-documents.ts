@@ -6,7 +6,7 @@ import Database from 'better-sqlite3';
 import { ContentError } from '../content-error';
 import type { Question } from '../synthesize/create-script';
 
-export interface AudioDocument {
+interface AudioDocument {
   documentId: string;
   questions: Question[];
 }

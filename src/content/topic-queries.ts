@@ -7,7 +7,7 @@ import { selectJsonValues } from './json-rows';
 import { decodePassageRow, PASSAGE_COLUMNS, PASSAGE_SUMMARY_COLUMNS, type PassageRow } from './passage-rows';
 import { decodeVerseRow, VERSE_COLUMNS, type VerseRow } from './verse-rows';
 
-export interface TopicVerse extends Verse {
+interface TopicVerse extends Verse {
   /** The number of documents that cite the verse in their passages on the topic. */
   documentCount: number;
 }

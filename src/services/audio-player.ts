@@ -1,7 +1,7 @@
 import type { AudioTrack } from '../domain/audio/audio-track';
 
 /** A catechism's bundled audio file. */
-export interface AudioRecording {
+interface AudioRecording {
   assetId: number;
   /** Evaluates the bundled timings on first use, so that launch does not. */
   loadTracks: () => AudioTrack[];

@@ -1,7 +1,7 @@
 import type { SqlDatabase, SqlParameter } from './sql-database';
 
 /** Runs a prepared statement to its end and returns its rows. */
-export type StatementRunner = (parameters: SqlParameter[]) => unknown[];
+type StatementRunner = (parameters: SqlParameter[]) => unknown[];
 
 /**
  * Returns a database that prepares each distinct statement once, since preparing costs more than most of the reads.

@@ -22,13 +22,13 @@ export interface RandomSource {
   createUuid(): string;
 }
 
-export interface TextSharing {
+interface TextSharing {
   copyText(text: string): Promise<void>;
   /** Opens the share sheet. Resolves when the user cancels, too. */
   shareText(text: string): Promise<void>;
 }
 
-export interface Haptics {
+interface Haptics {
   playLightImpact(): void;
 }
 

@@ -5,7 +5,7 @@ import type { CardStates } from '../domain/learn/deck';
 import type { LiveValue } from './live-value';
 import type { UserDatabase } from './user-database';
 
-export type CardStatesResult = { status: 'loading' | 'failed' } | { status: 'ready'; cardStates: CardStates };
+type CardStatesResult = { status: 'loading' | 'failed' } | { status: 'ready'; cardStates: CardStates };
 
 export interface CardStateRepository extends LiveValue<CardStatesResult> {
   saveCardState: (cardState: CardState) => Promise<void>;

@@ -7,7 +7,7 @@ import type { ItemRecord } from './schemas/saved-item-schemas';
 
 export type ItemsByKey<Item> = ReadonlyMap<string, Item>;
 
-export type ItemsState<Item> =
+type ItemsState<Item> =
   { status: 'loading' | 'failed'; items?: undefined } | { status: 'ready'; items: ItemsByKey<Item> };
 
 /** The items of one collection, kept in memory from first use. Subscribing starts the load. */

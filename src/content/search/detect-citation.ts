@@ -21,7 +21,7 @@ interface PassageGroup {
   passages: PassageRun;
 }
 
-export interface CitationDetection {
+interface CitationDetection {
   /** The documents that the text names without a number. */
   documents: LibraryDocument[];
   /** One for each document that the text may cite. */

@@ -10,7 +10,7 @@ import { formatCount } from '../../domain/text/format-count';
 import type { SqlDatabase } from '../../services/sql-database';
 import { type ChapterStatistics, listChapters } from '../scripture-queries';
 
-export interface VerseDetection {
+interface VerseDetection {
   references: ScriptureReference[];
   /** For each typed reference that does not exist, a line that says why. */
   problems: string[];

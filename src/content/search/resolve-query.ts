@@ -16,7 +16,7 @@ import {
 const MAX_CORRECTION_COUNT = 3;
 const MIN_SENTENCE_WORD_COUNT = 4;
 
-export interface ResolvedQuery {
+interface ResolvedQuery {
   query: SearchQuery;
   indexedTerms: Map<string, IndexedTerm>;
 }

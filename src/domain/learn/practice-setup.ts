@@ -2,7 +2,7 @@ export const PRACTICE_MODES = ['clauses', 'letters', 'blanks', 'typing'] as cons
 export type PracticeMode = (typeof PRACTICE_MODES)[number];
 
 /** Inclusive bounds on `Passage.sequence`. */
-export interface QuestionRange {
+interface QuestionRange {
   firstSequence: number;
   lastSequence: number;
 }

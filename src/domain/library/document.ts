@@ -1,5 +1,5 @@
 export const DOCUMENT_KINDS = ['confession', 'catechism', 'creed', 'declaration'] as const;
-export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
+type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
 export const COVER_COLORS = ['blue', 'red', 'green', 'gold'] as const;
 export type CoverColor = (typeof COVER_COLORS)[number];

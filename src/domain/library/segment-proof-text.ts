@@ -3,7 +3,7 @@ import type { Proof } from './passage';
 
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 
-export interface ProofTextSegment extends TextRange {
+interface ProofTextSegment extends TextRange {
   /** The proof that a tap on the segment opens. */
   proof: Proof | undefined;
   /** The numbers of the proofs whose marker follows the segment. */

@@ -1,6 +1,6 @@
 import { formatDate } from './timestamp';
 
-export interface CitedNote {
+interface CitedNote {
   citation: string;
   /** The question or title of the passage. */
   title: string | null;

@@ -13,7 +13,7 @@ interface FilterTerm {
 /** One term for each word of the filter text. Empty when nothing is filtered. */
 export type TextFilter = FilterTerm[];
 
-export interface FilterableText {
+interface FilterableText {
   text: string;
   normalizedText: string;
 }

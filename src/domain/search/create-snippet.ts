@@ -6,7 +6,7 @@ const ELLIPSIS = '…';
 /** The most characters that precede the first match, as a share of the snippet's length. */
 const LEAD_IN_SHARE = 0.3;
 
-export interface Snippet {
+interface Snippet {
   text: string;
   ranges: TextRange[];
 }

@@ -6,7 +6,7 @@ const MIN_SIMILARITY = 0.25;
 /** Above 1, so that a near match counts for much more than a partial one. */
 const SIMILARITY_EXPONENT = 1.5;
 
-export interface WeightedKeyword {
+interface WeightedKeyword {
   term: string;
   /** The keyword's share of the query. */
   weight: number;

@@ -13,7 +13,7 @@ export interface LocatorPart {
 }
 
 /** The passages from `first` to `last`, inclusive. A single number is a range with equal ends. */
-export interface LocatorRange {
+interface LocatorRange {
   first: LocatorPart[];
   last: LocatorPart[];
 }
@@ -21,7 +21,7 @@ export interface LocatorRange {
 export type Locator =
   { type: 'document' } | { type: 'named'; name: string } | { type: 'lordsDay' | 'numbered'; ranges: LocatorRange[] };
 
-export interface ParsedCitation {
+interface ParsedCitation {
   /** Several when the name is ambiguous, and none when the text names no document. */
   documentIds: string[];
   locator: Locator;

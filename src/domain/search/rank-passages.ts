@@ -25,13 +25,13 @@ const MIN_FULL_MATCH_COUNT = 10;
 const PARTIAL_MATCH_THRESHOLD = { strict: 0.5, relaxed: 0.12 };
 
 /** What the index holds for one query. A passage is identified by its ordinal, its position in the library. */
-export interface RankingInput extends Pick<ScoringInput, 'passageCount' | 'phraseMatches'> {
+interface RankingInput extends Pick<ScoringInput, 'passageCount' | 'phraseMatches'> {
   query: SearchQuery;
   indexedTerms: ReadonlyMap<string, IndexedTerm>;
   conceptPhrases: { concept: Concept; phrase: QueryToken[] }[];
 }
 
-export interface Ranking {
+interface Ranking {
   /** The best passage first. */
   ordinals: number[];
   /** The topics that the query names. */
