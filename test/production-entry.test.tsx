@@ -23,7 +23,7 @@ jest.mock('expo-audio', () => ({}));
 jest.mock('expo-crypto', () => ({ ...jest.requireActual('expo-crypto'), digestStringAsync: jest.fn() }));
 jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
-  cancelAllScheduledNotificationsAsync: async () => undefined,
+  getAllScheduledNotificationsAsync: async () => [],
   getLastNotificationResponse: () => null,
   setNotificationHandler: jest.fn(),
 }));

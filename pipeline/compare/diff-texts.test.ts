@@ -1,4 +1,4 @@
-import fastCheck from 'fast-check';
+import fc from 'fast-check';
 
 import { type ComparisonSide, selectSideSegments } from '../../src/domain/compare/diff-segment';
 import { diffTexts } from './diff-texts';
@@ -89,12 +89,10 @@ it('returns one insertion when the base is empty', () => {
 
 it('reproduces both texts exactly, for any two texts', () => {
   const words = ['the', 'The', 'of', 'and,', 'grace;', '(faith)', 'for', 'ever', 'forever', 'self-same', 'end.\n', '—'];
-  const textArbitrary = fastCheck
-    .array(fastCheck.constantFrom(...words), { maxLength: 30 })
-    .map((list) => list.join(' '));
+  const textArbitrary = fc.array(fc.constantFrom(...words), { maxLength: 30 }).map((list) => list.join(' '));
 
-  fastCheck.assert(
-    fastCheck.property(textArbitrary, textArbitrary, (base, revision) => {
+  fc.assert(
+    fc.property(textArbitrary, textArbitrary, (base, revision) => {
       const diff = diffTexts(base, revision);
       const joinSide = (side: ComparisonSide) =>
         selectSideSegments(diff, side).reduce((sum, { text }) => sum + text, '');

@@ -13,12 +13,16 @@ import {
 
 const database = openSqlDatabase();
 
+function openEditedDatabase(edits: FileEdits) {
+  return openSqlDatabase(writeDatabase(assembleSampleLibrary(edits)));
+}
+
 function listIds(items: { id: string }[]): string[] {
   return items.map((item) => item.id);
 }
 
 function listVerseIds(topicId: string, edits?: FileEdits): string[] {
-  const source = edits ? openSqlDatabase(writeDatabase(assembleSampleLibrary(edits))) : database;
+  const source = edits ? openEditedDatabase(edits) : database;
   return listTopicVerses(source, topicId, 100).map((verse) => formatReferenceId(createVerseReference(verse)));
 }
 
@@ -40,7 +44,7 @@ it('lists the lead passage of a topic before an earlier primary one', () => {
   const edits = {
     'passages/catechism.tsv': (text: string) => text.replace('\ttotal-depravity\n', 'total-depravity\t\n'),
   };
-  const editedDatabase = openSqlDatabase(writeDatabase(assembleSampleLibrary(edits)));
+  const editedDatabase = openEditedDatabase(edits);
 
   const passages = listTopicPassages(editedDatabase, 'total-depravity');
 
@@ -63,7 +67,7 @@ describe('listTopicVerses', () => {
 
   it('counts a document once for a verse that it cites twice', () => {
     const edits = { 'first-sample-confession.md': (text: string) => text.replace('Jas.1.13', 'Rom.8.30') };
-    const editedDatabase = openSqlDatabase(writeDatabase(assembleSampleLibrary(edits)));
+    const editedDatabase = openEditedDatabase(edits);
 
     const verses = listTopicVerses(editedDatabase, 'providence', 100);
 

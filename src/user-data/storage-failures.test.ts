@@ -34,7 +34,7 @@ afterEach(async () => {
 
 const openConnection = () => new Database(filePath, { timeout: 0 });
 
-async function launch(storage: UserDataStorage) {
+async function openUserDataOn(storage: UserDataStorage) {
   userData = await openTestUserData(storage);
   return userData;
 }
@@ -50,7 +50,7 @@ function limitFreePages(connection: Database.Database, freePageCount: number) {
 it('uses a write-ahead log that is synced at every commit', async () => {
   const connection = openConnection();
 
-  await launch(createTestStorage(connection));
+  await openUserDataOn(createTestStorage(connection));
 
   expect(connection.pragma('journal_mode', { simple: true })).toBe('wal');
   expect(connection.pragma('synchronous', { simple: true })).toBe(2);
@@ -63,7 +63,7 @@ describe('a full disk', () => {
 
   it('stores no part of a batch that does not fit', async () => {
     const connection = openConnection();
-    const { exports } = await launch(createTestStorage(connection));
+    const { exports } = await openUserDataOn(createTestStorage(connection));
     limitFreePages(connection, 10);
 
     await expect(exports.importData(createExportData({ notes }))).rejects.toMatchObject({ code: 'SQLITE_FULL' });
@@ -73,7 +73,7 @@ describe('a full disk', () => {
 
   it('keeps the earlier text of a note whose update does not fit', async () => {
     const connection = openConnection();
-    const { notes } = await launch(createTestStorage(connection));
+    const { notes } = await openUserDataOn(createTestStorage(connection));
     await notes.saveNote(TARGET, 'Earlier');
     limitFreePages(connection, 0);
 
@@ -84,7 +84,7 @@ describe('a full disk', () => {
 
   it('accepts the same update once there is space', async () => {
     const connection = openConnection();
-    const { notes } = await launch(createTestStorage(connection));
+    const { notes } = await openUserDataOn(createTestStorage(connection));
     await notes.saveNote(TARGET, 'Earlier');
     limitFreePages(connection, 0);
     await expect(notes.saveNote(TARGET, 'x'.repeat(9_000))).rejects.toBeDefined();
@@ -98,7 +98,7 @@ describe('a full disk', () => {
 
 describe('a locked database', () => {
   it('rejects a write while another connection writes, and accepts it afterwards', async () => {
-    const { notes } = await launch(createTestStorage(openConnection()));
+    const { notes } = await openUserDataOn(createTestStorage(openConnection()));
     const writer = openConnection().exec('BEGIN IMMEDIATE');
     await expect(notes.saveNote(TARGET, 'First')).rejects.toMatchObject({ code: 'SQLITE_BUSY' });
     writer.exec('ROLLBACK');
@@ -111,7 +111,7 @@ describe('a locked database', () => {
   it('accepts a write after a COMMIT has failed', async () => {
     // A reader blocks COMMIT only with a rollback journal.
     const driver = { ...createSqliteDriver(openConnection()), journalMode: 'DELETE' as const };
-    const { notes } = await launch(createStorage(guardSqliteBasics(driver)));
+    const { notes } = await openUserDataOn(createStorage(guardSqliteBasics(driver)));
     const reader = openConnection().exec('BEGIN; SELECT * FROM "notes-0"');
     await expect(notes.saveNote(TARGET, 'First')).rejects.toMatchObject({ code: 'SQLITE_BUSY' });
     reader.exec('ROLLBACK');
@@ -126,7 +126,7 @@ describe('a database that fails to open', () => {
   it('is left as it is when it is corrupt', async () => {
     fs.writeFileSync(filePath, 'Not a database. '.repeat(100));
 
-    await expect(launch(createTestStorage(openConnection()))).rejects.toMatchObject({ code: 'SQLITE_NOTADB' });
+    await expect(openUserDataOn(createTestStorage(openConnection()))).rejects.toMatchObject({ code: 'SQLITE_NOTADB' });
 
     expect(fs.readFileSync(filePath, 'utf8')).toBe('Not a database. '.repeat(100));
   });
@@ -135,10 +135,10 @@ describe('a database that fails to open', () => {
     const driver = createSqliteDriver(openConnection());
     const open = jest.fn().mockRejectedValue(new Error('unable to open database file'));
     const storage = createStorage(guardSqliteBasics({ ...driver, open }));
-    await expect(launch(storage)).rejects.toThrow('unable to open database file');
+    await expect(openUserDataOn(storage)).rejects.toThrow('unable to open database file');
     open.mockImplementation(driver.open);
 
-    await (await launch(storage)).notes.saveNote(TARGET, 'Saved');
+    await (await openUserDataOn(storage)).notes.saveNote(TARGET, 'Saved');
 
     expect(readStoredNotes('body')).toEqual(['Saved']);
   });
@@ -151,7 +151,7 @@ it('loses no acknowledged write when the process is killed', async () => {
     if (acknowledgedIds.push(targetId) === 40) child.kill('SIGKILL');
   }
 
-  const { notes } = await launch(createTestStorage(openConnection()));
+  const { notes } = await openUserDataOn(createTestStorage(openConnection()));
 
   const storedIds = [...(await notes.loadItems()).values()].map((note) => note.targetId);
   expect(acknowledgedIds.length).toBeGreaterThanOrEqual(40);

@@ -61,7 +61,9 @@ describe('drill', () => {
       getFraction: createSeededRandomSource().getFraction,
     };
 
-    expect(candidates.filter((one) => createDrillRound({ ...input, candidates: [one] }).length === 0)).toEqual([]);
+    expect(
+      candidates.filter((candidate) => createDrillRound({ ...input, candidates: [candidate] }).length === 0),
+    ).toEqual([]);
   });
 
   it('leaves out 1 John 5:7, most of which the BLB omits', () => {

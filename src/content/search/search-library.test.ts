@@ -1,4 +1,4 @@
-import { array, assert, constantFrom, oneof, property, string } from 'fast-check';
+import fc from 'fast-check';
 
 import { openSqlDatabase } from '../../../test/open-sql-database';
 import { formatReferenceId } from '../../domain/scripture/reference';
@@ -153,15 +153,21 @@ describe('bad input', () => {
   it('answers any text without an error', () => {
     const fragments = `" “ ” * ( ) : ; ^ + - . , / ' AND OR NOT NEAR NEAR( title: 🙏 \\ % \0 constructor __proto__
       god sin the Rom Jude ii 0 1 8:28 999999999999 ff SCA LD r`.split(/\s+/);
-    const fragment = oneof(constantFrom(' ', ' ', '\n', ...fragments), constantFrom(' '), string({ unit: 'binary' }));
-    const text = oneof(
-      array(fragment, { maxLength: 8 }),
-      array(constantFrom(' ', ...fragments), { maxLength: 6 }),
-      array(fragment, { minLength: 300, maxLength: 400 }),
-    ).map((parts) => parts.join(''));
+    const fragment = fc.oneof(
+      fc.constantFrom(' ', ' ', '\n', ...fragments),
+      fc.constantFrom(' '),
+      fc.string({ unit: 'binary' }),
+    );
+    const text = fc
+      .oneof(
+        fc.array(fragment, { maxLength: 8 }),
+        fc.array(fc.constantFrom(' ', ...fragments), { maxLength: 6 }),
+        fc.array(fragment, { minLength: 300, maxLength: 400 }),
+      )
+      .map((parts) => parts.join(''));
 
-    assert(
-      property(text, constantFrom(null, 'first'), (typedText, documentId) => {
+    fc.assert(
+      fc.property(text, fc.constantFrom(null, 'first'), (typedText, documentId) => {
         const { passageIds, matchPattern } = search(typedText, documentId);
         createSnippet('Sin is the breaking of God’s law.', matchPattern, 20);
         expect(new Set(passageIds).size).toBe(passageIds.length);

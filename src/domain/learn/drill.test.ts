@@ -1,14 +1,11 @@
+import { createTopic } from '../../../test/create-topic';
 import { createSeededRandomSource } from '../../../test/fakes/create-seeded-random-source';
 import type { Topic } from '../library/topic';
 import { createDrillRound, type DrillCitation } from './drill';
 
-function createTopic(id: string, overrides: Partial<Topic> = {}): Topic {
-  return { id, name: id, groupName: id, description: '', aliases: [], relatedTopicIds: [], ...overrides };
-}
-
 const CORRECT_TOPIC = createTopic('prayer', { relatedTopicIds: ['worship'] });
 const LINKED_TOPIC = createTopic('church');
-const SAFE_TOPICS = ['creation', 'adoption', 'baptism'].map((id) => createTopic(id));
+const UNRELATED_TOPICS = ['creation', 'adoption', 'baptism'].map((id) => createTopic(id));
 
 function createRound(topics: Topic[], documentCounts = [1], seed = 1) {
   return createDrillRound({
@@ -24,19 +21,19 @@ function createRound(topics: Topic[], documentCounts = [1], seed = 1) {
 }
 
 it('has 10 distinct verses', () => {
-  const items = createRound(SAFE_TOPICS, Array(30).fill(1));
+  const items = createRound(UNRELATED_TOPICS, Array(30).fill(1));
 
   expect(new Set(items.map(({ verse }) => verse.key)).size).toBe(10);
 });
 
 it('varies the position of the correct option', () => {
-  const items = createRound(SAFE_TOPICS, Array(10).fill(1));
+  const items = createRound(UNRELATED_TOPICS, Array(10).fill(1));
 
   expect(new Set(items.map(({ options }) => options.indexOf(CORRECT_TOPIC))).size).toBeGreaterThan(2);
 });
 
 it('prefers a verse that several documents cite', () => {
-  const firstKeys = Array.from({ length: 100 }, (_, seed) => createRound(SAFE_TOPICS, [1, 3], seed)[0]?.verse.key);
+  const firstKeys = Array.from({ length: 100 }, (_, seed) => createRound(UNRELATED_TOPICS, [1, 3], seed)[0]?.verse.key);
 
   expect(firstKeys.filter((key) => key === 1).length).toBeGreaterThan(80);
 });
@@ -46,7 +43,7 @@ it.each([
   { reason: 'the correct topic lists as related', topic: createTopic('worship') },
   { reason: 'lists the correct topic as related', topic: createTopic('fasting', { relatedTopicIds: ['prayer'] }) },
 ])('drops an item rather than offer a topic that $reason', ({ topic }) => {
-  expect(createRound([...SAFE_TOPICS.slice(1), topic])).toEqual([]);
+  expect(createRound([...UNRELATED_TOPICS.slice(1), topic])).toEqual([]);
 });
 
 it.each([
@@ -54,7 +51,7 @@ it.each([
   { reason: 'is named in the verse', topic: createTopic('saving-faith', { name: 'Saving Faith' }) },
   { reason: 'is related to a linked topic', topic: createTopic('discipline', { relatedTopicIds: ['church'] }) },
 ])('avoids a distractor that $reason', ({ topic }) => {
-  const items = createRound([...SAFE_TOPICS, topic], Array(10).fill(1));
+  const items = createRound([...UNRELATED_TOPICS, topic], Array(10).fill(1));
 
   expect(items.flatMap(({ options }) => options)).not.toContain(topic);
 });

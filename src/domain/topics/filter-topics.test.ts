@@ -1,9 +1,5 @@
-import type { Topic } from '../library/topic';
+import { createTopic } from '../../../test/create-topic';
 import { filterTopics } from './filter-topics';
-
-function createTopic(name: string, aliases: string[] = []): Topic {
-  return { id: name, name, aliases, groupName: '', description: '', relatedTopicIds: [] };
-}
 
 it.each(['lord', 'LORDS SUP', "lord's", 'supper lord', '  supper '])('matches a name with the query %j', (query) => {
   expect(filterTopics([createTopic('Lord’s Supper')], query)).toHaveLength(1);
@@ -18,7 +14,10 @@ it('matches a British spelling', () => {
 });
 
 it('lists name matches before alias matches, and names the alias', () => {
-  const topics = [createTopic('Effectual Calling', ['irresistible grace']), createTopic('Grace', ['grace alone'])];
+  const topics = [
+    createTopic('Effectual Calling', { aliases: ['irresistible grace'] }),
+    createTopic('Grace', { aliases: ['grace alone'] }),
+  ];
 
   expect(filterTopics(topics, 'grace')).toEqual([
     { topic: topics[1] },
