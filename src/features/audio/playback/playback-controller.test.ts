@@ -1,51 +1,15 @@
-import { createFakeRecordings, FakeAudioPlayer } from '../../../../test/fakes/fake-audio-player';
-import { createTrackRange } from '../../../domain/audio/track-range';
-import type { UiState } from '../../../user-data/ui-state-repository';
-import { PlaybackController } from './playback-controller';
-import { PlaybackPreferences } from './playback-preferences';
-import type { PlaybackRequest } from './playback-state';
-
-// The primer has three tracks of 10 s. Each answer starts at 4 s.
-let player: FakeAudioPlayer;
-let controller: PlaybackController;
-let uiState: UiState;
-
-const getState = () => controller.store.getState();
-
-/** Creates a controller and a player, as a launch does. `uiState` persists. */
-function launchApp() {
-  const repository = {
-    getValue: () => uiState,
-    setValue: async (key: string, value: unknown) => void (uiState = { ...uiState, [key]: value }),
-  };
-  player = new FakeAudioPlayer();
-  controller = new PlaybackController({
-    player,
-    recordings: createFakeRecordings(),
-    preferences: new PlaybackPreferences(repository, () => {}),
-    getLockScreenMetadata: (passageId) => ({ title: passageId, artist: 'Sample' }),
-  });
-  controller.connect();
-}
-
-async function startPlayback(request: Partial<PlaybackRequest> = {}) {
-  controller.start({ documentId: 'primer', ...request });
-  await player.advance(0);
-}
-
-beforeEach(() => {
-  uiState = { playbackRate: 1, playbackPositions: {} } as UiState;
-  launchApp();
-});
+import { createTestPlayback } from '../../../../test/create-test-playback';
 
 describe('continuous playback', () => {
   it('starts at the requested question', async () => {
+    const { player, startPlayback } = createTestPlayback();
     await startPlayback({ passageId: 'primer.2' });
 
     expect(player).toMatchObject({ positionMs: 10_000, isPlaying: true });
   });
 
   it('updates the lock screen at the next question', async () => {
+    const { player, startPlayback } = createTestPlayback();
     await startPlayback();
 
     await player.advance(10_500);
@@ -54,6 +18,7 @@ describe('continuous playback', () => {
   });
 
   it('stops on the last question', async () => {
+    const { player, startPlayback, getState } = createTestPlayback();
     await startPlayback();
 
     await player.advance(40_000);
@@ -62,6 +27,7 @@ describe('continuous playback', () => {
   });
 
   it('plays a finished catechism from its start', async () => {
+    const { player, controller, startPlayback } = createTestPlayback();
     await startPlayback();
     await player.advance(40_000);
 
@@ -72,6 +38,7 @@ describe('continuous playback', () => {
   });
 
   it('loads a file once for several questions', async () => {
+    const { player, startPlayback } = createTestPlayback();
     await startPlayback();
     await startPlayback({ passageId: 'primer.3' });
 
@@ -79,6 +46,7 @@ describe('continuous playback', () => {
   });
 
   it('plays the later of two requests that overlap', async () => {
+    const { player, controller, startPlayback } = createTestPlayback();
     controller.start({ documentId: 'primer', passageId: 'primer.2' });
     await startPlayback({ documentId: 'catechism', passageId: 'catechism.5' });
 
@@ -86,6 +54,7 @@ describe('continuous playback', () => {
   });
 
   it('does not play when it is closed during loading', async () => {
+    const { player, controller } = createTestPlayback();
     controller.start({ documentId: 'primer' });
     controller.close();
     await player.advance(0);
@@ -95,24 +64,28 @@ describe('continuous playback', () => {
 });
 
 describe('changes from outside the app', () => {
-  beforeEach(async () => {
+  it('pauses for a call', async () => {
+    const { player, startPlayback, getState } = createTestPlayback();
     await startPlayback();
     await player.advance(1_000);
-  });
-
-  it('pauses for a call', () => {
     player.report({ isPlaying: false });
 
     expect(getState().status).toBe('paused');
   });
 
-  it('follows a seek from the lock screen', () => {
+  it('follows a seek from the lock screen', async () => {
+    const { player, startPlayback, getState } = createTestPlayback();
+    await startPlayback();
+    await player.advance(1_000);
     player.report({ positionMs: 25_000 });
 
     expect(getState().playhead).toMatchObject({ trackIndex: 2, offsetMs: 5_000 });
   });
 
-  it('reopens when the lock screen resumes after closing', () => {
+  it('reopens when the lock screen resumes after closing', async () => {
+    const { player, controller, startPlayback, getState } = createTestPlayback();
+    await startPlayback();
+    await player.advance(1_000);
     controller.close();
     player.report({ isPlaying: false });
 
@@ -121,7 +94,10 @@ describe('changes from outside the app', () => {
     expect(getState()).toMatchObject({ mode: 'continuous', status: 'playing' });
   });
 
-  it('stays paused after a status that predates the pause', () => {
+  it('stays paused after a status that predates the pause', async () => {
+    const { player, controller, startPlayback, getState } = createTestPlayback();
+    await startPlayback();
+    await player.advance(1_000);
     controller.pause();
 
     player.report({ isPlaying: true });
@@ -130,87 +106,9 @@ describe('changes from outside the app', () => {
   });
 });
 
-describe('repeat', () => {
-  it('returns to the start of the range before the next question is heard', async () => {
-    await startPlayback();
-    controller.setRepeatRange(createTrackRange(0, 1));
-
-    await player.advance(19_400);
-
-    expect(player).toMatchObject({ positionMs: 0, isPlaying: true });
-  });
-
-  it('moves into a range that is set elsewhere', async () => {
-    await startPlayback();
-
-    controller.setRepeatRange(createTrackRange(1, 2));
-
-    expect(player.positionMs).toBe(10_000);
-  });
-
-  it('repeats the last question after the file has ended', async () => {
-    await startPlayback({ passageId: 'primer.3' });
-    controller.setRepeatRange(createTrackRange(2));
-    await player.advance(1_000);
-
-    player.report({ positionMs: 30_000, isPlaying: false, hasEnded: true });
-    await player.advance(0);
-
-    expect(player).toMatchObject({ positionMs: 20_000, isPlaying: true });
-  });
-});
-
-describe('the answer delay', () => {
-  beforeEach(async () => {
-    await startPlayback();
-    controller.setAnswerDelayEnabled(true);
-  });
-
-  it('mutes before the answer and keeps playing, so that the app is not suspended', async () => {
-    await player.advance(3_500);
-
-    expect(player).toMatchObject({ isMuted: true, isPlaying: true });
-  });
-
-  it('plays the answer aloud after the recital', async () => {
-    await player.advance(9_400);
-
-    expect(player).toMatchObject({ positionMs: 3_800, isMuted: false, isPlaying: true });
-  });
-
-  it('delays the next answer too', async () => {
-    await player.advance(20_000);
-
-    expect(getState().playhead).toMatchObject({ trackIndex: 1, phase: 'recital' });
-  });
-
-  it('delays the answer again when the question repeats', async () => {
-    controller.setRepeatRange(createTrackRange(0));
-
-    await player.advance(20_000);
-
-    expect(getState().playhead).toMatchObject({ trackIndex: 0, phase: 'recital' });
-  });
-
-  it('does not shorten the recital at a faster rate', async () => {
-    controller.setRate(2);
-
-    await player.advance(2_000);
-
-    expect(player).toMatchObject({ isMuted: true, rate: 1 });
-  });
-
-  it('plays the answer when it is turned off during the recital', async () => {
-    await player.advance(6_000);
-
-    controller.setAnswerDelayEnabled(false);
-
-    expect(player).toMatchObject({ positionMs: 3_800, isMuted: false });
-  });
-});
-
 describe('a single question', () => {
   it('stops before the next question', async () => {
+    const { player, startPlayback } = createTestPlayback();
     await startPlayback({ passageId: 'primer.2', mode: 'single' });
 
     await player.advance(30_000);
@@ -219,66 +117,27 @@ describe('a single question', () => {
   });
 
   it('leaves the saved position of the catechism alone', async () => {
+    const { player, uiState, startPlayback } = createTestPlayback();
     await startPlayback();
     await player.advance(2_000);
 
     await startPlayback({ passageId: 'primer.3', mode: 'single' });
     await player.advance(5_000);
 
-    expect(uiState.playbackPositions).toEqual({ primer: { passageId: 'primer.1', offsetMs: 2_000 } });
-  });
-});
-
-describe('after a relaunch', () => {
-  it('resumes where playback was paused', async () => {
-    await startPlayback();
-    await player.advance(12_300);
-    controller.pause();
-
-    launchApp();
-    await startPlayback();
-
-    expect(player.positionMs).toBe(12_300);
-  });
-
-  it('resumes at the current question when the app was ended during playback', async () => {
-    await startPlayback();
-    await player.advance(12_300);
-
-    launchApp();
-    await startPlayback();
-
-    expect(player.positionMs).toBe(10_000);
-  });
-
-  it('starts a finished catechism again', async () => {
-    await startPlayback();
-    await player.advance(40_000);
-
-    launchApp();
-    await startPlayback();
-
-    expect(player.positionMs).toBe(0);
-  });
-
-  it('keeps the rate', async () => {
-    controller.setRate(1.5);
-
-    launchApp();
-    await startPlayback();
-
-    expect(player.rate).toBe(1.5);
+    expect(uiState.getValue().playbackPositions).toEqual({ primer: { passageId: 'primer.1', offsetMs: 2_000 } });
   });
 });
 
 describe('failures', () => {
   it('fails for a document whose audio is not bundled', async () => {
+    const { startPlayback, getState } = createTestPlayback();
     await startPlayback({ documentId: 'creed' });
 
     expect(getState().status).toBe('failed');
   });
 
   it('fails when the system refuses to play', async () => {
+    const { player, startPlayback, getState } = createTestPlayback();
     jest.spyOn(player, 'play').mockImplementation(() => {
       throw new Error('Session activation failed');
     });
@@ -289,6 +148,7 @@ describe('failures', () => {
   });
 
   it('reloads at the same position on a retry after a playback error', async () => {
+    const { player, controller, startPlayback } = createTestPlayback();
     await startPlayback();
     await player.advance(12_300);
     player.report({ hasFailed: true });
