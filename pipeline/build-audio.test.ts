@@ -45,7 +45,7 @@ it('adds the audio files to the assets module', async () => {
   expect(readOutput('assets.js').match(/\w+\.mp3/g)).toEqual(['catechism.mp3', 'primer.mp3']);
 });
 
-it('leaves audio that has not been built out of the assets module', () => {
+it('omits audio that has not been built from the assets module', () => {
   writeAssetsModule(outputDirectory);
 
   expect(readOutput('assets.js')).toContain('audioRecordings = {\n};');

@@ -70,7 +70,7 @@ beforeAll(() => {
   RootComponent = jest.mocked(registerRootComponent).mock.calls[0]![0] as ComponentType;
 });
 
-it('keeps the splash screen up before the first render', () => {
+it('keeps the splash screen visible before the first render', () => {
   expect(preventAutoHideAsync).toHaveBeenCalled();
 });
 

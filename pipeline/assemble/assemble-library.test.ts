@@ -32,7 +32,7 @@ describe('valid input', () => {
   });
 });
 
-describe('a fault in a source text', () => {
+describe('an invalid source text', () => {
   it.each([
     ['[^a]: Rom.3.24\n', '', 'Proof marker "a" has no definition in sample-primer.md:16'],
     ['Jesus.[^a]', 'Jesus.', 'Proof definition "a" has no marker in sample-primer.md:18'],

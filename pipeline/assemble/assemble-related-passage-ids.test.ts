@@ -10,7 +10,7 @@ it('lists the parallels from several rows once each, in file order', () => {
   expect(parallels.get('primer.1')).toEqual(['creed.1', 'catechism.1', 'first.1.1']);
 });
 
-it('leaves out the passages of the same document', () => {
+it('excludes the passages of the same document', () => {
   const parallels = assembleParallels('A\tprimer.1 primer.2 creed.1');
 
   expect(parallels.get('primer.1')).toEqual(['creed.1']);

@@ -15,7 +15,7 @@ it('counts the documents that cite a verse on its topic', () => {
   expect(findDrillVerse('2TI', 3, 16)?.documentCount).toBe(3);
 });
 
-it('leaves out a verse that is much shorter in the BLB', () => {
+it('excludes a verse that is much shorter in the BLB', () => {
   expect(findDrillVerse('GEN', 1, 1)).toBeUndefined();
 });
 
@@ -24,6 +24,6 @@ it.each([
   { reason: 'a suspected misprint', location: ['LUK', 18, 31] },
   { reason: 'a range of three verses', location: ['MAT', 10, 30] },
   { reason: 'a passage without a primary topic', location: ['1JN', 3, 4] },
-] as const)('leaves out a verse cited only by $reason', ({ location: [bookCode, chapter, verse] }) => {
+] as const)('excludes a verse cited only by $reason', ({ location: [bookCode, chapter, verse] }) => {
   expect(findDrillVerse(bookCode, chapter, verse)).toBeUndefined();
 });

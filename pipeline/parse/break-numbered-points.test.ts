@@ -6,7 +6,7 @@ it('starts a paragraph at each point of a run-in list', () => {
   );
 });
 
-it('leaves verse numbers that end sentences alone', () => {
+it('does not break at verse numbers that end sentences', () => {
   const text = 'See Rom. v. 1. And Gal. ii. 16. So it stands.';
 
   expect(breakNumberedPoints(text)).toBe(text);

@@ -41,7 +41,7 @@ describe('pronounceArchaicVerbs', () => {
     expect(pronounceArchaicVerbs(text)).toEqual(expected);
   });
 
-  it('leaves other words with these endings to the engine', () => {
+  it('returns no pronunciation for other words with these endings', () => {
     expect(pronounceArchaicVerbs('thou rest, and the honest teeth')).toEqual({});
   });
 });

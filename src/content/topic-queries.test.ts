@@ -74,15 +74,15 @@ describe('listTopicVerses', () => {
     expect(verses.find(({ bookCode, verse }) => bookCode === 'ROM' && verse === 30)?.documentCount).toBe(1);
   });
 
-  it('leaves out whole-chapter references', () => {
+  it('excludes whole-chapter references', () => {
     expect(listVerseIds('providence')).not.toContain('ROM.8.1');
   });
 
-  it('leaves out suspected misprints', () => {
+  it('excludes suspected misprints', () => {
     expect(listVerseIds('prayer')).not.toContain('LUK.18.31');
   });
 
-  it('leaves out the proofs of rejections', () => {
+  it('excludes the proofs of rejections', () => {
     const edits = { 'sample-canons.md': (text: string) => text.replace(/(## 1\.r1.*?\[\^a\]: )\S+/s, '$1Ruth.1.1') };
 
     expect(assembleSampleLibrary(edits).passagesById.get('canons.1.r1')?.proofs[0]?.references[0]?.bookCode).toBe(

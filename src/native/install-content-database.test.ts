@@ -56,7 +56,7 @@ it('repairs an interrupted copy on the next launch', async () => {
   expect(await file.text()).toBe('content aaa');
 });
 
-it('leaves the user database alone', async () => {
+it('does not delete the user database', async () => {
   await installVersion('aaa');
   new File(directory, 'user-data').write('notes');
 

@@ -123,7 +123,7 @@ describe('a locked database', () => {
 });
 
 describe('a database that fails to open', () => {
-  it('is left as it is when it is corrupt', async () => {
+  it('is not modified when it is corrupt', async () => {
     fs.writeFileSync(filePath, 'Not a database. '.repeat(100));
 
     await expect(openUserDataOn(createTestStorage(openConnection()))).rejects.toMatchObject({ code: 'SQLITE_NOTADB' });
@@ -131,7 +131,7 @@ describe('a database that fails to open', () => {
     expect(fs.readFileSync(filePath, 'utf8')).toBe('Not a database. '.repeat(100));
   });
 
-  it('opens on a retry once the cause is gone', async () => {
+  it('opens on a retry once the driver succeeds', async () => {
     const driver = createSqliteDriver(openConnection());
     const open = jest.fn().mockRejectedValue(new Error('unable to open database file'));
     const storage = createStorage(guardSqliteBasics({ ...driver, open }));

@@ -45,7 +45,7 @@ it('has a track with a timing for each clause, for each of the 432 questions', (
   );
 });
 
-it('takes at most 50 MB', () => {
+it('is at most 50 MB', () => {
   expect(documents.reduce((sum, { mp3 }) => sum + mp3.length, 0)).toBeLessThanOrEqual(50_000_000);
 });
 

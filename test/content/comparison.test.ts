@@ -21,7 +21,7 @@ it.each(COMPARISON_SIDES)('reproduces the text of the %s in every pair', (side) 
 it.each([
   { side: 'base', documentId: 'wcf' },
   { side: 'revision', documentId: 'lbc' },
-] as const)('holds every paragraph of $documentId once', ({ side, documentId }) => {
+] as const)('contains every paragraph of $documentId once', ({ side, documentId }) => {
   const comparedIds = pairs.flatMap((pair) => pair.passages[side]).map((passage) => passage.id);
   const documentIds = listPassageSummaries(database, documentId).map((passage) => passage.id);
 

@@ -18,7 +18,7 @@ const findTopicId = (bookCode: string, chapter: number, verse: number) =>
   candidates.find(({ verseKey }) => verseKey === encodeVerseKey({ bookCode, chapter, verse }))?.topicId;
 
 describe('decks', () => {
-  it('hold 432 questions', () => {
+  it('contain 432 questions', () => {
     expect(questions.filter((passage) => passage.title)).toHaveLength(432);
   });
 
@@ -66,11 +66,11 @@ describe('drill', () => {
     ).toEqual([]);
   });
 
-  it('leaves out 1 John 5:7, most of which the BLB omits', () => {
+  it('excludes 1 John 5:7, most of which the BLB omits', () => {
     expect(findTopicId('1JN', 5, 7)).toBeUndefined();
   });
 
-  it('does not file the ascension in Acts 1:11 under the resurrection', () => {
+  it('does not assign Acts 1:11, on the ascension, to the resurrection topic', () => {
     expect(findTopicId('ACT', 1, 11)).not.toBe('resurrection-of-christ');
   });
 });

@@ -29,7 +29,7 @@ it('has 432 questions in decks', () => {
 });
 
 // The source is split here without the pipeline's parser, so that a fault in the parser cannot hide itself.
-it.each(manifest.groups.flatMap((group) => group.documents))('holds every word of $file', ({ id, file }) => {
+it.each(manifest.groups.flatMap((group) => group.documents))('contains every word of $file', ({ id, file }) => {
   const sourcePassages = readSourceFile(sourceDirectory, file).rawText.split(/^## /m).slice(1);
   const expectedTokens = sourcePassages.map((text) =>
     splitTokens(text.replace(/^(# |\[\^\w+\]:).*$/gm, '').replace(/\[\^\w+\]/g, '')),
@@ -43,11 +43,11 @@ it.each(manifest.groups.flatMap((group) => group.documents))('holds every word o
   expect(storedTokens).toEqual(expectedTokens);
 });
 
-it('holds every verse of the KJV', () => {
+it('contains every verse of the KJV', () => {
   expect(countRows("SELECT key FROM verses WHERE kjvText != ''")).toBe(31_102);
 });
 
-it('holds every verse of the BLB unaltered', () => {
+it('contains every verse of the BLB unaltered', () => {
   const sourceLines = readSourceFile(sourceDirectory, manifest.bibleFile).rawText.trimEnd().split(/\r?\n/);
 
   const rows = database.getAll<{ blbText: string }>('SELECT blbText FROM verses WHERE blbText NOTNULL ORDER BY key');

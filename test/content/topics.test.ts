@@ -69,16 +69,16 @@ it.each([
   ['heidelberg.1', ['belgic.13', 'wcf.17.1', 'lbc.17.1']],
   ['heidelberg.27', ['belgic.13', 'helvetic.6.1', 'wsc.11']],
   ['belgic.13', ['heidelberg.27', 'helvetic.6.1', 'heidelberg.28']],
-])('leads from %s to its three closest parallels', (passageId, expectedIds) => {
+])('lists the three closest parallels of %s first', (passageId, expectedIds) => {
   expect(listParallelIds(passageId).slice(0, 3)).toEqual(expectedIds);
 });
 
-it('leads from Heidelberg 28 to the passages on the comfort of providence', () => {
+it('relates Heidelberg 28 to the passages on the comfort of providence', () => {
   const expectedIds = ['belgic.13', 'helvetic.6.1', 'wcf.5.7', 'lbc.5.7', 'wcf.5.5', 'lbc.5.5'];
 
   expect(listParallelIds('heidelberg.28')).toEqual(expectedIds);
 });
 
-it('does not lead from Dort 1.7 on election to Westminster 8.1 on the Mediator', () => {
+it('does not relate Dort 1.7 on election to Westminster 8.1 on the Mediator', () => {
   expect(listParallelIds('dort.1.7')).not.toContain('wcf.8.1');
 });

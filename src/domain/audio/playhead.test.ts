@@ -48,7 +48,7 @@ describe('moveWithinTrack', () => {
 });
 
 describe('moveToTrack', () => {
-  it('takes a one-track repeat range along', () => {
+  it('moves a one-track repeat range to the new track', () => {
     expect(moveToTrack(createPlayhead({ repeatRange: createTrackRange(0) }), 3).repeatRange).toEqual(
       createTrackRange(3),
     );

@@ -15,7 +15,7 @@ it.each([
   ['a single verse', 'ROM.8.30'],
   ['an adjacent range', 'ROM.8.26-ROM.8.27'],
   ['another book', 'JHN.8'],
-])('leaves out %s', (_, targetId) => {
+])('excludes %s', (_, targetId) => {
   expect(listOverlappingIds([targetId], 'ROM.8.28-ROM.8.39')).toEqual([]);
 });
 

@@ -44,11 +44,11 @@ describe('notes', () => {
     expect(plan.extendedNotes).toMatchObject([{ body: 'Mine\n\n— Imported —\n\nTheirs' }]);
   });
 
-  it('leaves a note that already contains the imported text', () => {
+  it('does not change a note that already contains the imported text', () => {
     expect(createPlan(createNotes('One\nTwo and more'), createNotes('One\r\nTwo\n')).extendedNotes).toEqual([]);
   });
 
-  it('leaves a note that would pass the limit, and reports the imported one', () => {
+  it('does not change a note that would exceed the limit, and reports the imported one', () => {
     const plan = createPlan(createNotes('x'.repeat(9_990)), createNotes('Theirs'));
 
     expect(plan).toMatchObject({ extendedNotes: [], oversizedNotes: [{ body: 'Theirs' }] });
@@ -85,11 +85,11 @@ it.each([
 describe('settings', () => {
   const settings = { ...createExportData().settings, translation: 'KJV' as const };
 
-  it('takes them while the local ones are unmodified', () => {
+  it('imports them while the local ones are unmodified', () => {
     expect(createPlan({ areSettingsUnmodified: true }, { settings }).newSettings).toEqual(settings);
   });
 
-  it('leaves them out once the local ones were changed', () => {
+  it('ignores them once the local ones were changed', () => {
     const plan = createPlan({ areSettingsUnmodified: false }, { settings });
 
     expect(plan).toMatchObject({ newSettings: undefined, areSettingsIgnored: true });

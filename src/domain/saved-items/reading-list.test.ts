@@ -7,7 +7,7 @@ const createList = (positions: Record<string, number>) =>
 const getPositions = (items: ReadingListItem[]) =>
   Object.fromEntries(items.map((item) => [item.passageId, item.position]));
 
-it('appends after the last position and leaves out listed passages', () => {
+it('appends after the last position and skips listed passages', () => {
   const changedItems = appendToReadingList(createList({ a: 0, b: 5 }), createList({ b: 0, c: 0, d: 0 }));
 
   expect(getPositions(changedItems)).toEqual({ c: 6, d: 7 });

@@ -21,11 +21,11 @@ it('highlights a whole phrase with its stop words', () => {
   expect(formatSnippet('It is the word of God.', 'word of God')).toBe('It is the [word of God].');
 });
 
-it('leaves stop words outside the phrase plain', () => {
+it('does not highlight stop words outside the phrase', () => {
   expect(formatSnippet('God spoke of a word.', 'word of God')).toBe('[God] spoke of a [word].');
 });
 
-it('highlights the words of a quotation only where they stand together', () => {
+it('highlights the words of a quotation only where they are adjacent', () => {
   expect(formatSnippet('Grace, free grace.', '"free grace"')).toBe('Grace, [free grace].');
 });
 

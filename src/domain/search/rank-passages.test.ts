@@ -33,6 +33,6 @@ it('adds partial matches when few passages have every keyword', () => {
   expect(rankOrdinals('sin law', { sin: [1, 2], law: [2, 3] })).toEqual([2, 1, 3]);
 });
 
-it('leaves out partial matches when many passages have every keyword', () => {
+it('excludes partial matches when many passages have every keyword', () => {
   expect(rankOrdinals('sin law', { sin: listOrdinals(11), law: listOrdinals(10) })).toEqual(listOrdinals(10));
 });

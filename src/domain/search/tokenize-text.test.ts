@@ -29,7 +29,7 @@ it.each([
   ['faithful', 'faith'],
   ['use', 'us'],
   ['teeth', 'tee'],
-])('keeps "%s" apart from "%s"', (left, right) => {
+])('gives "%s" a different term from "%s"', (left, right) => {
   expect(listTerms(left)).not.toEqual(listTerms(right));
 });
 

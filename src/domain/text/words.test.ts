@@ -3,7 +3,7 @@ import { normalizeSpelling, splitWords } from './words';
 const listWords = (text: string) => splitWords(text).map(({ start, end }) => text.slice(start, end));
 
 describe('splitWords', () => {
-  it('leaves out punctuation and splits at hyphens', () => {
+  it('excludes punctuation and splits at hyphens', () => {
     expect(listWords('Holy, co-eternal; (one).')).toEqual(['Holy', 'co', 'eternal', 'one']);
   });
 

@@ -12,7 +12,7 @@ it('resumes where playback was paused', async () => {
   expect(secondLaunch.player.positionMs).toBe(12_300);
 });
 
-it('resumes at the current question when the app was ended during playback', async () => {
+it('resumes at the current question when the app was terminated during playback', async () => {
   const { player, uiState, startPlayback } = createTestPlayback();
   await startPlayback();
   await player.advance(12_300);

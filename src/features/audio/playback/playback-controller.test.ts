@@ -116,7 +116,7 @@ describe('a single question', () => {
     expect(player).toMatchObject({ positionMs: 19_400, isPlaying: false });
   });
 
-  it('leaves the saved position of the catechism alone', async () => {
+  it('does not change the saved position of the catechism', async () => {
     const { player, uiState, startPlayback } = createTestPlayback();
     await startPlayback();
     await player.advance(2_000);
