@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, getVisibleText, press, test } from './fixtures';
+import { waitForStableLayout } from './scenes/scene';
 
 /** Taps the scrubber at `fraction` of the question. */
 async function scrubTo(page: Page, fraction: number) {
@@ -58,6 +59,16 @@ test('playback stops at the end of the catechism', async ({ page }) => {
 
   await expect(page.getByRole('button', { name: 'Play', exact: true })).toBeVisible();
   await expect(getVisibleText(page, 'Question 196 of 196')).toBeVisible();
+});
+
+test('the question picker opens at the current question', async ({ page }) => {
+  await page.goto('/passage/wlc.151');
+  await press(page, 'Listen');
+
+  await press(page, 'Choose a question');
+  await waitForStableLayout(page);
+
+  await expect(page.getByRole('button', { name: 'Question 151, selected' })).toBeInViewport({ ratio: 1 });
 });
 
 test('the speed and the question are remembered after a relaunch', async ({ page }) => {

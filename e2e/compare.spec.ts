@@ -1,4 +1,5 @@
 import { expect, press, test } from './fixtures';
+import { waitForStableLayout } from './scenes/scene';
 
 test('acceptance 3: insertions are green and underlined, and deletions red and struck through', async ({ page }) => {
   await page.goto('/document/wcf');
@@ -21,6 +22,15 @@ test('opens Compare from the Reader, scrolled to that paragraph', async ({ page 
   await press(page, /^Compare with Westminster/);
 
   await expect(page.getByRole('button', { name: 'Read Westminster Confession 25.6' })).toBeInViewport();
+});
+
+test('opens the chapter picker at the current chapter', async ({ page }) => {
+  await page.goto('/compare?passageId=wcf.25.1');
+
+  await press(page, /choose a chapter/);
+  await waitForStableLayout(page);
+
+  await expect(page.getByRole('dialog').getByRole('button', { name: /Of the Church/ })).toBeInViewport({ ratio: 1 });
 });
 
 test('says that every chapter has changes when the picker hides none', async ({ page }) => {

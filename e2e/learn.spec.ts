@@ -1,5 +1,6 @@
 import { expect, getVisibleText, press, test } from './fixtures';
 import { finishDrillRound, gradeCards, submitTypedAnswer } from './learn-actions';
+import { waitForStableLayout } from './scenes/scene';
 
 const FIRST_QUESTION = /^What is thy only comfort/;
 
@@ -112,4 +113,15 @@ test('scores a drill round of ten verses', async ({ page }) => {
   await finishDrillRound(page);
 
   await expect(page.getByRole('heading', { name: /^\d+ of 10 correct$/ })).toBeVisible();
+});
+
+test('a number picker of the practice setup opens at its value', async ({ page }) => {
+  await page.goto('/practice?catechismId=wlc');
+  await press(page, /^Last question/);
+  await press(page, 'Last question 196');
+
+  await press(page, 'Last question, 196');
+  await waitForStableLayout(page);
+
+  await expect(page.getByRole('button', { name: 'Last question 196' })).toBeInViewport({ ratio: 1 });
 });

@@ -24,7 +24,11 @@ export const AUDIO_SCENES: Scene[] = [
     url: '/passage/wlc.151',
     prepare: (page) => pressAll(page, 'Listen', 'Pause', 'Forward 15 seconds', 'Forward 15 seconds'),
   },
-  { name: 'player-picker-sheet', url: '/listen/wlc', prepare: (page) => press(page, 'Choose a question') },
+  {
+    name: 'player-picker-sheet',
+    url: '/passage/wlc.151',
+    prepare: (page) => pressAll(page, 'Listen', 'Pause', 'Choose a question'),
+  },
   { name: 'player-speed-sheet', url: '/listen/wsc', prepare: (page) => press(page, /^Speed/) },
   { name: 'player-repeat-sheet', url: '/listen/wsc', prepare: (page) => press(page, /^Repeat/) },
   {

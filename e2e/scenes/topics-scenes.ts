@@ -29,5 +29,9 @@ export const TOPICS_SCENES: Scene[] = [
     url: '/compare?passageId=wcf.16.1',
     prepare: (page) => press(page, 'Hide unchanged', 'switch'),
   },
-  { name: 'compare-chapter-sheet', url: '/compare', prepare: (page) => press(page, /choose a chapter/) },
+  {
+    name: 'compare-chapter-sheet',
+    url: '/compare?passageId=wcf.25.1',
+    prepare: (page) => press(page, /choose a chapter/),
+  },
 ];

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type Ref, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from './text';
@@ -19,6 +19,7 @@ export interface NumberGridCell {
   accessibilityLabel: string;
   backgroundColor?: ColorName;
   textColor?: ColorName;
+  ref?: Ref<View>;
   onPress: () => void;
 }
 
@@ -34,14 +35,14 @@ export function NumberGrid({ cells }: { cells: NumberGridCell[] }) {
   return (
     <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}>
       {useDeferredSlice(cells, INITIAL_CELL_COUNT).map(
-        ({ text, caption, accessibilityLabel, backgroundColor = 'surfaceVariant', textColor, onPress }) => (
+        ({ text, caption, accessibilityLabel, backgroundColor = 'surfaceVariant', textColor, ref, onPress }) => (
           <Touchable
             key={text}
             aria-label={accessibilityLabel}
             onPress={onPress}
             style={[styles.target, { width: cellWidth }]}
           >
-            <View style={[styles.cell, { backgroundColor: colors[backgroundColor] }]}>
+            <View ref={ref} style={[styles.cell, { backgroundColor: colors[backgroundColor] }]}>
               <Text variant="title" color={textColor}>
                 {text}
               </Text>

@@ -1,6 +1,6 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, type RefObject, useRef } from 'react';
 import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +14,8 @@ import { createStylesHook } from './theme/theme';
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
 const MAX_WIDTH = MAX_LINE_WIDTH + 2 * SCREEN_MARGIN;
 const MAX_HEIGHT_FRACTION = 0.8;
+/** The space above the current item, as a fraction of the window height. */
+const CURRENT_ITEM_INSET_FRACTION = 0.25;
 
 interface SheetProps {
   title: string;
@@ -23,18 +25,24 @@ interface SheetProps {
   snapPoints?: string[];
   /** The scroll position resets when this changes. */
   contentKey?: string | number;
+  /** The item that is in view when the sheet opens. Such a sheet can be dragged only by its handle. */
+  currentItemRef?: RefObject<View | null>;
   /** Called after the closing animation. The parent then unmounts the sheet. */
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A scrolling bottom sheet, open while mounted. `Modal` gives it Android's back button and screen reader focus. */
-export function Sheet({ title, actions, snapPoints, contentKey, onClose, children }: SheetProps) {
+export function Sheet({ title, actions, snapPoints, contentKey, currentItemRef, onClose, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
   const closeSheet = () => sheetRef.current?.close();
+  const { scrollViewRef, contentRef, scrollToItem, handleOpen } = useInitialScroll(
+    currentItemRef,
+    height * CURRENT_ITEM_INSET_FRACTION,
+  );
 
   return (
     <Modal
@@ -54,17 +62,28 @@ export function Sheet({ title, actions, snapPoints, contentKey, onClose, childre
           accessibilityRole={null}
           accessibilityLabel={null}
           enablePanDownToClose
+          // With content panning, the library resets the scroll offset to 0 until the sheet is fully extended.
+          enableContentPanningGesture={!currentItemRef}
           snapPoints={snapPoints}
           enableDynamicSizing={!snapPoints}
-          maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
+          // At a fractional position, a line of the scrolled content shows above the sticky header.
+          maxDynamicContentSize={Math.round(height * MAX_HEIGHT_FRACTION)}
           topInset={insets.top}
           animationConfigs={ANIMATION_CONFIG}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
           style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+          onChange={handleOpen}
           onClose={onClose}
         >
-          <BottomSheetScrollView key={contentKey} stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView
+            key={contentKey}
+            ref={scrollViewRef}
+            stickyHeaderIndices={[0]}
+            keyboardShouldPersistTaps="handled"
+            onLayout={scrollToItem}
+            onContentSizeChange={scrollToItem}
+          >
             <View style={styles.stickyHeader}>
               <View style={[SCREEN_COLUMN, styles.header]}>
                 <Heading variant="overline" color="primary" style={styles.title}>
@@ -74,7 +93,9 @@ export function Sheet({ title, actions, snapPoints, contentKey, onClose, childre
                 <IconButton icon={X} label="Close" onPress={closeSheet} />
               </View>
             </View>
-            <View style={[SCREEN_COLUMN, { paddingBottom: insets.bottom + 24 }]}>{children}</View>
+            <View ref={contentRef} style={[SCREEN_COLUMN, { paddingBottom: insets.bottom + 24 }]}>
+              {children}
+            </View>
           </BottomSheetScrollView>
         </BottomSheet>
         <View style={[styles.snackbarAnchor, { bottom: insets.bottom }]}>
@@ -83,6 +104,32 @@ export function Sheet({ title, actions, snapPoints, contentKey, onClose, childre
       </GestureHandlerRootView>
     </Modal>
   );
+}
+
+/**
+ * Keeps `itemRef` at `topInset` in the scroll view while the sheet opens. One call would not do: the native offset is
+ * clamped to a viewport that is still being sized, and the item may mount in a deferred render.
+ */
+function useInitialScroll(itemRef: RefObject<View | null> | undefined, topInset: number) {
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
+  const isOpenRef = useRef(false);
+  const isFinishedRef = useRef(false);
+
+  function scrollToItem() {
+    if (isFinishedRef.current || !itemRef?.current || !contentRef.current) return;
+    isFinishedRef.current = isOpenRef.current;
+    itemRef.current.measureLayout(contentRef.current, (_left, top) =>
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - topInset), animated: false }),
+    );
+  }
+
+  function handleOpen() {
+    isOpenRef.current = true;
+    scrollToItem();
+  }
+
+  return { scrollViewRef, contentRef, scrollToItem, handleOpen };
 }
 
 function SheetBackground() {

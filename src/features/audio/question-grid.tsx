@@ -1,14 +1,19 @@
+import type { Ref } from 'react';
+import type { View } from 'react-native';
+
 import { containsIndex, type TrackRange } from '../../domain/audio/track-range';
 import { NumberGrid, type NumberGridCell } from '../../ui/number-grid';
 import { usePlayback } from './playback-context';
 
 interface QuestionGridProps {
   selectedRange: TrackRange | null;
+  /** Receives the first cell of `selectedRange`. */
+  selectedCellRef?: Ref<View>;
   onSelect: (trackIndex: number) => void;
 }
 
 /** The numbers of all questions of the open catechism. */
-export function QuestionGrid({ selectedRange, onSelect }: QuestionGridProps) {
+export function QuestionGrid({ selectedRange, selectedCellRef, onSelect }: QuestionGridProps) {
   const trackCount = usePlayback(({ playhead }) => playhead?.tracks.length ?? 0);
   const cells = Array.from({ length: trackCount }, (_, index): NumberGridCell => {
     const label = `Question ${index + 1}`;
@@ -20,6 +25,7 @@ export function QuestionGrid({ selectedRange, onSelect }: QuestionGridProps) {
       accessibilityLabel: `${label}, selected`,
       backgroundColor: isEndpoint ? 'primary' : 'primaryMuted',
       textColor: isEndpoint ? 'onPrimary' : 'text',
+      ref: index === selectedRange.firstIndex ? selectedCellRef : undefined,
     };
   });
   return <NumberGrid cells={cells} />;

@@ -1,5 +1,5 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ChapterPair, ComparedDocuments } from '../../domain/compare/comparison';
@@ -31,6 +31,7 @@ export function ChapterPicker({
   ...toggleProps
 }: ChapterPickerProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const currentRowRef = useRef<View>(null);
   const numbers = formatChapterNumbers(chapterPair, documents);
   const title = getChapterTitle(chapterPair);
 
@@ -57,7 +58,7 @@ export function ChapterPicker({
         <Icon icon={ChevronsUpDown} size={20} color="textSecondary" />
       </TouchableCard>
       {isSheetOpen && (
-        <Sheet title="Chapters" onClose={() => setIsSheetOpen(false)}>
+        <Sheet title="Chapters" currentItemRef={currentRowRef} onClose={() => setIsSheetOpen(false)}>
           <View style={styles.sheetHeader}>
             <Text variant="caption" color="textSecondary">
               {formatCount(listedChapterPairs.length, 'chapter')}
@@ -65,13 +66,14 @@ export function ChapterPicker({
             <UnchangedToggle itemNoun="chapter" {...toggleProps} />
           </View>
           {listedChapterPairs.map((listedPair) => (
-            <ChapterRow
-              key={listedPair.number}
-              documents={documents}
-              chapterPair={listedPair}
-              isCurrent={listedPair === chapterPair}
-              onPress={() => selectChapterPair(listedPair)}
-            />
+            <View key={listedPair.number} ref={listedPair === chapterPair ? currentRowRef : undefined}>
+              <ChapterRow
+                documents={documents}
+                chapterPair={listedPair}
+                isCurrent={listedPair === chapterPair}
+                onPress={() => selectChapterPair(listedPair)}
+              />
+            </View>
           ))}
         </Sheet>
       )}

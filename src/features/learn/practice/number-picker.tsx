@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { View } from 'react-native';
 
 import { Icon } from '../../../ui/icon';
 import { NumberGrid, type NumberGridCell } from '../../../ui/number-grid';
@@ -22,10 +23,11 @@ interface NumberPickerProps {
 export function NumberPicker({ label, shortLabel = label, value, maxValue, onChange }: NumberPickerProps) {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
+  const currentCellRef = useRef<View>(null);
   const createCell = (number: number): NumberGridCell => ({
     text: String(number),
     accessibilityLabel: `${label} ${number}`,
-    ...(number === value && { backgroundColor: 'primary', textColor: 'onPrimary' }),
+    ...(number === value && { backgroundColor: 'primary', textColor: 'onPrimary', ref: currentCellRef }),
     onPress: () => {
       setIsOpen(false);
       onChange(number);
@@ -42,7 +44,7 @@ export function NumberPicker({ label, shortLabel = label, value, maxValue, onCha
         <Icon icon={ChevronDown} size={16} color="textSecondary" />
       </Touchable>
       {isOpen && (
-        <Sheet title={label} onClose={() => setIsOpen(false)}>
+        <Sheet title={label} currentItemRef={currentCellRef} onClose={() => setIsOpen(false)}>
           <NumberGrid cells={Array.from({ length: maxValue }, (_, index) => createCell(index + 1))} />
         </Sheet>
       )}
