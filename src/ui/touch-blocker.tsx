@@ -2,12 +2,13 @@ import { createContext, type ReactNode, use, useCallback, useEffect, useState } 
 import { StyleSheet, View } from 'react-native';
 
 /** Android's double tap timeout. */
-const DOUBLE_TAP_TIMEOUT_MS = 300;
+export const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 const BlockTouchesContext = createContext<() => void>(() => undefined);
 
-export function TouchBlockerProvider({ children }: { children: ReactNode }) {
-  const [isBlocking, setIsBlocking] = useState(false);
+/** `isBlocking` is true for the double tap timeout after `blockTouches`, or after mounting if `isInitiallyBlocking`. */
+export function useDoubleTapTimeout({ isInitiallyBlocking }: { isInitiallyBlocking: boolean }) {
+  const [isBlocking, setIsBlocking] = useState(isInitiallyBlocking);
   const blockTouches = useCallback(() => setIsBlocking(true), []);
 
   useEffect(() => {
@@ -16,6 +17,11 @@ export function TouchBlockerProvider({ children }: { children: ReactNode }) {
     return () => clearTimeout(timeoutId);
   }, [isBlocking]);
 
+  return { isBlocking, blockTouches };
+}
+
+export function TouchBlockerProvider({ children }: { children: ReactNode }) {
+  const { isBlocking, blockTouches } = useDoubleTapTimeout({ isInitiallyBlocking: false });
   return (
     <BlockTouchesContext value={blockTouches}>
       {children}
