@@ -34,13 +34,13 @@ export function PracticeSummary({ header, progress, missedPassages, onContinue, 
   const footer =
     remainingCount > 0 ? (
       <SessionFooter>
-        {hasMisses ? <FooterButton variant="tonal" label="Practice the misses" onPress={onRepeat} /> : doneButton}
+        {hasMisses ? <FooterButton variant="tonal" label="Retry misses" onPress={onRepeat} /> : doneButton}
         <FooterButton label="Continue" onPress={onContinue} />
       </SessionFooter>
     ) : (
       <SessionFooter>
         {doneButton}
-        <FooterButton label={hasMisses ? 'Practice the misses' : 'Start again'} onPress={onRepeat} />
+        <FooterButton label={hasMisses ? 'Retry misses' : 'Start again'} onPress={onRepeat} />
       </SessionFooter>
     );
   return (

@@ -1,0 +1,70 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButtons } from '../../../../test/learn-actions';
+import { closeApp, press, renderApp } from '../../../../test/render-app';
+
+const findQuestion = (name: string) => screen.findByRole('heading', { name });
+
+it('starts with this week’s Lord’s Day', async () => {
+  await renderApp('/practice');
+
+  await pressButtons('Start practice');
+
+  expect(await findQuestion('What is sin?')).toBeVisible();
+  expect(screen.getByText('1 of 3')).toBeVisible();
+});
+
+it('practices a chosen Lord’s Day', async () => {
+  await renderApp('/practice');
+
+  await press('Lord’s Day', 'radio');
+  await pressButtons('Lord’s Day, 1', 'Lord’s Day 4', 'Start practice');
+
+  expect(await findQuestion('What is the church?')).toBeVisible();
+});
+
+it('practices a chosen range', async () => {
+  await renderApp('/practice');
+
+  await press('Range', 'radio');
+  await pressButtons('First question, 1', 'First question 7', 'Start practice');
+
+  expect(await findQuestion('What is justification?')).toBeVisible();
+  expect(screen.getByText('1 of 4')).toBeVisible();
+});
+
+it('remembers the last choices', async () => {
+  const { services } = await renderApp('/practice');
+  await press('Primer', 'radio');
+  await pressButtons('Start practice');
+  await closeApp();
+
+  await renderApp('/practice', { services });
+
+  expect(screen.getByRole('radio', { name: 'Primer' })).toBeChecked();
+});
+
+it('selects the catechism of a deck that is tapped', async () => {
+  await renderApp('/learn');
+
+  await pressButtons(/0 of 3 started/);
+
+  expect(screen.getByRole('radio', { name: 'Primer' })).toBeChecked();
+});
+
+it('selects the catechism of the Document screen', async () => {
+  await renderApp('/document/primer');
+
+  await pressButtons('Practice');
+
+  expect(screen.getByRole('radio', { name: 'Primer' })).toBeChecked();
+});
+
+it('enlarges the text with large type', async () => {
+  await renderApp('/practice');
+
+  await press('Large type', 'switch');
+  await pressButtons('Start practice');
+
+  expect(await findQuestion('What is sin?')).toHaveStyle({ fontSize: 36 });
+});
