@@ -1,11 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
+import { useWindowDimensions } from 'react-native';
 
 import type { Topic } from '../../../domain/library/topic';
 import { Card, TouchableCard } from '../../../ui/card';
 import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
 import { createStylesHook } from '../../../ui/theme/theme';
+
+const TILE_HEIGHT_FRACTION = 0.13;
 
 const MARKS = {
   correct: { icon: Check, color: 'insertion', description: 'correct answer' },
@@ -16,15 +19,20 @@ interface DrillOptionProps {
   topic: Topic;
   /** `open` until the user has answered. */
   status: 'open' | keyof typeof MARKS;
+  /** A cell of a two-column grid instead of a row. */
+  isTile: boolean;
   onPress: () => void;
 }
 
-export function DrillOption({ topic, status, onPress }: DrillOptionProps) {
+export function DrillOption({ topic, status, isTile, onPress }: DrillOptionProps) {
   const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const optionStyle = [styles.option, isTile && [styles.tile, { minHeight: height * TILE_HEIGHT_FRACTION }]];
+  const nameStyle = [styles.name, isTile && styles.tileName];
   if (status === 'open') {
     return (
-      <TouchableCard testID="drill-option" onPress={onPress} style={styles.option}>
-        <Text variant="label" style={styles.name}>
+      <TouchableCard testID="drill-option" onPress={onPress} style={optionStyle}>
+        <Text variant="label" style={nameStyle}>
           {topic.name}
         </Text>
       </TouchableCard>
@@ -33,8 +41,8 @@ export function DrillOption({ topic, status, onPress }: DrillOptionProps) {
 
   const { icon, color, description } = MARKS[status];
   return (
-    <Card accessible role="group" aria-label={`${topic.name}, ${description}`} style={[styles.option, styles[status]]}>
-      <Text variant="label" color={color} style={styles.name}>
+    <Card accessible role="group" aria-label={`${topic.name}, ${description}`} style={[optionStyle, styles[status]]}>
+      <Text variant="label" color={color} style={nameStyle}>
         {topic.name}
       </Text>
       <Icon icon={icon} color={color} />
@@ -44,7 +52,9 @@ export function DrillOption({ topic, status, onPress }: DrillOptionProps) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   option: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 14, borderRadius: 14 },
+  tile: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: 28 },
   name: { flex: 1 },
+  tileName: { fontSize: 22, lineHeight: 30 },
   correct: { borderColor: colors.insertion, backgroundColor: colors.insertionBackground },
   wrong: { borderColor: colors.deletion, backgroundColor: colors.deletionBackground },
 }));

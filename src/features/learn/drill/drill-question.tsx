@@ -3,16 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DrillItem } from '../../../domain/learn/drill';
 import type { Topic } from '../../../domain/library/topic';
-import { createVerseReference, formatReference } from '../../../domain/scripture/reference';
 import { useServices } from '../../../services/services-context';
 import { Screen } from '../../../ui/screen';
-import { Heading, Text } from '../../../ui/text';
-import { VerseText } from '../../scripture';
+import { Text } from '../../../ui/text';
+import { useIsLargeWindow } from '../../../ui/theme/use-is-large-window';
 import { CardPage } from '../session/card-page';
 import { DoubleTapGuard } from '../session/double-tap-guard';
 import { FooterButton, SessionFooter } from '../session/session-footer';
 import { DrillFeedback } from './drill-feedback';
 import { DrillOption } from './drill-option';
+import { DrillVerse } from './drill-verse';
 
 interface DrillQuestionProps {
   header: ReactNode;
@@ -23,6 +23,7 @@ interface DrillQuestionProps {
 
 export function DrillQuestion({ header, item, isLast, onFinish }: DrillQuestionProps) {
   const { haptics } = useServices();
+  const isLargeWindow = useIsLargeWindow();
   const [chosenTopic, setChosenTopic] = useState<Topic>();
   const isCorrect = chosenTopic === item.topic;
   // The other options make way for the feedback, so that the correct one stays in view on a small phone.
@@ -46,22 +47,20 @@ export function DrillQuestion({ header, item, isLast, onFinish }: DrillQuestionP
   return (
     <Screen header={header} footer={footer} isFooterRaised={chosenTopic !== undefined}>
       <CardPage isFollowingEnd={chosenTopic !== undefined}>
-        <View style={styles.group}>
-          <Heading level={1} variant="overline" color="primary">
-            {formatReference(createVerseReference(item.verse))}
-          </Heading>
-          <VerseText verse={item.verse} variant="passage" />
-        </View>
+        <DrillVerse verse={item.verse} />
         <DoubleTapGuard style={styles.group}>
           <Text color="textSecondary">Which doctrine is this a proof of?</Text>
-          {shownOptions.map((topic) => (
-            <DrillOption
-              key={topic.id}
-              topic={topic}
-              status={getOptionStatus(topic)}
-              onPress={() => chooseTopic(topic)}
-            />
-          ))}
+          <View style={isLargeWindow ? styles.grid : styles.group}>
+            {shownOptions.map((topic) => (
+              <DrillOption
+                key={topic.id}
+                topic={topic}
+                isTile={isLargeWindow}
+                status={getOptionStatus(topic)}
+                onPress={() => chooseTopic(topic)}
+              />
+            ))}
+          </View>
         </DoubleTapGuard>
         {chosenTopic && <DrillFeedback item={item} isCorrect={isCorrect} />}
       </CardPage>
@@ -69,4 +68,7 @@ export function DrillQuestion({ header, item, isLast, onFinish }: DrillQuestionP
   );
 }
 
-const styles = StyleSheet.create({ group: { gap: 8 } });
+const styles = StyleSheet.create({
+  group: { gap: 8 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 16 },
+});
