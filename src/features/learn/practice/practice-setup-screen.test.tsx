@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButtons } from '../../../../test/learn-actions';
+import { pressButtons, seedProgress } from '../../../../test/learn-actions';
 import { closeApp, press, renderApp } from '../../../../test/render-app';
 
 const findQuestion = (name: string) => screen.findByRole('heading', { name });
@@ -33,6 +33,12 @@ it('practices a chosen range', async () => {
   expect(screen.getByText('1 of 4')).toBeVisible();
 });
 
+it('starts with the first enabled deck when nothing has been practiced', async () => {
+  await renderApp('/practice', { seedUserData: seedProgress([], { enabledDecks: ['primer'] }) });
+
+  expect(screen.getByRole('radio', { name: 'Primer' })).toBeChecked();
+});
+
 it('remembers the last choices', async () => {
   const { services } = await renderApp('/practice');
   await press('Primer', 'radio');
@@ -42,6 +48,16 @@ it('remembers the last choices', async () => {
   await renderApp('/practice', { services });
 
   expect(screen.getByRole('radio', { name: 'Primer' })).toBeChecked();
+});
+
+it('restores the last practiced range when its catechism is selected again', async () => {
+  await renderApp('/practice?catechismId=primer');
+  await pressButtons('Last question, 3', 'Last question 2', 'Start practice', 'Close');
+
+  await press('Catechism', 'radio');
+  await press('Primer', 'radio');
+
+  expect(screen.getByRole('button', { name: 'Last question, 2' })).toBeVisible();
 });
 
 it('selects the catechism of a deck that is tapped', async () => {

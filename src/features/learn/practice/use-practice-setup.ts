@@ -6,7 +6,7 @@ import type { PracticeSetup } from '../../../domain/learn/practice-setup';
 import type { LibraryDocument } from '../../../domain/library/document';
 import { getCurrentLordsDay } from '../../../domain/library/get-current-lords-day';
 import { useNow } from '../../../services/use-now';
-import { useUiState } from '../../../user-data/user-data-context';
+import { useSettings, useUiState } from '../../../user-data/user-data-context';
 
 const DEFAULT_RANGE_LENGTH = 10;
 
@@ -14,9 +14,14 @@ const DEFAULT_RANGE_LENGTH = 10;
 export function usePracticeSetup(catechisms: [LibraryDocument, ...LibraryDocument[]], initialDocumentId?: string) {
   const { database, getDocument } = useContent();
   const lastSetup = useUiState('practiceSetup');
+  const { enabledDecks } = useSettings();
   const [setup, setSetup] = useState(() => {
     const findCatechism = (documentId?: string) => catechisms.find(({ id }) => id === documentId);
-    const catechism = findCatechism(initialDocumentId) ?? findCatechism(lastSetup?.documentId) ?? catechisms[0];
+    const catechism =
+      findCatechism(initialDocumentId) ??
+      findCatechism(lastSetup?.documentId) ??
+      catechisms.find(({ id }) => enabledDecks.includes(id)) ??
+      catechisms[0];
     return createInitialSetup(catechism, lastSetup);
   });
   const document = getDocument(setup.documentId);
@@ -38,15 +43,26 @@ export function usePracticeSetup(catechisms: [LibraryDocument, ...LibraryDocumen
     selectedPassages,
     updateSetup,
     selectDocument(documentId: string) {
-      if (documentId !== document.id) updateSetup(createDefaultSelection(getDocument(documentId)));
+      if (documentId !== document.id) updateSetup(getInitialSelection(getDocument(documentId), lastSetup));
     },
   };
 }
 
 /** Keeps the options of `lastSetup`, and its questions too if they are from `catechism`. */
 function createInitialSetup(catechism: LibraryDocument, lastSetup: PracticeSetup | null): PracticeSetup {
-  if (lastSetup?.documentId === catechism.id) return lastSetup;
-  return { mode: 'clauses', isShuffled: false, isLargeType: false, ...lastSetup, ...createDefaultSelection(catechism) };
+  return {
+    mode: 'clauses',
+    isShuffled: false,
+    isLargeType: false,
+    ...lastSetup,
+    ...getInitialSelection(catechism, lastSetup),
+  };
+}
+
+function getInitialSelection(catechism: LibraryDocument, lastSetup: PracticeSetup | null) {
+  if (lastSetup?.documentId !== catechism.id) return createDefaultSelection(catechism);
+  const { documentId, scope, sectionNumber, firstSequence, lastSequence } = lastSetup;
+  return { documentId, scope, sectionNumber, firstSequence, lastSequence };
 }
 
 function createDefaultSelection({ id, hasWeeklyCycle, passageCount }: LibraryDocument) {
