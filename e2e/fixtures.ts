@@ -2,6 +2,13 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 
 export { expect };
 
+const allowedErrorPatterns = new WeakMap<Page, RegExp>();
+
+/** Exempts from the guard below the console errors that match `pattern`, for a test that causes them on purpose. */
+export function allowError(page: Page, pattern: RegExp) {
+  allowedErrorPatterns.set(page, pattern);
+}
+
 /** Every test blocks the network beyond the preview's origin, and fails on such a request or on a console error. */
 export const test = baseTest.extend<{ guardPage: void }>({
   guardPage: [
@@ -15,7 +22,8 @@ export const test = baseTest.extend<{ guardPage: void }>({
         },
       );
       page.on('console', (message) => {
-        if (message.type() === 'error') violations.push(`Console error: ${message.text()}`);
+        if (message.type() !== 'error' || allowedErrorPatterns.get(page)?.test(message.text())) return;
+        violations.push(`Console error: ${message.text()}`);
       });
       page.on('pageerror', (error) => violations.push(`Uncaught error: ${error.message}`));
 

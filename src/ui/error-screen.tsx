@@ -1,4 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MessageView } from './message-view';
@@ -10,10 +11,12 @@ interface ErrorScreenProps {
   message: string;
   error: unknown;
   onRetry: () => void;
+  /** Further actions, below the retry. */
+  children?: ReactNode;
 }
 
 /** A full-screen error that depends on neither the router nor the databases, since either may be what failed. */
-export function ErrorScreen({ title, message, error, onRetry }: ErrorScreenProps) {
+export function ErrorScreen({ title, message, error, onRetry, children }: ErrorScreenProps) {
   const styles = useStyles();
   return (
     <View role="main" style={styles.screen}>
@@ -24,6 +27,7 @@ export function ErrorScreen({ title, message, error, onRetry }: ErrorScreenProps
         message={message}
         action={{ label: 'Try again', onPress: onRetry }}
       >
+        {children}
         <Text variant="caption" color="textSecondary" numberOfLines={4} selectable style={styles.details}>
           {error instanceof Error ? error.message : String(error)}
         </Text>
