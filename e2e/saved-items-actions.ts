@@ -25,8 +25,8 @@ export async function seedSavedItems(page: Page, data: Partial<ExportData>, url:
   await page.getByRole('main').first().waitFor();
 }
 
-/** Moves a finger from the center of `locator` by `offset`. */
-export async function dragByTouch(page: Page, locator: Locator, offset: { x: number; y: number }) {
+/** Moves a finger from the center of `locator` by `offset` and keeps it down. Returns a function that lifts it. */
+async function startTouchDrag(page: Page, locator: Locator, offset: { x: number; y: number }) {
   const STEP_COUNT = 20;
   await locator.hover();
   const box = (await locator.boundingBox())!;
@@ -40,7 +40,19 @@ export async function dragByTouch(page: Page, locator: Locator, offset: { x: num
     await page.evaluate(() => new Promise(requestAnimationFrame));
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [getPoint(step / STEP_COUNT)] });
   }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+export async function dragByTouch(page: Page, locator: Locator, offset: { x: number; y: number }) {
+  const endTouch = await startTouchDrag(page, locator, offset);
+  await endTouch();
+}
+
+export async function holdRowMidSwipe(page: Page, name: RegExp) {
+  await startTouchDrag(page, page.getByRole('button', { name }), { x: -150, y: 0 });
+  // On a phone the swipe cancels the row's pressed state. react-native-web keeps it until the window loses focus.
+  await page.evaluate(() => window.dispatchEvent(new Event('blur')));
+  await page.getByText('Remove', { exact: true }).waitFor();
 }
 
 export async function swipeRowAway(page: Page, name: RegExp) {

@@ -1,4 +1,5 @@
 import { AUDIO_SCENES } from './audio-scenes';
+import { FAILURE_SCENES } from './failure-scenes';
 import { LEARN_SCENES } from './learn-scenes';
 import { READING_SCENES } from './reading-scenes';
 import { SAVED_ITEMS_SCENES } from './saved-items-scenes';
@@ -12,4 +13,5 @@ export const SCENES = [
   ...TOPICS_SCENES,
   ...SEARCH_SCENES,
   ...SAVED_ITEMS_SCENES,
+  ...FAILURE_SCENES,
 ];

@@ -3,7 +3,13 @@ import type { Page } from '@playwright/test';
 import { createCardState } from '../../test/create-card-state';
 import { createBookmark, createNote, createReadingListItem } from '../../test/saved-item-factories';
 import { press } from '../fixtures';
-import { createExportText, pickImportFile, seedSavedItems, swipeRowAway } from '../saved-items-actions';
+import {
+  createExportText,
+  holdRowMidSwipe,
+  pickImportFile,
+  seedSavedItems,
+  swipeRowAway,
+} from '../saved-items-actions';
 import type { Scene } from './scene';
 
 const LONG_BODY = 'Outline for the evening sermon. '.repeat(300);
@@ -71,6 +77,7 @@ export const SAVED_ITEMS_SCENES: Scene[] = [
   createSeededScene('saved-reading-list', '/saved?segment=readingList'),
   createSeededScene('saved-filter', '/saved?segment=notes', fillFilter('rom 8')),
   createSeededScene('saved-filter-no-matches', '/saved', fillFilter('Melchizedek')),
+  createSeededScene('saved-mid-swipe', '/saved', (page) => holdRowMidSwipe(page, /^Romans.8:28/)),
   createSeededScene('saved-undo', '/saved', (page) => swipeRowAway(page, /^Heidelberg Catechism 1/)),
   createSeededScene('saved-in-reader', '/passage/wsc.33'),
   createSeededScene('saved-undo-with-message', '/passage/wsc.33', showMessageWithUndo),
