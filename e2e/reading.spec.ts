@@ -86,3 +86,26 @@ test('acceptance 5: the translation setting changes the verse text', async ({ pa
   await press(page, 'BLB', 'radio');
   await expect(page.getByText(/God works together all things/)).toBeVisible();
 });
+
+test('a snackbar leaves the buttons of a sheet uncovered', async ({ page }) => {
+  await page.goto('/passage/wsc.33');
+  await press(page, 'Add to reading list');
+
+  await press(page, 'Copy or share');
+  await waitForStableLayout(page);
+
+  const sheet = page.getByRole('dialog');
+  const messageBox = (await sheet.getByText('Added to reading list').boundingBox())!;
+  const titleBox = (await sheet.getByRole('heading', { name: 'Copy or share' }).boundingBox())!;
+  expect(messageBox.y + messageBox.height).toBeLessThan(titleBox.y);
+});
+
+test('a tap above a sheet closes it', async ({ page }) => {
+  await page.goto('/passage/wsc.33');
+  await press(page, 'Copy or share');
+  await waitForStableLayout(page);
+
+  await page.touchscreen.tap(195, 100);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

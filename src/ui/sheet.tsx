@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, type RefObject, useRef } from 'react';
 import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
@@ -16,6 +17,8 @@ const MAX_WIDTH = MAX_LINE_WIDTH + 2 * SCREEN_MARGIN;
 const MAX_HEIGHT_FRACTION = 0.8;
 /** The space above the current item, as a fraction of the window height. */
 const CURRENT_ITEM_INSET_FRACTION = 0.25;
+/** Keeps a snackbar below the status bar when the sheet leaves it no room. */
+const MIN_SNACKBAR_AREA_HEIGHT = 76;
 
 interface SheetProps {
   title: string;
@@ -43,6 +46,11 @@ export function Sheet({ title, actions, snapPoints, contentKey, currentItemRef, 
     currentItemRef,
     height * CURRENT_ITEM_INSET_FRACTION,
   );
+  const sheetTop = useSharedValue(height);
+  // The snackbar sits above the sheet, where it covers none of the sheet's buttons.
+  const spacerStyle = useAnimatedStyle(() => ({
+    height: Math.max(sheetTop.get(), insets.top + MIN_SNACKBAR_AREA_HEIGHT),
+  }));
 
   return (
     <Modal
@@ -69,6 +77,7 @@ export function Sheet({ title, actions, snapPoints, contentKey, currentItemRef, 
           // At a fractional position, a line of the scrolled content shows above the sticky header.
           maxDynamicContentSize={Math.round(height * MAX_HEIGHT_FRACTION)}
           topInset={insets.top}
+          animatedPosition={sheetTop}
           animationConfigs={ANIMATION_CONFIG}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
@@ -98,7 +107,8 @@ export function Sheet({ title, actions, snapPoints, contentKey, currentItemRef, 
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
-        <View style={[styles.snackbarAnchor, { bottom: insets.bottom }]}>
+        <View style={styles.snackbarArea}>
+          <Animated.View style={[styles.spacer, spacerStyle]} />
           <SnackbarOutlet />
         </View>
       </GestureHandlerRootView>
@@ -153,5 +163,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   stickyHeader: { backgroundColor: colors.surface },
   header: { flexDirection: 'row', alignItems: 'center', paddingRight: 8, paddingBottom: 4 },
   title: { flex: 1 },
-  snackbarAnchor: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  snackbarArea: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  spacer: { pointerEvents: 'none' },
 }));
