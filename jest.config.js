@@ -28,6 +28,13 @@ const createPlatformProject = (platform) => ({
   ...sharedConfig,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  // The preset's own transform, with React Compiler turned on as it is in the app's bundles.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/native/**/*.test.ts'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/test/set-up-screen-tests.ts'],

@@ -6,6 +6,8 @@ import { Icon } from './icon';
 import { createStylesHook } from './theme/theme';
 import { Touchable, type TouchableProps } from './touchable';
 
+const CHEVRON = <Chevron />;
+
 interface ListRowProps extends Omit<TouchableProps, 'children'> {
   leading?: ReactNode;
   /** A chevron by default. */
@@ -14,7 +16,7 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
 }
 
 /** A tappable row with a rule beneath it. */
-export function ListRow({ leading, trailing = <Chevron />, children, style, ...props }: ListRowProps) {
+export function ListRow({ leading, trailing = CHEVRON, children, style, ...props }: ListRowProps) {
   const styles = useStyles();
   return (
     <Touchable style={[styles.row, style]} {...props}>

@@ -7,6 +7,8 @@ import { goBack } from './navigation/go-back';
 import { Heading } from './text';
 import { SCREEN_COLUMN } from './theme/layout';
 
+const BACK_BUTTON = <BackButton />;
+
 interface ScreenHeaderProps {
   /** A string becomes the screen's heading. */
   title?: ReactNode;
@@ -17,7 +19,7 @@ interface ScreenHeaderProps {
 }
 
 /** The bar at the top of a pushed screen. */
-export function ScreenHeader({ title, leading = <BackButton />, actions }: ScreenHeaderProps) {
+export function ScreenHeader({ title, leading = BACK_BUTTON, actions }: ScreenHeaderProps) {
   return (
     <View style={styles.bar}>
       {leading}

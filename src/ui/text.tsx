@@ -1,7 +1,7 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from './theme/colors';
-import { createStylesHook, useTheme } from './theme/theme';
+import { createStylesHook } from './theme/theme';
 import { MAX_SYSTEM_FONT_SCALE, type TextVariant } from './theme/typography';
 
 interface TextProps extends NativeTextProps {
@@ -10,14 +10,17 @@ interface TextProps extends NativeTextProps {
 }
 
 const useVariantStyles = createStylesHook(({ typography }) => typography);
+const useColorStyles = createStylesHook(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps) {
-  const { colors } = useTheme();
   const variantStyles = useVariantStyles();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
-      style={[variantStyles[variant], { color: colors[color] }, style]}
+      style={[variantStyles[variant], colorStyles[color], style]}
       {...props}
     />
   );

@@ -28,30 +28,29 @@ export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & 
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ routeName, label, icon }) => {
-          const isSelected = state.routes[state.index]?.name === routeName;
-          const color = isSelected ? 'primary' : 'textSecondary';
-          return (
-            <Touchable
-              key={routeName}
-              role={TAB_ROLE}
-              aria-selected={isSelected}
-              onPress={() => selectTab(routeName)}
-              style={styles.tab}
-            >
-              <Icon icon={icon} size={24} color={color} />
-              <Text
-                color={color}
-                maxFontSizeMultiplier={1.2}
-                style={[styles.label, isSelected && styles.selectedLabel]}
-              >
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {tabs.map((tab) => (
+          <TabButton
+            key={tab.routeName}
+            tab={tab}
+            isSelected={state.routes[state.index]?.name === tab.routeName}
+            onPress={() => selectTab(tab.routeName)}
+          />
+        ))}
       </View>
     </View>
+  );
+}
+
+function TabButton({ tab, isSelected, onPress }: { tab: Tab; isSelected: boolean; onPress: () => void }) {
+  const styles = useStyles();
+  const color = isSelected ? 'primary' : 'textSecondary';
+  return (
+    <Touchable role={TAB_ROLE} aria-selected={isSelected} onPress={onPress} style={styles.tab}>
+      <Icon icon={tab.icon} size={24} color={color} />
+      <Text color={color} maxFontSizeMultiplier={1.2} style={[styles.label, isSelected && styles.selectedLabel]}>
+        {tab.label}
+      </Text>
+    </Touchable>
   );
 }
 
