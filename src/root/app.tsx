@@ -1,6 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 
 import type { Services } from '../services/services';
+import { usePreload } from '../ui/use-preload';
 import { AppShell } from './app-shell';
 
 const routeContext = require.context('../app');
@@ -8,7 +9,17 @@ const routeContext = require.context('../app');
 export function App({ services }: { services: Services }) {
   return (
     <AppShell services={services}>
-      <ExpoRoot context={routeContext} />
+      <Routes />
     </AppShell>
   );
+}
+
+function Routes() {
+  usePreload(loadRouteModules);
+  return <ExpoRoot context={routeContext} />;
+}
+
+/** The router would otherwise evaluate each screen's modules during the tap that first opens it. */
+function loadRouteModules(): void {
+  for (const path of routeContext.keys()) routeContext(path);
 }
