@@ -1,6 +1,12 @@
 import { type ReactNode, useDeferredValue } from 'react';
 
-/** Mounts `children` in a second, interruptible render. For content below the fold, so that the first render is small. */
-export function Deferred({ children }: { children: ReactNode }) {
-  return useDeferredValue(true, false) ? children : null;
+interface DeferredProps {
+  /** Shown by the first render. */
+  fallback?: ReactNode;
+  children: ReactNode;
+}
+
+/** Mounts `children` in a second, interruptible render, so that the first render is small. */
+export function Deferred({ fallback, children }: DeferredProps) {
+  return useDeferredValue(true, false) ? children : fallback;
 }

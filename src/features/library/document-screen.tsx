@@ -7,7 +7,7 @@ import { useRef, useState } from 'react';
 import { useContent } from '../../content/content-context';
 import type { LibraryDocument, Section } from '../../domain/library/document';
 import { IconButton } from '../../ui/icon-button';
-import { jumpToRow } from '../../ui/jump-to-row';
+import { jumpToRow } from '../../ui/indexed-list';
 import { getDocumentSearchHref, getPassageHref } from '../../ui/navigation/hrefs';
 import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Screen } from '../../ui/screen';

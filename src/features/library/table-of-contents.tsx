@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type RefObject, useEffect, useState } from 'react';
 import { type ScrollViewProps, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -6,12 +6,11 @@ import type { Section } from '../../domain/library/document';
 import type { PassageSummary } from '../../domain/library/passage';
 import { createPassageTarget } from '../../domain/saved-items/target';
 import { EditorialHeading } from '../../ui/editorial-heading';
-import { jumpToRow } from '../../ui/jump-to-row';
+import { IndexedList, jumpToRow } from '../../ui/indexed-list';
 import { ListRow } from '../../ui/list-row';
 import { Heading, Text } from '../../ui/text';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
 import { useTheme } from '../../ui/theme/theme';
-import { useDeferredSlice } from '../../ui/use-deferred-slice';
 import { RejectionLabel } from '../../ui/warning-label';
 import { ReadingListButton, SavedMarks } from '../saved-items';
 import type { ContentsEntry } from './use-document-contents';
@@ -38,7 +37,6 @@ export function TableOfContents({
   listRef,
 }: TableOfContentsProps) {
   const currentIndex = entries.findIndex((entry) => entry.type === 'passage' && entry.passage.id === currentPassageId);
-  const renderedEntries = useDeferredSlice(entries, header ? INITIAL_ENTRY_COUNT : entries.length);
   const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
@@ -50,23 +48,21 @@ export function TableOfContents({
   }, [currentIndex, isLoaded, listRef]);
 
   return (
-    <FlashList
+    <IndexedList
       ref={listRef}
-      data={renderedEntries}
-      keyExtractor={(entry) => (entry.type === 'passage' ? entry.passage.id : entry.section.label)}
-      getItemType={(entry) => entry.type}
+      rows={entries}
+      initialRowCount={header ? INITIAL_ENTRY_COUNT : 0}
+      header={header}
       onLoad={() => setIsLoaded(true)}
       onScroll={onScroll}
-      ListHeaderComponent={header}
-      contentContainerStyle={styles.list}
-      renderItem={({ item }) =>
-        item.type === 'section' ? (
-          <SectionRow section={item.section} passages={item.passages} />
+      renderRow={(entry) =>
+        entry.type === 'section' ? (
+          <SectionRow section={entry.section} passages={entry.passages} />
         ) : (
           <PassageRow
-            passage={item.passage}
-            isCurrent={item.passage.id === currentPassageId}
-            onPress={() => onSelectPassage(item.passage.id)}
+            passage={entry.passage}
+            isCurrent={entry.passage.id === currentPassageId}
+            onPress={() => onSelectPassage(entry.passage.id)}
           />
         )
       }
@@ -131,7 +127,6 @@ function PassageRow({ passage, isCurrent, onPress }: PassageRowProps) {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingBottom: 32 },
   section: { flexDirection: 'row', alignItems: 'flex-end', paddingTop: 12 },
   titledSection: { paddingTop: 24 },
   sectionButton: { marginRight: -12 },

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -14,12 +14,11 @@ import { getVerseKeyRange } from '../../domain/scripture/verse-key';
 import { formatCount } from '../../domain/text/format-count';
 import { Button } from '../../ui/button';
 import { Chip, ChipGroup } from '../../ui/chip';
-import { jumpToRow } from '../../ui/jump-to-row';
+import { IndexedList, jumpToRow } from '../../ui/indexed-list';
 import { getBookHref, getVerseHref } from '../../ui/navigation/hrefs';
 import { SectionHeading } from '../../ui/section-heading';
 import { Text } from '../../ui/text';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
-import { useDeferredSlice } from '../../ui/use-deferred-slice';
 import { NoteCard, OverlappingNotes } from '../saved-items';
 import { CitingPassageRow } from './citing-passage-row';
 import { createVerseDetailRows, type VerseDetailRow } from './create-verse-detail-rows';
@@ -44,7 +43,6 @@ export function VerseDetailList({ reference, verses, highlightedReference }: Ver
     () => createVerseDetailRows(reference, verses, listCitations(database, reference)),
     [database, reference, verses],
   );
-  const renderedRows = useDeferredSlice(rows, highlightedReference ? rows.length : INITIAL_ROW_COUNT);
   const citingPassageCount = rows.filter((row) => row.type === 'citingPassage').length;
   const target = createVerseTarget(reference);
   const scrollToRow = (index: number) => jumpToRow(listRef.current, index);
@@ -99,13 +97,12 @@ export function VerseDetailList({ reference, verses, highlightedReference }: Ver
   }
 
   return (
-    <FlashList
+    <IndexedList
       ref={listRef}
-      data={renderedRows}
-      getItemType={(row) => row.type}
+      rows={rows}
+      initialRowCount={highlightedReference ? 0 : INITIAL_ROW_COUNT}
       onLoad={scrollToHighlight}
-      contentContainerStyle={styles.list}
-      ListHeaderComponent={
+      header={
         <View style={SCREEN_COLUMN}>
           {verses.length > 1 && <NoteCard target={target} style={styles.noteAbove} />}
           {verses.length > 1 && <OverlappingNotes reference={reference} cardStyle={styles.noteAbove} />}
@@ -120,7 +117,7 @@ export function VerseDetailList({ reference, verses, highlightedReference }: Ver
           )}
         </View>
       }
-      renderItem={({ item }) => <View style={SCREEN_COLUMN}>{renderRow(item)}</View>}
+      renderRow={(row) => <View style={SCREEN_COLUMN}>{renderRow(row)}</View>}
     />
   );
 }
@@ -153,7 +150,6 @@ function NotCitedMessage({ reference }: { reference: ScriptureReference }) {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingBottom: 32 },
   link: { alignSelf: 'flex-start' },
   noteAbove: { marginBottom: 8 },
   noteBelow: { marginTop: 8 },
