@@ -32,13 +32,12 @@ export function BookmarksSegment({ bookmarks }: { bookmarks: ItemsByKey<Bookmark
   );
 }
 
-function BookmarkRow({ entry: { key, target }, filter }: { entry: SavedEntry; filter: TextFilter }) {
+function BookmarkRow({ entry: { target }, filter }: { entry: SavedEntry; filter: TextFilter }) {
   const { bookmarks } = useUserData();
   const removeWithUndo = useRemoveWithUndo();
   const description = useTargetDescription(target);
   return (
     <RemovableRow
-      key={key}
       onPress={() => router.navigate(getTargetHref(target))}
       onRemove={() => removeWithUndo('bookmark', bookmarks.removeBookmark(target))}
     >

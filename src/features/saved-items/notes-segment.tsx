@@ -35,13 +35,12 @@ export function NotesSegment({ notes, drafts }: { notes: ItemsByKey<Note>; draft
 }
 
 function NoteRow({ entry, filter }: { entry: NoteEntry; filter: TextFilter }) {
-  const { key, target, body, updatedAt, isDraft } = entry;
+  const { target, body, updatedAt, isDraft } = entry;
   const { notes } = useUserData();
   const removeWithUndo = useRemoveWithUndo();
   const description = useTargetDescription(target);
   return (
     <RemovableRow
-      key={key}
       onPress={() => router.navigate(getNoteHref(target))}
       onRemove={() => removeWithUndo('note', notes.removeNote(target))}
     >

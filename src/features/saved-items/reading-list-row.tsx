@@ -40,7 +40,6 @@ export function ReadingListRow({ passageId, done, filter, dragHandle, moveAction
 
   return (
     <RemovableRow
-      key={passageId}
       leading={
         <Touchable
           role="checkbox"

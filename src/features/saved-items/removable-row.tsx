@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
+import { Deferred } from '../../ui/deferred';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { SCREEN_COLUMN, SCREEN_MARGIN } from '../../ui/theme/layout';
@@ -23,42 +24,56 @@ interface RemovableRowProps {
   trailing?: ReactNode;
   /** Accessibility actions besides Remove. */
   actions?: RowAction[];
-  onPress: () => void;
+  onPress: (() => void) | undefined;
   /** Resolves with whether the item was removed. */
   onRemove: () => Promise<boolean>;
   children: ReactNode;
 }
 
-/** A row that a swipe to the left removes. Give it its item's `key`, so that a recycled row starts at rest. */
-export function RemovableRow({ leading, trailing, actions = [], onPress, onRemove, children }: RemovableRowProps) {
-  const styles = useStyles();
-  const { gesture, slideStyle, isSwiping } = useSwipeToRemove(onRemove);
-  const allActions = [...actions, { label: REMOVE_LABEL, onActivate: () => void onRemove() }];
+/** A row that a swipe to the left removes. Its gesture costs as much to mount as its content, so it comes second. */
+export function RemovableRow(props: RemovableRowProps) {
+  return (
+    <Deferred fallback={<RowContent {...props} />}>
+      <SwipeableRow {...props} />
+    </Deferred>
+  );
+}
 
+function SwipeableRow(props: RemovableRowProps) {
+  const styles = useStyles();
+  const { gesture, slideStyle, isSwiping } = useSwipeToRemove(props.onRemove);
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View style={styles.viewport}>
+      <View testID="swipeable-row" style={styles.viewport}>
         {isSwiping && <RemoveBackground />}
         <Animated.View style={[styles.foreground, slideStyle]}>
-          <View style={SCREEN_COLUMN}>
-            <View style={styles.row}>
-              {leading}
-              <Touchable
-                accessibilityActions={allActions.map(({ label }) => ({ name: label, label }))}
-                onAccessibilityAction={({ nativeEvent }) =>
-                  allActions.find(({ label }) => label === nativeEvent.actionName)?.onActivate()
-                }
-                onPress={isSwiping ? undefined : onPress}
-                style={styles.content}
-              >
-                {children}
-              </Touchable>
-              {trailing}
-            </View>
-          </View>
+          <RowContent {...props} onPress={isSwiping ? undefined : props.onPress} />
         </Animated.View>
       </View>
     </GestureDetector>
+  );
+}
+
+function RowContent({ leading, trailing, actions = [], onPress, onRemove, children }: RemovableRowProps) {
+  const styles = useStyles();
+  const allActions = [...actions, { label: REMOVE_LABEL, onActivate: () => void onRemove() }];
+  return (
+    <View style={SCREEN_COLUMN}>
+      <View style={styles.row}>
+        {leading}
+        <Touchable
+          accessibilityActions={allActions.map(({ label }) => ({ name: label, label }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            allActions.find(({ label }) => label === nativeEvent.actionName)?.onActivate()
+          }
+          onPress={onPress}
+          style={styles.content}
+        >
+          {children}
+        </Touchable>
+        {trailing}
+      </View>
+    </View>
   );
 }
 

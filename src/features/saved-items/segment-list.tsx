@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
 import { describeTargets } from '../../content/describe-targets';
@@ -14,12 +13,15 @@ import { Button } from '../../ui/button';
 import { SearchField } from '../../ui/search-field';
 import { Heading, Text } from '../../ui/text';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
+import { useVisibleRowCount } from '../../ui/use-visible-row-count';
 import { useSettings } from '../../user-data/user-data-context';
 import { EmptySegment, type EmptySegmentProps } from './empty-segment';
 import type { SavedEntry } from './saved-entries';
 
 /** Lets the last row scroll clear of the snackbar. */
 export const LIST_BOTTOM_PADDING = 80;
+export const TYPICAL_ROW_HEIGHT = 120;
+const RENDERED_SCREEN_COUNT = 5;
 
 interface SegmentListProps<Entry> {
   entries: Entry[];
@@ -36,6 +38,7 @@ export function SegmentList<Entry extends SavedEntry>(props: SegmentListProps<En
   const [filterText, setFilterText] = useState('');
   const filter = useMemo(() => parseTextFilter(filterText), [filterText]);
   const matchingEntries = useMatchingEntries(entries, filter);
+  const visibleRowCount = useVisibleRowCount(TYPICAL_ROW_HEIGHT);
 
   if (entries.length === 0) return <EmptySegment {...emptyState} />;
 
@@ -43,12 +46,13 @@ export function SegmentList<Entry extends SavedEntry>(props: SegmentListProps<En
     if (matchingEntries.length === 0) return <NoMatchesMessage onClearFilter={() => setFilterText('')} />;
     if (unfilteredList && filter.length === 0) return unfilteredList;
     return (
-      <FlashList
+      <FlatList
         data={matchingEntries}
         keyExtractor={(entry) => entry.key}
         renderItem={({ item }) => renderRow(item, filter)}
-        // By default a new or restored first row is inserted above the viewport.
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={visibleRowCount}
+        maxToRenderPerBatch={visibleRowCount}
+        windowSize={RENDERED_SCREEN_COUNT}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}

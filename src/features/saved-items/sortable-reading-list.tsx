@@ -1,30 +1,34 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo, type ReactNode, useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
-import { type NativeScrollEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams, type SortableGridRenderItem } from 'react-native-sortables';
 
 import { useServices } from '../../services/services-context';
+import { Deferred } from '../../ui/deferred';
 import { Icon } from '../../ui/icon';
 import { useShowSnackbar } from '../../ui/snackbar';
 import { ANIMATION_DURATION_MS, MIN_TOUCH_TARGET } from '../../ui/theme/layout';
+import { useVisibleRowCount } from '../../ui/use-visible-row-count';
 import { useUserData } from '../../user-data/user-data-context';
 import { ReadingListRow } from './reading-list-row';
 import type { ReadingListEntry } from './saved-entries';
-import { LIST_BOTTOM_PADDING } from './segment-list';
+import { LIST_BOTTOM_PADDING, TYPICAL_ROW_HEIGHT } from './segment-list';
 
-const TYPICAL_ROW_HEIGHT = 112;
 /** How many screenfuls of rows are kept mounted below the viewport, which is as far as one drag reaches. */
-const LOOKAHEAD_PAGE_COUNT = 3;
+const LOOKAHEAD_PAGE_COUNT = 4;
 
-/** The sortable grid is not virtualized, so its first render has one screenful of rows, and more follow as it scrolls. */
+/**
+ * The sortable grid is slow to mount and not virtualized. The first render has one screenful of plain rows, the second
+ * replaces them with the grid, and more rows follow as it scrolls.
+ */
 export function SortableReadingList({ entries, header }: { entries: ReadingListEntry[]; header: ReactNode }) {
   const { readingList } = useUserData();
   const { haptics } = useServices();
   const showSnackbar = useShowSnackbar();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const isDraggingRef = useRef(false);
-  const pageSize = Math.ceil(useWindowDimensions().height / TYPICAL_ROW_HEIGHT);
+  const pageSize = useVisibleRowCount(TYPICAL_ROW_HEIGHT);
   const lookaheadRowCount = LOOKAHEAD_PAGE_COUNT * pageSize;
   const [targetRowCount, setTargetRowCount] = useState(pageSize + lookaheadRowCount);
   const rowCount = useDeferredValue(targetRowCount, pageSize);
@@ -79,26 +83,39 @@ export function SortableReadingList({ entries, header }: { entries: ReadingListE
       contentContainerStyle={styles.list}
     >
       {header}
-      <Sortable.Grid
-        key={failedMoveCount}
-        data={mountedEntries}
-        renderItem={renderItem}
-        scrollableRef={scrollViewRef}
-        customHandle
-        overDrag="vertical"
-        dragActivationDelay={0}
-        enableActiveItemSnap={false}
-        activeItemScale={1.02}
-        inactiveItemOpacity={1}
-        activationAnimationDuration={ANIMATION_DURATION_MS}
-        dropAnimationDuration={ANIMATION_DURATION_MS}
-        itemEntering={null}
-        itemExiting={null}
-        onDragStart={startDrag}
-        onDragEnd={endDrag}
-      />
+      <Deferred fallback={<PlainRows entries={mountedEntries} />}>
+        <Sortable.Grid
+          key={failedMoveCount}
+          data={mountedEntries}
+          renderItem={renderItem}
+          scrollableRef={scrollViewRef}
+          customHandle
+          overDrag="vertical"
+          dragActivationDelay={0}
+          enableActiveItemSnap={false}
+          activeItemScale={1.02}
+          inactiveItemOpacity={1}
+          activationAnimationDuration={ANIMATION_DURATION_MS}
+          dropAnimationDuration={ANIMATION_DURATION_MS}
+          itemEntering={null}
+          itemExiting={null}
+          onDragStart={startDrag}
+          onDragEnd={endDrag}
+        />
+      </Deferred>
     </Animated.ScrollView>
   );
+}
+
+function PlainRows({ entries }: { entries: ReadingListEntry[] }) {
+  return entries.map(({ key, target, done }) => (
+    <ReadingListRow
+      key={key}
+      passageId={target.targetId}
+      done={done}
+      dragHandle={<View style={[styles.handleFrame, styles.handle]} />}
+    />
+  ));
 }
 
 interface SortableRowProps {
