@@ -21,7 +21,11 @@ export type Shortcut =
   | { type: 'document'; document: LibraryDocument }
   | { type: 'topic'; topic: Topic };
 
-export interface SearchOutcome extends Omit<PassageSearch, 'topicIds'> {
+export interface SearchOutcome extends SearchMatches {
+  typedText: string;
+}
+
+interface SearchMatches extends Omit<PassageSearch, 'topicIds'> {
   /** How the text was read. The passages match its words, cite its verses, or are the ones that it cites. */
   kind: 'words' | 'verses' | 'citation';
   shortcuts: Shortcut[];
@@ -35,8 +39,11 @@ const NO_WORD_MATCHES = { correctedText: null, relaxedText: null, matchPattern: 
 
 /** Answers whatever was typed into Search. `documentId` is the document filter, or null for all documents. */
 export function searchLibrary(content: Content, typedText: string, documentId: string | null): SearchOutcome {
+  return { typedText, ...findSearchMatches(content, truncateQuery(typedText), documentId) };
+}
+
+function findSearchMatches(content: Content, text: string, documentId: string | null): SearchMatches {
   const { database } = content;
-  const text = truncateQuery(typedText);
 
   const citation = detectCitation(content, text, documentId);
   if (citation.passageGroups.length > 0) {

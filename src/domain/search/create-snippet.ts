@@ -32,10 +32,10 @@ export function createSnippet(body: string, pattern: MatchPattern, maxLength: nu
 /** Returns the first run of matches, at most `windowLength` long, with the most distinct keywords. */
 export function findBestWindow(matches: Match[], windowLength: number): Match[] {
   let best = { matches: matches.slice(0, 1), keywordCount: 0 };
-  for (const first of matches) {
-    const windowMatches = matches.filter(
-      (match) => match === first || (match.start > first.start && match.end <= first.start + windowLength),
-    );
+  for (const [index, first] of matches.entries()) {
+    let endIndex = index + 1;
+    while ((matches[endIndex]?.end ?? Infinity) <= first.start + windowLength) endIndex += 1;
+    const windowMatches = matches.slice(index, endIndex);
     const keywordCount = new Set(windowMatches.flatMap((match) => match.keywordIndexes)).size;
     if (keywordCount > best.keywordCount) best = { matches: windowMatches, keywordCount };
   }

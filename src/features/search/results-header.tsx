@@ -1,4 +1,3 @@
-import type { Href } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import type { SearchOutcome } from '../../content/search/search-library';
@@ -11,19 +10,18 @@ import { SCREEN_COLUMN } from '../../ui/theme/layout';
 import { FONTS } from '../../ui/theme/typography';
 import { useAnnounceChanges } from '../../ui/use-announce-changes';
 import { ShortcutCard } from './shortcut-card';
+import { useOpenResult } from './use-open-result';
 
 interface ResultsHeaderProps {
   outcome: SearchOutcome;
-  /** Whether the typed text is longer than the part that was searched. */
-  isTruncated: boolean;
   /** Whether only one document was searched. */
   isFiltered: boolean;
-  onOpen: (href: Href) => void;
 }
 
 /** What precedes the passages: the shortcuts, and how the text was understood. */
-export function ResultsHeader({ outcome, isTruncated, isFiltered, onOpen }: ResultsHeaderProps) {
-  const { kind, shortcuts, problems, correctedText, relaxedText, passageIds } = outcome;
+export function ResultsHeader({ outcome, isFiltered }: ResultsHeaderProps) {
+  const openResult = useOpenResult(outcome);
+  const { typedText, kind, shortcuts, problems, correctedText, relaxedText, passageIds } = outcome;
   const isUncitedVerse = kind === 'verses' && shortcuts.length > 0 && passageIds.length === 0;
   const summary = isUncitedVerse
     ? `Not cited in ${isFiltered ? 'this document' : 'these documents'}`
@@ -32,7 +30,7 @@ export function ResultsHeader({ outcome, isTruncated, isFiltered, onOpen }: Resu
   return (
     <View style={[SCREEN_COLUMN, styles.header]}>
       {shortcuts.map((shortcut, index) => (
-        <ShortcutCard key={index} shortcut={shortcut} onOpen={onOpen} />
+        <ShortcutCard key={index} shortcut={shortcut} onOpen={openResult} />
       ))}
       <View style={styles.status}>
         {problems.map((problem) => (
@@ -43,7 +41,9 @@ export function ResultsHeader({ outcome, isTruncated, isFiltered, onOpen }: Resu
             message={problem}
           />
         ))}
-        {isTruncated && <Text color="textSecondary">Only the first {MAX_QUERY_LENGTH} characters were searched.</Text>}
+        {typedText.length > MAX_QUERY_LENGTH && (
+          <Text color="textSecondary">Only the first {MAX_QUERY_LENGTH} characters were searched.</Text>
+        )}
         {relaxedText !== null && passageIds.length > 0 && (
           <Text color="textSecondary">No passage has that exact phrase. Showing results for its words.</Text>
         )}

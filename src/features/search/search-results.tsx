@@ -1,19 +1,15 @@
-import { type Href, router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useMemo } from 'react';
-import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
 
 import { useContent } from '../../content/content-context';
 import { searchLibrary } from '../../content/search/search-library';
-import { MAX_QUERY_LENGTH, truncateQuery } from '../../domain/search/search-query';
 import { MessageView } from '../../ui/message-view';
-import { getPassageHref } from '../../ui/navigation/hrefs';
-import { SCREEN_COLUMN } from '../../ui/theme/layout';
 import { ResultRow } from './result-row';
 import { ResultsHeader } from './results-header';
-import { useRecordSearch } from './use-record-search';
 
-const INITIAL_ROW_COUNT = 4;
+/** As many rows as show above a phone's keyboard. */
+const URGENT_ROW_COUNT = 3;
 const RENDERED_SCREEN_COUNT = 7;
 
 interface SearchResultsProps {
@@ -22,18 +18,17 @@ interface SearchResultsProps {
   onChangeDocumentId: (documentId: string | null) => void;
 }
 
-export const SearchResults = memo(function SearchResults({ text, documentId, onChangeDocumentId }: SearchResultsProps) {
+/** Results are derived from `text` while rendering, so those of an earlier text can never replace later ones. */
+export function SearchResults({ text, documentId, onChangeDocumentId }: SearchResultsProps) {
   const content = useContent();
   const outcome = useMemo(() => searchLibrary(content, text, documentId), [content, text, documentId]);
-  const recordSearch = useRecordSearch();
+  const listRef = useRef<FlatList<string>>(null);
+  // A keystroke updates the first rows at once. The others follow in a render that the next keystroke interrupts.
+  const deferredOutcome = useDeferredValue(outcome);
+  const getRowOutcome = (index: number) => (index < URGENT_ROW_COUNT ? outcome : deferredOutcome);
+  const passageIds = outcome.passageIds.map((passageId, index) => getRowOutcome(index).passageIds[index] ?? passageId);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [outcome]);
 
-  function openResult(href: Href) {
-    Keyboard.dismiss();
-    recordSearch(outcome.correctedText ?? text);
-    router.push(href);
-  }
-
-  const readerOptions = outcome.kind === 'words' ? { query: outcome.relaxedText ?? truncateQuery(text) } : {};
   const hasShortcutsOrProblems = outcome.shortcuts.length > 0 || outcome.problems.length > 0;
   const isFilterHidingResults = documentId !== null && outcome.kind === 'words';
   const noMatchesView = (
@@ -51,35 +46,21 @@ export const SearchResults = memo(function SearchResults({ text, documentId, onC
 
   return (
     <FlatList
-      // Each search is a new list, which starts at the top and renders one screenful before the next keystroke.
-      key={`${documentId} ${text}`}
-      data={outcome.passageIds}
-      keyExtractor={(passageId) => passageId}
-      initialNumToRender={INITIAL_ROW_COUNT}
+      ref={listRef}
+      data={passageIds}
+      // With the rank as its key, a row keeps its views from one search to the next.
+      keyExtractor={(_passageId, index) => String(index)}
+      initialNumToRender={URGENT_ROW_COUNT}
+      maxToRenderPerBatch={URGENT_ROW_COUNT}
       windowSize={RENDERED_SCREEN_COUNT}
-      renderItem={({ item: passageId }) => (
-        <View style={SCREEN_COLUMN}>
-          <ResultRow
-            passageId={passageId}
-            matchPattern={outcome.matchPattern}
-            onPress={() => openResult(getPassageHref(passageId, readerOptions))}
-          />
-        </View>
-      )}
-      ListHeaderComponent={
-        <ResultsHeader
-          outcome={outcome}
-          isTruncated={text.length > MAX_QUERY_LENGTH}
-          isFiltered={documentId !== null}
-          onOpen={openResult}
-        />
-      }
+      renderItem={({ item: passageId, index }) => <ResultRow passageId={passageId} outcome={getRowOutcome(index)} />}
+      ListHeaderComponent={<ResultsHeader outcome={outcome} isFiltered={documentId !== null} />}
       ListEmptyComponent={isFilterHidingResults || !hasShortcutsOrProblems ? noMatchesView : null}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={styles.list}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({ list: { paddingBottom: 24 } });

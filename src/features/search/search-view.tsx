@@ -1,23 +1,23 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
+import { prepareSearch } from '../../content/search/prepare-search';
 import { isSearchableText } from '../../domain/search/search-query';
 import { SearchField } from '../../ui/search-field';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
+import { usePreload } from '../../ui/use-preload';
 import { DocumentFilter } from './document-filter';
 import { SearchResults } from './search-results';
 import { SearchSuggestions } from './search-suggestions';
 import { useRecordSearch } from './use-record-search';
 
 export function SearchView({ initialDocumentId }: { initialDocumentId: string | null }) {
-  const { getDocument } = useContent();
+  const content = useContent();
   const [text, setText] = useState('');
   const [documentId, setDocumentId] = useState(initialDocumentId);
-  // Results are derived from the text while rendering, so those of an earlier text can never replace later ones.
-  // Deferring them lets the field show each keystroke first.
-  const searchedText = useDeferredValue(text);
   const recordSearch = useRecordSearch();
+  usePreload(() => prepareSearch(content));
 
   function selectSuggestion(suggestion: string) {
     Keyboard.dismiss();
@@ -29,7 +29,7 @@ export function SearchView({ initialDocumentId }: { initialDocumentId: string | 
       <View style={[SCREEN_COLUMN, styles.field]}>
         <SearchField
           label="Search"
-          placeholder={documentId ? `Search ${getDocument(documentId).name}` : 'Words, a verse or a citation'}
+          placeholder={documentId ? `Search ${content.getDocument(documentId).name}` : 'Words, a verse or a citation'}
           value={text}
           autoFocus={initialDocumentId !== null}
           onChangeText={setText}
@@ -37,8 +37,8 @@ export function SearchView({ initialDocumentId }: { initialDocumentId: string | 
         />
       </View>
       <DocumentFilter documentId={documentId} onChange={setDocumentId} />
-      {isSearchableText(searchedText) ? (
-        <SearchResults text={searchedText} documentId={documentId} onChangeDocumentId={setDocumentId} />
+      {isSearchableText(text) ? (
+        <SearchResults text={text} documentId={documentId} onChangeDocumentId={setDocumentId} />
       ) : (
         <SearchSuggestions onSelect={selectSuggestion} />
       )}
