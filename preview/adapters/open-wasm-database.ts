@@ -7,6 +7,12 @@ import type { SqlDatabase } from '../../src/services/sql-database';
 // expo-sqlite's web build lacks FTS5. Metro cannot bundle sqlite-wasm, so it is served from preview/public.
 const SQLITE_MODULE_URL = '/sqlite3.mjs';
 
+/** SQLite's C functions, without the argument conversions of `capi`, which take longer than most queries. */
+type ColumnFunctions = Record<
+  `sqlite3_column_${'type' | 'text' | 'bytes' | 'double'}`,
+  (statementPointer: unknown, index: number) => number
+>;
+
 export async function openWasmDatabase(assetId: number): Promise<SqlDatabase> {
   const [{ capi, oo1, wasm }, bytes] = await Promise.all([loadSqlite(), fetchAsset(assetId)]);
   const database = new oo1.DB();
@@ -15,20 +21,27 @@ export async function openWasmDatabase(assetId: number): Promise<SqlDatabase> {
     capi.sqlite3_deserialize(database, 'main', pointer, bytes.length, bytes.length, capi.SQLITE_DESERIALIZE_READONLY),
   );
   const textDecoder = new TextDecoder();
+  const columnFunctions = wasm.exports as ColumnFunctions;
+
+  /** The content database has no BLOB column. */
+  function readColumn(statementPointer: unknown, index: number) {
+    const type = columnFunctions.sqlite3_column_type(statementPointer, index);
+    if (type === capi.SQLITE_NULL) return null;
+    if (type !== capi.SQLITE_TEXT) return columnFunctions.sqlite3_column_double(statementPointer, index);
+    const start = columnFunctions.sqlite3_column_text(statementPointer, index);
+    const end = start + columnFunctions.sqlite3_column_bytes(statementPointer, index);
+    return textDecoder.decode(wasm.heap8u().subarray(start, end));
+  }
+
   return createSqlDatabase((sql) => {
     const statement = database.prepare(sql);
     const columnNames = statement.getColumnNames();
-    // `get` finds the end of a string one byte at a time, which takes longer than the query.
-    const readColumn = (index: number) =>
-      capi.sqlite3_column_type(statement, index) === capi.SQLITE_TEXT
-        ? textDecoder.decode(statement.getBlob(index) ?? undefined)
-        : statement.get(index);
     return (parameters) => {
       statement.reset(true);
       if (parameters.length > 0) statement.bind(parameters);
       const rows: unknown[] = [];
       while (statement.step())
-        rows.push(Object.fromEntries(columnNames.map((name, index) => [name, readColumn(index)])));
+        rows.push(Object.fromEntries(columnNames.map((name, index) => [name, readColumn(statement.pointer, index)])));
       return rows;
     };
   });
