@@ -6,6 +6,7 @@ import { openScene, type Scene, waitForStableLayout } from './scenes/scene';
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const VIEWPORTS = [PHONE_VIEWPORT, { width: 320, height: 568 }, { width: 1024, height: 1366 }];
+const LANDSCAPE_VIEWPORT = { width: 844, height: 390 };
 const READING_SCENE_PATTERN = /^(reader|verse|review|practice|player|compare|topic)/;
 
 async function captureScreenshot(page: Page, scene: Scene, variant: string) {
@@ -24,6 +25,12 @@ for (const scene of SCENES) {
       await captureScreenshot(page, scene, 'dark');
     });
   }
+
+  test(`${scene.name} in landscape`, async ({ page }) => {
+    await page.setViewportSize(LANDSCAPE_VIEWPORT);
+    await openScene(page, scene);
+    await captureScreenshot(page, scene, 'light');
+  });
 
   if (!READING_SCENE_PATTERN.test(scene.name)) continue;
 
