@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import type { CardState } from '../src/domain/learn/card-state';
 import type { Settings } from '../src/domain/settings/settings';
-import { DOUBLE_TAP_TIMEOUT_MS } from '../src/features/learn/session/double-tap-guard';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../src/ui/touch-blocker';
 import type { UserData } from '../src/user-data/user-data';
 import type { TestServices } from './create-test-services';
 import { flushUpdates, press } from './render-app';
