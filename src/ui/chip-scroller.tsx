@@ -1,11 +1,13 @@
 import { type ComponentProps, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { Chip } from './chip';
 import { SCREEN_MARGIN } from './theme/layout';
+import { useDeferredSlice } from './use-deferred-slice';
 
 /** How much of the chips before the active one stays in view. */
 const LEADING_SPACE = 88;
+const TYPICAL_CHIP_WIDTH = 90;
 
 interface ChipScrollerProps extends Pick<ViewProps, 'role' | 'aria-label'> {
   /** Their labels must be distinct. */
@@ -19,10 +21,13 @@ export function ChipScroller({ chips, activeIndex, ...groupProps }: ChipScroller
   const scrollViewRef = useRef<ScrollView>(null);
   const chipOffsetsRef = useRef(new Map<number, number>());
 
-  useEffect(
-    () => scrollToChip(scrollViewRef.current, chipOffsetsRef.current.get(activeIndex) ?? 0, true),
-    [activeIndex],
-  );
+  const visibleChipCount = Math.ceil(useWindowDimensions().width / TYPICAL_CHIP_WIDTH);
+  const renderedChips = useDeferredSlice(chips, activeIndex + visibleChipCount);
+
+  useEffect(() => {
+    const offset = chipOffsetsRef.current.get(activeIndex);
+    if (offset !== undefined) scrollToChip(scrollViewRef.current, offset, true);
+  }, [activeIndex]);
 
   function recordChipOffset(index: number, offset: number) {
     chipOffsetsRef.current.set(index, offset);
@@ -38,7 +43,7 @@ export function ChipScroller({ chips, activeIndex, ...groupProps }: ChipScroller
       style={styles.scroller}
     >
       <View {...groupProps} style={styles.chips}>
-        {chips.map((chip, index) => (
+        {renderedChips.map((chip, index) => (
           <Chip
             key={chip.label}
             {...chip}

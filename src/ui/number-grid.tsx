@@ -8,8 +8,8 @@ import { useTheme } from './theme/theme';
 import { Touchable } from './touchable';
 import { useDeferredSlice } from './use-deferred-slice';
 
-const MIN_CELL_WIDTH = 54;
-const CELL_PADDING = 3;
+const MIN_CELL_WIDTH = 48;
+const CELL_GAP = 6;
 const INITIAL_CELL_COUNT = 36;
 
 export interface NumberGridCell {
@@ -28,9 +28,9 @@ export function NumberGrid({ cells }: { cells: NumberGridCell[] }) {
   const { colors } = useTheme();
   const window = useWindowDimensions();
   // The initial value is the width in a screen column, so the usual case needs no second layout.
-  const [width, setWidth] = useState(Math.min(window.width - 2 * SCREEN_MARGIN, MAX_LINE_WIDTH) + 2 * CELL_PADDING);
-  const columnCount = Math.floor(width / (MIN_CELL_WIDTH * Math.max(1, window.fontScale)));
-  const cellWidth = Math.floor(width / columnCount);
+  const [width, setWidth] = useState(Math.min(window.width - 2 * SCREEN_MARGIN, MAX_LINE_WIDTH));
+  const columnCount = Math.floor((width + CELL_GAP) / (MIN_CELL_WIDTH * Math.max(1, window.fontScale) + CELL_GAP));
+  const cellWidth = Math.floor((width + CELL_GAP) / columnCount) - CELL_GAP;
 
   return (
     <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}>
@@ -40,18 +40,17 @@ export function NumberGrid({ cells }: { cells: NumberGridCell[] }) {
             key={text}
             aria-label={accessibilityLabel}
             onPress={onPress}
-            style={[styles.target, { width: cellWidth }]}
+            ref={ref}
+            style={[styles.cell, { width: cellWidth, backgroundColor: colors[backgroundColor] }]}
           >
-            <View ref={ref} style={[styles.cell, { backgroundColor: colors[backgroundColor] }]}>
-              <Text variant="title" color={textColor}>
-                {text}
+            <Text variant="title" color={textColor}>
+              {text}
+            </Text>
+            {caption !== undefined && (
+              <Text variant="caption" color={textColor} style={styles.caption}>
+                {caption}
               </Text>
-              {caption !== undefined && (
-                <Text variant="caption" color={textColor} style={styles.caption}>
-                  {caption}
-                </Text>
-              )}
-            </View>
+            )}
           </Touchable>
         ),
       )}
@@ -60,10 +59,8 @@ export function NumberGrid({ cells }: { cells: NumberGridCell[] }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -CELL_PADDING },
-  target: { padding: CELL_PADDING },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: CELL_GAP, paddingVertical: CELL_GAP / 2 },
   cell: {
-    flexGrow: 1,
     minHeight: 48,
     alignItems: 'center',
     justifyContent: 'center',

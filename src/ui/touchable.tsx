@@ -1,4 +1,13 @@
-import { Platform, Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import type { Ref } from 'react';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 
 import { MIN_TOUCH_TARGET } from './theme/layout';
 
@@ -7,6 +16,7 @@ export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
   /** Marks the current item of a list. */
   isCurrent?: boolean;
 }

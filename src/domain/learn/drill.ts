@@ -84,9 +84,12 @@ function selectDistractors(topic: Topic, { verse, linkedTopicIds }: DrillCitatio
   const allowedTopics = shuffledTopics.filter(
     (other) => !linkedTopicIds.includes(other.id) && !areRelated(topic, other),
   );
-  const ambiguousTopics = allowedTopics.filter(isAmbiguousDistractor);
-  const unambiguousTopics = allowedTopics.filter((other) => !ambiguousTopics.includes(other));
-  return [...unambiguousTopics, ...ambiguousTopics].slice(0, DISTRACTOR_COUNT);
+  const unambiguousTopics: Topic[] = [];
+  for (const other of allowedTopics) {
+    if (!isAmbiguousDistractor(other)) unambiguousTopics.push(other);
+    if (unambiguousTopics.length === DISTRACTOR_COUNT) return unambiguousTopics;
+  }
+  return [...unambiguousTopics, ...allowedTopics.filter(isAmbiguousDistractor)].slice(0, DISTRACTOR_COUNT);
 }
 
 function areRelated(left: Topic, right: Topic): boolean {

@@ -1,5 +1,6 @@
 import { router, useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
@@ -20,7 +21,9 @@ const MAX_FONT_SCALE = 1.3;
 /** The bar that every screen shows while a catechism is open in the player. */
 export function MiniPlayer() {
   const documentId = usePlayback((state) => (state.mode === 'continuous' ? state.documentId : null));
-  return documentId && <MiniPlayerBar documentId={documentId} />;
+  // Starting playback opens the player, which is drawn before the bars of the screens beneath it.
+  const deferredDocumentId = useDeferredValue(documentId);
+  return documentId && deferredDocumentId && <MiniPlayerBar documentId={documentId} />;
 }
 
 function MiniPlayerBar({ documentId }: { documentId: string }) {

@@ -10,7 +10,11 @@ import { Notice } from '../../ui/notice';
 import { Heading, Span, Text } from '../../ui/text';
 import { createStylesHook } from '../../ui/theme/theme';
 import { FONTS } from '../../ui/theme/typography';
+import { useDeferredSlice } from '../../ui/use-deferred-slice';
 import { useSearchMatches } from './use-search-matches';
+
+/** About as many proofs as a phone's first screenful holds. The markers of the others come in the second render. */
+const INITIAL_PROOF_COUNT = 16;
 
 interface PassageTextProps {
   passage: Passage;
@@ -26,9 +30,10 @@ interface PassageTextProps {
 export function PassageText({ passage, proofs, selectedProof, onSelectProof, onLayoutBestMatch }: PassageTextProps) {
   const styles = useStyles();
   const matches = useSearchMatches(passage);
+  const markedProofs = useDeferredSlice(proofs, INITIAL_PROOF_COUNT);
 
   function renderRange(field: PassageField, text: string, range: TextRange) {
-    const fieldProofs = proofs.filter((proof) => proof.field === field);
+    const fieldProofs = markedProofs.filter((proof) => proof.field === field);
     return segmentProofText(range, fieldProofs, matches[field]).map(({ proof, markerNumbers, ...segment }) => {
       const isSelected = selectedProof?.field === field && containsRange(selectedProof.proofSpan, segment);
       const isMatch = matches[field].some((match) => containsRange(match, segment));

@@ -11,7 +11,7 @@ import type { TextRange } from '../../domain/text/text-range';
 /** About two lines of text, like the snippet that the user tapped. */
 const BEST_WINDOW_LENGTH = 80;
 
-export interface SearchMatches {
+interface SearchMatches {
   /** In the passage's title or, without one, its section title. */
   title: TextRange[];
   editorialHeading: TextRange[];

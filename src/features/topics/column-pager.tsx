@@ -31,8 +31,9 @@ export function ColumnPager({ layout, onSelect, renderColumn }: ColumnPagerProps
   const { columnCount, columnWidth, firstVisibleIndex, lastVisibleIndex, maxFirstVisibleIndex } = layout;
   const stride = columnWidth + COLUMN_GAP;
   const visibleCount = lastVisibleIndex - firstVisibleIndex + 1;
-  // The neighbors mount in a second render, so that the first one is small.
+  // The neighbors' content and the cards out of view mount in a second render, so that the first one is small.
   const maxMountedDistance = useDeferredValue(1, 0);
+  const cardCount = Math.min(columnCount, useDeferredValue(columnCount, lastVisibleIndex + 2));
 
   /** The scroll position, in columns. */
   const position = useSharedValue(firstVisibleIndex);
@@ -71,7 +72,7 @@ export function ColumnPager({ layout, onSelect, renderColumn }: ColumnPagerProps
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View collapsable={false} style={styles.viewport}>
         <Animated.View style={[styles.track, { width: columnCount * stride }, trackStyle]}>
-          {Array.from({ length: columnCount }, (_, index) => {
+          {Array.from({ length: cardCount }, (_, index) => {
             const distance = getDistanceFromViewport(index, layout);
             return (
               <Card key={index} aria-hidden={distance > 0} style={[styles.column, { width: columnWidth }]}>

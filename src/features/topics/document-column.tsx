@@ -12,11 +12,13 @@ import { Touchable } from '../../ui/touchable';
 import { RejectionLabel } from '../../ui/warning-label';
 import type { ColumnState } from './column-pager';
 
-const INITIAL_ROW_COUNT = 2;
+/** A first passage of this many characters fills a phone's column alone. */
+const LONG_PASSAGE_LENGTH = 400;
 
 /** One document's passages on a topic, in full. */
 export function DocumentColumn({ column, isVisible, isPagerAtRest }: ColumnState & { column: TopicColumn }) {
   const styles = useStyles();
+  const isFirstPassageLong = (column.passages[0]?.body.length ?? 0) >= LONG_PASSAGE_LENGTH;
 
   function openPassage(passageId: string) {
     if (isPagerAtRest()) router.push(getPassageHref(passageId));
@@ -24,7 +26,7 @@ export function DocumentColumn({ column, isVisible, isPagerAtRest }: ColumnState
 
   return (
     <FlatList
-      initialNumToRender={INITIAL_ROW_COUNT}
+      initialNumToRender={isFirstPassageLong ? 1 : 2}
       data={column.passages}
       keyExtractor={(passage) => passage.id}
       contentContainerStyle={styles.list}

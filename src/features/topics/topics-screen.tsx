@@ -12,9 +12,10 @@ import { Screen } from '../../ui/screen';
 import { TabHeader } from '../../ui/screen-header';
 import { SearchField } from '../../ui/search-field';
 import { SCREEN_COLUMN, SCREEN_MARGIN, useIsWideLayout } from '../../ui/theme/layout';
+import { useVisibleRowCount } from '../../ui/use-visible-row-count';
 import { TopicRow } from './topic-row';
 
-const INITIAL_ROW_COUNT = 9;
+const TYPICAL_ROW_HEIGHT = 80;
 const MAX_FILTER_LENGTH = 100;
 
 export function TopicsScreen() {
@@ -25,6 +26,7 @@ export function TopicsScreen() {
   const listRef = useRef<FlatList<TopicMatch>>(null);
   useScrollToTop(listRef);
   const columnCount = useIsWideLayout() ? 2 : 1;
+  const visibleRowCount = useVisibleRowCount(TYPICAL_ROW_HEIGHT);
 
   function changeQuery(text: string) {
     setQuery(text);
@@ -37,7 +39,7 @@ export function TopicsScreen() {
         <SearchField label="Filter topics" value={query} onChangeText={changeQuery} maxLength={MAX_FILTER_LENGTH} />
       </View>
       <FlatList
-        initialNumToRender={INITIAL_ROW_COUNT}
+        initialNumToRender={visibleRowCount}
         key={columnCount}
         ref={listRef}
         data={matches}
