@@ -48,15 +48,20 @@ export async function dragByTouch(page: Page, locator: Locator, offset: { x: num
   await endTouch();
 }
 
+/** A row gets its gesture in its second render. */
+function getSwipeableRow(page: Page, name: RegExp): Locator {
+  return page.getByTestId('swipeable-row').getByRole('button', { name });
+}
+
 export async function holdRowMidSwipe(page: Page, name: RegExp) {
-  await startTouchDrag(page, page.getByRole('button', { name }), { x: -150, y: 0 });
+  await startTouchDrag(page, getSwipeableRow(page, name), { x: -150, y: 0 });
   // On a phone the swipe cancels the row's pressed state. react-native-web keeps it until the window loses focus.
   await page.evaluate(() => window.dispatchEvent(new Event('blur')));
   await page.getByText('Remove', { exact: true }).waitFor();
 }
 
 export async function swipeRowAway(page: Page, name: RegExp) {
-  const row = page.getByRole('button', { name });
+  const row = getSwipeableRow(page, name);
   await dragByTouch(page, row, { x: -140, y: 0 });
   await row.waitFor({ state: 'detached' });
 }

@@ -55,6 +55,17 @@ test('returns to the top of the results when the query changes', async ({ page }
   await expect(page.getByRole('button', { name: /^Prayer Topic/ })).toBeInViewport();
 });
 
+test('replaces the results below the first screenful when the query changes', async ({ page }) => {
+  await page.goto('/search');
+  await page.getByRole('searchbox').fill('magistrate');
+  const tenthHighlight = page.getByTestId('search-result').nth(9).getByTestId('highlight').first();
+  await expect(tenthHighlight).toHaveText(/magistra/i);
+
+  await page.getByRole('searchbox').fill('baptism');
+
+  await expect(tenthHighlight).toHaveText(/bapti/i);
+});
+
 test('opens a long passage at its highlighted match', async ({ page }) => {
   await page.goto('/search');
   await page.getByRole('searchbox').fill('depopulations');
