@@ -1,4 +1,4 @@
-import { splitRange, type TextRange } from '../text/text-range';
+import type { TextRange } from '../text/text-range';
 import { replaceWords } from '../text/words';
 
 /** The number of steps in which every word of an answer is hidden. */
@@ -12,17 +12,4 @@ export function abbreviateWords(text: string): string {
 /** Returns the words that are hidden after `step` of `HIDING_STEP_COUNT` steps. A hidden word stays hidden. */
 export function selectHiddenWords(shuffledWords: TextRange[], step: number): TextRange[] {
   return shuffledWords.slice(0, Math.ceil((shuffledWords.length * step) / HIDING_STEP_COUNT));
-}
-
-/** Cuts `range` at the bounds of `markedRanges`, which do not overlap, and says which segments they are. */
-export function splitMarkedRanges(range: TextRange, markedRanges: TextRange[]): (TextRange & { isMarked: boolean })[] {
-  const offsets = markedRanges.flatMap(({ start, end }) => [start, end]);
-  const markStarts = new Set(markedRanges.map(({ start }) => start));
-  return splitRange(range, offsets).map((segment) => ({ ...segment, isMarked: markStarts.has(segment.start) }));
-}
-
-export function replaceRanges(text: string, ranges: TextRange[], replace: (rangeText: string) => string): string {
-  return splitMarkedRanges({ start: 0, end: text.length }, ranges)
-    .map(({ start, end, isMarked }) => (isMarked ? replace(text.slice(start, end)) : text.slice(start, end)))
-    .join('');
 }

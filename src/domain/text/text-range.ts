@@ -15,6 +15,22 @@ export function splitRange(range: TextRange, offsets: number[]): TextRange[] {
   return ends.map((end, index) => ({ start: ends[index - 1] ?? range.start, end }));
 }
 
+/** Cuts `range` at the bounds of `markedRanges`, and says which segments lie inside one of them. */
+export function splitMarkedRanges(range: TextRange, markedRanges: TextRange[]): (TextRange & { isMarked: boolean })[] {
+  const offsets = markedRanges.flatMap(({ start, end }) => [start, end]);
+  return splitRange(range, offsets).map((segment) => ({
+    ...segment,
+    isMarked: markedRanges.some((markedRange) => containsRange(markedRange, segment)),
+  }));
+}
+
+/** Replaces each of `ranges`, which do not overlap, and keeps the rest of `text`. */
+export function replaceRanges(text: string, ranges: TextRange[], replace: (rangeText: string) => string): string {
+  return splitMarkedRanges({ start: 0, end: text.length }, ranges)
+    .map(({ start, end, isMarked }) => (isMarked ? replace(text.slice(start, end)) : text.slice(start, end)))
+    .join('');
+}
+
 /** Returns the range of each match of `pattern`, which has the global flag. */
 export function listMatchRanges(text: string, pattern: RegExp): TextRange[] {
   return [...text.matchAll(pattern)].map((match) => ({ start: match.index, end: match.index + match[0].length }));

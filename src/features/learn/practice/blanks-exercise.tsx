@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { shuffle } from '../../../domain/collections/shuffle';
-import { HIDING_STEP_COUNT, replaceRanges, selectHiddenWords } from '../../../domain/learn/recitation-cues';
-import type { TextRange } from '../../../domain/text/text-range';
+import { HIDING_STEP_COUNT, selectHiddenWords } from '../../../domain/learn/recitation-cues';
+import { replaceRanges, type TextRange } from '../../../domain/text/text-range';
 import { splitWords } from '../../../domain/text/words';
 import { useServices } from '../../../services/services-context';
 import { Span, Text } from '../../../ui/text';

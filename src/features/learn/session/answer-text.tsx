@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { splitMarkedRanges } from '../../../domain/learn/recitation-cues';
-import { getParagraphRanges, type TextRange } from '../../../domain/text/text-range';
+import { getParagraphRanges, splitMarkedRanges, type TextRange } from '../../../domain/text/text-range';
 import { Text } from '../../../ui/text';
 
 interface AnswerTextProps {
