@@ -1,5 +1,5 @@
 import { map } from 'rxjs';
-import type { PracticeSetup } from '../domain/learn/practice-setup';
+import type { PracticeSelections, PracticeSetup } from '../domain/learn/practice-setup';
 
 import { createLiveValue, type LiveValue } from './live-value';
 import type { UserDatabase } from './user-database';
@@ -7,7 +7,10 @@ import type { UserDatabase } from './user-database';
 /** Small values that restore where the user was. They are not exported. */
 export interface UiState {
   lastReadPassageId: string | null;
+  /** The setup of the latest practice. */
   practiceSetup: PracticeSetup | null;
+  /** The selections of the practices before `practiceSetup`, which takes precedence for its own catechism. */
+  previousPracticeSelections: PracticeSelections;
   /** The ISO times of the latest reminder schedule, and of a reminder already delivered on the day it was made. */
   reminderTimes: string[];
   /** Whether the reminder was turned off because notifications are not allowed. */
@@ -21,6 +24,7 @@ export interface UiState {
 const DEFAULT_UI_STATE: UiState = {
   lastReadPassageId: null,
   practiceSetup: null,
+  previousPracticeSelections: {},
   reminderTimes: [],
   isReminderBlocked: false,
   recentSearches: [],

@@ -14,10 +14,22 @@ export interface PracticeOptions extends QuestionRange {
   isLargeType: boolean;
 }
 
-/** The choices on the setup screen. `scope` and `sectionNumber` apply to a catechism with a weekly cycle. */
-export interface PracticeSetup extends PracticeOptions {
+/** The chosen questions of one catechism. `scope` and `sectionNumber` apply to a catechism with a weekly cycle. */
+export interface PracticeSelection extends QuestionRange {
   scope: 'thisWeek' | 'section' | 'range';
   sectionNumber: number;
+}
+
+/** By document id. */
+export type PracticeSelections = Record<string, PracticeSelection>;
+
+/** The choices on the setup screen. */
+export type PracticeSetup = PracticeOptions & PracticeSelection;
+
+/** Returns `selections` with the selection of `setup` as the entry for its catechism. */
+export function mergeSelection(selections: PracticeSelections, setup: PracticeSetup): PracticeSelections {
+  const { documentId, scope, sectionNumber, firstSequence, lastSequence } = setup;
+  return { ...selections, [documentId]: { scope, sectionNumber, firstSequence, lastSequence } };
 }
 
 /** Sets one bound of `range` to `sequence`, and moves the other bound with it if they would cross. */

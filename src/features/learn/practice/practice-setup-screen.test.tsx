@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButtons, seedProgress } from '../../../../test/learn-actions';
 import { closeApp, press, renderApp } from '../../../../test/render-app';
+import type { UserData } from '../../../user-data/user-data';
 
 const findQuestion = (name: string) => screen.findByRole('heading', { name });
 
@@ -58,6 +59,52 @@ it('restores the last practiced range when its catechism is selected again', asy
   await press('Primer', 'radio');
 
   expect(screen.getByRole('button', { name: 'Last question, 2' })).toBeVisible();
+});
+
+it('remembers the range of a catechism after another one is practiced', async () => {
+  const { services } = await renderApp('/practice?catechismId=primer');
+  await pressButtons('Last question, 3', 'Last question 2', 'Start practice', 'Close');
+  await press('Catechism', 'radio');
+  await pressButtons('Start practice');
+  await closeApp();
+
+  await renderApp('/practice?catechismId=primer', { services });
+
+  expect(screen.getByRole('button', { name: 'Last question, 2' })).toBeVisible();
+});
+
+describe('with a stored practiceSetup and no previousPracticeSelections', () => {
+  const seedUserData = ({ uiState }: UserData) =>
+    uiState.setValue('practiceSetup', {
+      documentId: 'primer',
+      scope: 'range',
+      sectionNumber: 1,
+      firstSequence: 2,
+      lastSequence: 2,
+      mode: 'typing',
+      isShuffled: true,
+      isLargeType: true,
+    });
+
+  it('restores every choice', async () => {
+    await renderApp('/practice', { seedUserData });
+
+    expect(screen.getByRole('radio', { name: 'Primer' })).toBeChecked();
+    expect(screen.getByRole('button', { name: 'First question, 2' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Last question, 2' })).toBeVisible();
+    expect(screen.getByRole('radio', { name: 'Write' })).toBeChecked();
+    expect(screen.getByRole('switch', { name: 'Shuffle' })).toBeChecked();
+    expect(screen.getByRole('switch', { name: 'Large type' })).toBeChecked();
+  });
+
+  it('keeps its range after another catechism is practiced', async () => {
+    await renderApp('/practice?catechismId=catechism', { seedUserData });
+    await pressButtons('Start practice', 'Close');
+
+    await press('Primer', 'radio');
+
+    expect(screen.getByRole('button', { name: 'First question, 2' })).toBeVisible();
+  });
 });
 
 it('selects the catechism of a deck that is tapped', async () => {

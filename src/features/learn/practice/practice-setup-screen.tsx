@@ -15,7 +15,6 @@ import { Text } from '../../../ui/text';
 import { SCREEN_COLUMN } from '../../../ui/theme/layout';
 import { Toggle } from '../../../ui/toggle';
 import { useReportFailure } from '../../../ui/use-report-failure';
-import { useUserData } from '../../../user-data/user-data-context';
 import { FooterButton, SessionFooter } from '../session/session-footer';
 import { MODE_DESCRIPTIONS, ModeControl } from './mode-control';
 import { getPracticeHref, getSequenceRange } from './practice-href';
@@ -28,15 +27,14 @@ export function PracticeSetupScreen() {
 }
 
 function PracticeSetupForm({ catechisms }: { catechisms: [LibraryDocument, ...LibraryDocument[]] }) {
-  const { uiState } = useUserData();
   const reportFailure = useReportFailure();
   const { catechismId } = useLocalSearchParams<{ catechismId?: string }>();
   const form = usePracticeSetup(catechisms, catechismId);
-  const { setup, selectedPassages, updateSetup, selectDocument } = form;
+  const { setup, selectedPassages, updateSetup, selectDocument, saveSetup } = form;
 
   function startPractice() {
     router.push(getPracticeHref({ ...setup, ...getSequenceRange(selectedPassages) }));
-    reportFailure(uiState.setValue('practiceSetup', setup), 'Couldn’t remember these choices');
+    reportFailure(saveSetup(), 'Couldn’t remember these choices');
   }
 
   const footer = (

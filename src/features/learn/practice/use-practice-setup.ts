@@ -2,27 +2,33 @@ import { useMemo, useState } from 'react';
 
 import { useContent } from '../../../content/content-context';
 import { listPassageSummaries, listSections } from '../../../content/passage-queries';
-import type { PracticeSetup } from '../../../domain/learn/practice-setup';
+import {
+  mergeSelection,
+  type PracticeSelection,
+  type PracticeSelections,
+  type PracticeSetup,
+} from '../../../domain/learn/practice-setup';
 import type { LibraryDocument } from '../../../domain/library/document';
 import { getCurrentLordsDay } from '../../../domain/library/get-current-lords-day';
 import { useNow } from '../../../services/use-now';
-import { useSettings, useUiState } from '../../../user-data/user-data-context';
+import { useSettings, useUiState, useUserData } from '../../../user-data/user-data-context';
 
 const DEFAULT_RANGE_LENGTH = 10;
+const DEFAULT_OPTIONS = { mode: 'clauses', isShuffled: false, isLargeType: false } as const;
 
 /** The choices of the setup screen, starting from those last used, and the questions that they select. */
 export function usePracticeSetup(catechisms: [LibraryDocument, ...LibraryDocument[]], initialDocumentId?: string) {
   const { database, getDocument } = useContent();
-  const lastSetup = useUiState('practiceSetup');
+  const { lastSetup, selections, saveSetup } = useStoredSetup();
   const { enabledDecks } = useSettings();
-  const [setup, setSetup] = useState(() => {
+  const [setup, setSetup] = useState((): PracticeSetup => {
     const findCatechism = (documentId?: string) => catechisms.find(({ id }) => id === documentId);
     const catechism =
       findCatechism(initialDocumentId) ??
       findCatechism(lastSetup?.documentId) ??
       catechisms.find(({ id }) => enabledDecks.includes(id)) ??
       catechisms[0];
-    return createInitialSetup(catechism, lastSetup);
+    return { ...DEFAULT_OPTIONS, ...lastSetup, ...getInitialSelection(catechism, selections) };
   });
   const document = getDocument(setup.documentId);
   const passages = useMemo(() => listPassageSummaries(database, document.id), [database, document.id]);
@@ -42,35 +48,38 @@ export function usePracticeSetup(catechisms: [LibraryDocument, ...LibraryDocumen
     section: setup.scope === 'range' ? undefined : sections[sectionNumber - 1],
     selectedPassages,
     updateSetup,
+    saveSetup: () => saveSetup(setup),
     selectDocument(documentId: string) {
-      if (documentId !== document.id) updateSetup(getInitialSelection(getDocument(documentId), lastSetup));
+      if (documentId !== document.id) updateSetup(getInitialSelection(getDocument(documentId), selections));
     },
   };
 }
 
-/** Keeps the options of `lastSetup`, and its questions too if they are from `catechism`. */
-function createInitialSetup(catechism: LibraryDocument, lastSetup: PracticeSetup | null): PracticeSetup {
-  return {
-    mode: 'clauses',
-    isShuffled: false,
-    isLargeType: false,
-    ...lastSetup,
-    ...getInitialSelection(catechism, lastSetup),
-  };
+/** The setup of the latest practice, and the last selection in each catechism. */
+function useStoredSetup() {
+  const { uiState } = useUserData();
+  const lastSetup = useUiState('practiceSetup');
+  const previousSelections = useUiState('previousPracticeSelections');
+  const selections = lastSetup ? mergeSelection(previousSelections, lastSetup) : previousSelections;
+
+  // In this order, a failed write loses no stored selection.
+  async function saveSetup(setup: PracticeSetup) {
+    await uiState.setValue('previousPracticeSelections', selections);
+    await uiState.setValue('practiceSetup', setup);
+  }
+
+  return { lastSetup, selections, saveSetup };
 }
 
-function getInitialSelection(catechism: LibraryDocument, lastSetup: PracticeSetup | null) {
-  if (lastSetup?.documentId !== catechism.id) return createDefaultSelection(catechism);
-  const { documentId, scope, sectionNumber, firstSequence, lastSequence } = lastSetup;
-  return { documentId, scope, sectionNumber, firstSequence, lastSequence };
+function getInitialSelection(catechism: LibraryDocument, selections: PracticeSelections) {
+  return { documentId: catechism.id, ...(selections[catechism.id] ?? createDefaultSelection(catechism)) };
 }
 
-function createDefaultSelection({ id, hasWeeklyCycle, passageCount }: LibraryDocument) {
+function createDefaultSelection({ hasWeeklyCycle, passageCount }: LibraryDocument): PracticeSelection {
   return {
-    documentId: id,
     scope: hasWeeklyCycle ? 'thisWeek' : 'range',
     sectionNumber: 1,
     firstSequence: 1,
     lastSequence: Math.min(DEFAULT_RANGE_LENGTH, passageCount),
-  } satisfies Partial<PracticeSetup>;
+  };
 }
