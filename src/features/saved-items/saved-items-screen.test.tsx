@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import Database from 'better-sqlite3';
+import { router } from 'expo-router';
 
 import { createTestServices } from '../../../test/create-test-services';
 import { createTestStorage } from '../../../test/create-test-storage';
@@ -48,6 +49,38 @@ it('says when the saved items cannot be read', async () => {
   await renderApp('/saved', { services, seedUserData: corruptBookmarks });
 
   expect(await screen.findByRole('heading', { name: 'Couldn’t read your saved items' })).toBeVisible();
+});
+
+describe('without a segment parameter', () => {
+  it.each([
+    ['Bookmarks', { bookmarks: [createBookmark()], notes: [createNote()] }],
+    ['Notes', { notes: [createNote()], readingList: READING_LIST }],
+    ['Reading List', { readingList: READING_LIST }],
+    ['Bookmarks', {}],
+  ])('opens on %s, the first segment with items or else the first of all', async (expectedName, data) => {
+    await renderWithSavedItems('/saved', data);
+
+    expect(await screen.findByRole('radio', { name: expectedName, checked: true })).toBeVisible();
+  });
+
+  it('stays on Bookmarks after the last bookmark is removed', async () => {
+    await renderWithSavedItems('/saved', { bookmarks: [createBookmark()], notes: [createNote()] });
+
+    await runRowAction(/Sample Catechism 1/, 'Remove');
+
+    expect(screen.getByRole('heading', { name: 'No bookmarks yet' })).toBeVisible();
+  });
+
+  it('shows the first item that is saved after an empty visit', async () => {
+    await renderApp('/saved');
+    act(() => router.push('/passage/catechism.1'));
+    await flushUpdates();
+    await press('Add to reading list');
+
+    await press('Back');
+
+    expect(screen.getByRole('radio', { name: 'Reading List' })).toBeChecked();
+  });
 });
 
 describe('bookmarks', () => {

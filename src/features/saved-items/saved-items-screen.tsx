@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '../../ui/icon-button';
@@ -24,7 +25,8 @@ type Segment = (typeof SEGMENTS)[number]['value'];
 
 export function SavedItemsScreen() {
   const params = useLocalSearchParams<{ segment?: string }>();
-  const segment = SEGMENTS.find(({ value }) => value === params.segment)?.value ?? 'bookmarks';
+  const defaultSegment = useDefaultSegment();
+  const segment = SEGMENTS.find(({ value }) => value === params.segment)?.value ?? defaultSegment;
   const settingsButton = <IconButton icon={Settings} label="Settings" onPress={() => router.push('/settings')} />;
   return (
     <Screen hasTabBar header={<TabHeader title="My Stuff" actions={settingsButton} />}>
@@ -36,18 +38,46 @@ export function SavedItemsScreen() {
           onChange={(value) => router.setParams({ segment: value })}
         />
       </View>
-      <SegmentContent segment={segment} />
+      {segment && <SegmentContent segment={segment} />}
     </Screen>
   );
 }
 
+/**
+ * Returns the first segment that has items, and from then on always that segment, so that a removal does not switch
+ * it. Returns undefined while a collection that decides the result is loading.
+ */
+function useDefaultSegment(): Segment | undefined {
+  const { bookmarks, notes, drafts, readingList } = useSavedItems();
+  const [defaultSegment, setDefaultSegment] = useState<Segment>();
+  if (defaultSegment) return defaultSegment;
+
+  const collections = [
+    { segment: 'bookmarks', ...bookmarks },
+    { segment: 'notes', ...notes },
+    { segment: 'notes', ...drafts },
+    { segment: 'readingList', ...readingList },
+  ] as const;
+  const candidate = collections.find(({ items }) => items?.size !== 0);
+  if (!candidate) return 'bookmarks';
+  if (candidate.status === 'loading') return undefined;
+  setDefaultSegment(candidate.segment);
+  return candidate.segment;
+}
+
+function useSavedItems() {
+  const userData = useUserData();
+  return {
+    bookmarks: useLiveValue(userData.bookmarks),
+    notes: useLiveValue(userData.notes),
+    drafts: useLiveValue(userData.notes.drafts),
+    readingList: useLiveValue(userData.readingList),
+  };
+}
+
 /** Renders nothing while loading, so that the empty state never shows in place of the user's items. */
 function SegmentContent({ segment }: { segment: Segment }) {
-  const userData = useUserData();
-  const bookmarks = useLiveValue(userData.bookmarks);
-  const notes = useLiveValue(userData.notes);
-  const drafts = useLiveValue(userData.notes.drafts);
-  const readingList = useLiveValue(userData.readingList);
+  const { bookmarks, notes, drafts, readingList } = useSavedItems();
   if ([bookmarks, notes, drafts, readingList].some(({ status }) => status === 'failed')) return <LoadFailureMessage />;
 
   switch (segment) {
