@@ -18,7 +18,11 @@ export interface ChapterStatistics extends CitationCounts {
   verseCount: number;
 }
 
-type CitationRow = PassageRow<PassageSummary> & { proofSpanExcerpt: string; scriptureReference: string };
+type CitationRow = PassageRow<PassageSummary> & {
+  proofNumber: number;
+  proofSpanExcerpt: string;
+  scriptureReference: string;
+};
 
 export function isExistingReference(database: SqlDatabase, reference: ScriptureReference): boolean {
   const verseKeys = getEndpointVerseKeys(reference);
@@ -52,15 +56,17 @@ export function findAdjacentChapter(
 /** Returns every proof reference that overlaps `reference`, in library order. */
 export function listCitations(database: SqlDatabase, reference: ScriptureReference): Citation[] {
   const rows = database.getAll<CitationRow>(
-    `SELECT ${PASSAGE_SUMMARY_COLUMNS}, proofSpanExcerpt, scriptureReferences -> referenceIndex AS scriptureReference
+    `SELECT ${PASSAGE_SUMMARY_COLUMNS}, proofNumber, proofSpanExcerpt,
+       scriptureReferences -> referenceIndex AS scriptureReference
      FROM (SELECT DISTINCT passageId, proofNumber, referenceIndex FROM citations WHERE verseKey BETWEEN ? AND ?) AS hits
      JOIN proofs ON proofs.passageId = hits.passageId AND proofs.number = hits.proofNumber
      JOIN passages ON passages.id = hits.passageId
      ORDER BY ordinal, proofNumber, referenceIndex`,
     getVerseKeyRange(reference),
   );
-  return rows.map(({ proofSpanExcerpt, scriptureReference, ...passage }) => ({
+  return rows.map(({ proofNumber, proofSpanExcerpt, scriptureReference, ...passage }) => ({
     passage: decodePassageRow(passage),
+    proofNumber,
     proofSpanExcerpt,
     reference: JSON.parse(scriptureReference) as ProofReference,
   }));

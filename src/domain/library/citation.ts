@@ -5,12 +5,14 @@ import type { PassageSummary, ProofReference } from './passage';
 /** One reference of one proof. */
 export interface Citation {
   passage: PassageSummary;
+  proofNumber: number;
   proofSpanExcerpt: string;
   reference: ProofReference;
 }
 
 export interface CitingPassage {
   passage: PassageSummary;
+  proofNumbers: number[];
   /** The passage's citations, grouped by the words that they support. */
   proofSpans: { excerpt: string; references: ProofReference[] }[];
 }
@@ -44,5 +46,6 @@ function createCitingPassage(citations: [Citation, ...Citation[]]): CitingPassag
     excerpt,
     references: group.map((citation) => citation.reference),
   }));
-  return { passage: citations[0].passage, proofSpans };
+  const proofNumbers = [...new Set(citations.map((citation) => citation.proofNumber))];
+  return { passage: citations[0].passage, proofNumbers, proofSpans };
 }

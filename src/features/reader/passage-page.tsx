@@ -1,5 +1,5 @@
-import { useMemo, useRef, useState } from 'react';
-import { type GestureResponderEvent, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useMemo, useState } from 'react';
+import { type GestureResponderEvent, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
 import { listProofs } from '../../content/passage-queries';
@@ -16,39 +16,22 @@ import { PassageTopics, RelatedPassages } from '../topics';
 import { PassageText } from './passage-text';
 import { ProofList } from './proof-list';
 import { ProofSheet } from './proof-sheet';
-
-/** The lowest point, as a fraction of the window height, at which tapped words stay clear of the proof sheet. */
-const MAX_TAP_POSITION = 0.24;
-/** The lowest point, as a fraction of the window height, at which a search match needs no scrolling. */
-const MAX_MATCH_POSITION = 0.55;
+import { usePassageScroll } from './use-passage-scroll';
 
 export function PassagePage({ document, passage }: { document: LibraryDocument; passage: Passage }) {
   const { database } = useContent();
   const proofs = useMemo(() => listProofs(database, passage.id), [database, passage.id]);
   const [selectedProof, setSelectedProof] = useState<Proof>();
-  const { height: windowHeight } = useWindowDimensions();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const scrollOffsetRef = useRef(0);
+  const { scrollViewRef, scrollViewProps, scrollToHighlight, scrollAboveProofSheet } = usePassageScroll();
 
   function selectProofSpan(proof: Proof, event?: GestureResponderEvent) {
     setSelectedProof(proof);
-    const overlap = (event?.nativeEvent.pageY ?? 0) - windowHeight * MAX_TAP_POSITION;
-    if (overlap > 0) scrollViewRef.current?.scrollTo({ y: scrollOffsetRef.current + overlap });
-  }
-
-  function scrollToSearchMatch(y: number) {
-    const isOutOfView = scrollOffsetRef.current === 0 && y > windowHeight * MAX_MATCH_POSITION;
-    if (isOutOfView) scrollViewRef.current?.scrollTo({ y: y - windowHeight * MAX_TAP_POSITION, animated: false });
+    if (event) scrollAboveProofSheet(event.nativeEvent.pageY);
   }
 
   return (
     <>
-      <ScrollView
-        ref={scrollViewRef}
-        tabIndex={0}
-        onScroll={({ nativeEvent }) => (scrollOffsetRef.current = nativeEvent.contentOffset.y)}
-        scrollEventThrottle={50}
-      >
+      <ScrollView ref={scrollViewRef} tabIndex={0} {...scrollViewProps}>
         <View style={[READING_COLUMN, styles.page]}>
           {document.passageCount === 1 && <DocumentIntroduction document={document} />}
           <PassageText
@@ -56,7 +39,7 @@ export function PassagePage({ document, passage }: { document: LibraryDocument; 
             proofs={proofs}
             selectedProof={selectedProof}
             onSelectProof={selectProofSpan}
-            onLayoutBestMatch={scrollToSearchMatch}
+            onLayoutHighlight={scrollToHighlight}
           />
           {document.credit && (
             <Text variant="caption" color="textSecondary" style={styles.credit}>

@@ -11,7 +11,7 @@ import { Heading, Span, Text } from '../../ui/text';
 import { createStylesHook } from '../../ui/theme/theme';
 import { FONTS } from '../../ui/theme/typography';
 import { useDeferredSlice } from '../../ui/use-deferred-slice';
-import { useSearchMatches } from './use-search-matches';
+import { useHighlights } from './use-highlights';
 
 /** About as many proofs as a phone's first screenful holds. The markers of the others come in the second render. */
 const INITIAL_PROOF_COUNT = 16;
@@ -22,29 +22,34 @@ interface PassageTextProps {
   selectedProof: Proof | undefined;
   /** `event` is missing when an accessibility service activates the words. */
   onSelectProof: (proof: Proof, event?: GestureResponderEvent) => void;
-  /** Receives the approximate distance from the top to the best match of the search that opened the passage. */
-  onLayoutBestMatch: (y: number) => void;
+  /** Receives the approximate distance from the top to the highlight that should be in view. */
+  onLayoutHighlight: (y: number) => void;
 }
 
 /** The label, title and body of a passage, with proof markers and tappable proof spans. */
-export function PassageText({ passage, proofs, selectedProof, onSelectProof, onLayoutBestMatch }: PassageTextProps) {
+export function PassageText({ passage, proofs, selectedProof, onSelectProof, onLayoutHighlight }: PassageTextProps) {
   const styles = useStyles();
-  const matches = useSearchMatches(passage);
+  const highlights = useHighlights(passage, proofs);
   const markedProofs = useDeferredSlice(proofs, INITIAL_PROOF_COUNT);
+
+  // While the proof sheet is open, only the words of its proof are highlighted.
+  function getHighlightedRanges(field: PassageField): TextRange[] {
+    if (!selectedProof) return highlights[field];
+    return selectedProof.field === field ? [selectedProof.proofSpan] : [];
+  }
 
   function renderRange(field: PassageField, text: string, range: TextRange) {
     const fieldProofs = markedProofs.filter((proof) => proof.field === field);
-    return segmentProofText(range, fieldProofs, matches[field]).map(({ proof, markerNumbers, ...segment }) => {
-      const isSelected = selectedProof?.field === field && containsRange(selectedProof.proofSpan, segment);
-      const isMatch = matches[field].some((match) => containsRange(match, segment));
+    return segmentProofText(range, fieldProofs, highlights[field]).map(({ proof, markerNumbers, ...segment }) => {
+      const isHighlighted = getHighlightedRanges(field).some((highlight) => containsRange(highlight, segment));
       const onPress = proof && ((event?: GestureResponderEvent) => onSelectProof(proof, event));
       return [
         <Span
           key={segment.start}
-          testID={isMatch ? 'highlight' : undefined}
+          testID={isHighlighted ? 'highlight' : undefined}
           onPress={onPress}
           suppressHighlighting
-          style={(isSelected || isMatch) && styles.highlight}
+          style={isHighlighted && styles.highlight}
         >
           {text.slice(segment.start, segment.end)}
         </Span>,
@@ -57,12 +62,12 @@ export function PassageText({ passage, proofs, selectedProof, onSelectProof, onL
     });
   }
 
-  // Nested text has no layout event, so the match's position is interpolated within its paragraph.
+  // Nested text has no layout event, so the highlight's position is interpolated within its paragraph.
   function createLayoutHandler({ start, end }: TextRange) {
-    const { bestOffset } = matches;
-    if (bestOffset === undefined || bestOffset < start || bestOffset >= end) return undefined;
+    const { scrollTargetOffset } = highlights;
+    if (scrollTargetOffset === undefined || scrollTargetOffset < start || scrollTargetOffset >= end) return undefined;
     return ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
-      onLayoutBestMatch(layout.y + (layout.height * (bestOffset - start)) / (end - start));
+      onLayoutHighlight(layout.y + (layout.height * (scrollTargetOffset - start)) / (end - start));
   }
 
   return (
@@ -78,14 +83,14 @@ export function PassageText({ passage, proofs, selectedProof, onSelectProof, onL
             {passage.title ? (
               renderRange('title', passage.title, { start: 0, end: passage.title.length })
             ) : (
-              <HighlightedText text={passage.sectionTitle ?? ''} ranges={matches.title} />
+              <HighlightedText text={passage.sectionTitle ?? ''} ranges={highlights.title} />
             )}
           </Heading>
         )}
         {passage.editorialHeading && (
           <EditorialHeading color="textSecondary">
             <Span style={styles.headingPrefix}>In brief · </Span>
-            <HighlightedText text={passage.editorialHeading} ranges={matches.editorialHeading} />
+            <HighlightedText text={passage.editorialHeading} ranges={highlights.editorialHeading} />
           </EditorialHeading>
         )}
       </View>

@@ -80,6 +80,46 @@ describe('proofs', () => {
   });
 });
 
+describe('the proofs parameter', () => {
+  it('highlights the span of each listed proof', async () => {
+    await renderApp('/passage/catechism.1?proofs=1,2');
+
+    expect(screen.getAllByTestId('highlight').map((span) => span.props.children)).toEqual([
+      'God made the heavens and the earth,',
+      'and he called all his work good.',
+    ]);
+  });
+
+  it('highlights a span inside a question', async () => {
+    await renderApp('/passage/catechism.6?proofs=1');
+
+    expect(screen.getByTestId('highlight')).toHaveTextContent('Who is the Saviour');
+  });
+
+  it('gives way to the proof in the sheet', async () => {
+    await renderApp('/passage/catechism.1?proofs=1');
+
+    await press('Read proof 2');
+
+    expect(screen.getByTestId('highlight', { includeHiddenElements: true })).toHaveTextContent(/^and he called/);
+  });
+
+  it.each(['Next, Q. 2', 'Question 2'])('is cleared by "%s"', async (buttonName) => {
+    await renderApp('/passage/catechism.1?proofs=1');
+
+    await press(buttonName);
+
+    expect(screen.queryByTestId('highlight')).toBeNull();
+  });
+
+  it.each(['', 'abc', '1,x', '-1', '99', '1&proofs=2'])('is ignored when it is "%s"', async (value) => {
+    await renderApp(`/passage/catechism.1?proofs=${value}`);
+
+    expect(screen.getByText('God made the heavens and the earth,')).toBeVisible();
+    expect(screen.queryByTestId('highlight')).toBeNull();
+  });
+});
+
 describe('paging', () => {
   it('adds nothing to the back stack', async () => {
     const { getPathname } = await renderApp('/document/catechism');

@@ -6,6 +6,7 @@ import { useContent } from '../../content/content-context';
 import { findPassage, findPassageBySequence } from '../../content/passage-queries';
 import type { Passage, PassageSummary } from '../../domain/library/passage';
 import { createPassageTarget } from '../../domain/saved-items/target';
+import { getPagingParams } from '../../ui/navigation/hrefs';
 import { NotFoundScreen } from '../../ui/not-found-screen';
 import { type AdjacentPage, PagingFooter } from '../../ui/paging-footer';
 import { Screen } from '../../ui/screen';
@@ -84,7 +85,7 @@ function createPage(passage: PassageSummary | undefined): AdjacentPage | undefin
 
 /** Changes the passage of the current route, so that paging adds nothing to the back stack. */
 function showPassage(passageId: string): void {
-  router.setParams({ passageId, query: undefined });
+  router.setParams(getPagingParams(passageId));
 }
 
 function useRecordLastRead(passageId: string): void {

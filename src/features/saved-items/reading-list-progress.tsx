@@ -12,6 +12,7 @@ import { createPassageTarget, getTargetKey } from '../../domain/saved-items/targ
 import { useServices } from '../../services/services-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { getPagingParams } from '../../ui/navigation/hrefs';
 import { useShowSnackbar } from '../../ui/snackbar';
 import { Text } from '../../ui/text';
 import { useReportFailure } from '../../ui/use-report-failure';
@@ -54,7 +55,7 @@ function ProgressCard({ items, item }: { items: ItemsByKey<ReadingListItem>; ite
       {nextPassage && (
         <Button
           label={`Next: ${nextPassage.citation}`}
-          onPress={() => markDone(() => router.setParams({ passageId: nextPassage.id, query: undefined }))}
+          onPress={() => markDone(() => router.setParams(getPagingParams(nextPassage.id)))}
         />
       )}
       <Button

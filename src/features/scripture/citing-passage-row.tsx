@@ -27,7 +27,7 @@ interface CitingPassageRowProps {
 /** One citing passage. The rows of a document join into one card. */
 export function CitingPassageRow({ row, reference }: CitingPassageRowProps) {
   const styles = useStyles();
-  const { passage, proofSpans, isFirstOfDocument, isLastOfDocument } = row;
+  const { passage, proofNumbers, proofSpans, isFirstOfDocument, isLastOfDocument } = row;
   const document = useContent().getDocument(passage.documentId);
   return (
     <View style={[styles.cardSlice, isFirstOfDocument && styles.cardTop, isLastOfDocument && styles.cardBottom]}>
@@ -40,7 +40,7 @@ export function CitingPassageRow({ row, reference }: CitingPassageRowProps) {
         </View>
       )}
       <Touchable
-        onPress={() => router.push(getPassageHref(passage.id))}
+        onPress={() => router.push(getPassageHref(passage.id, { proofNumbers }))}
         style={[styles.passage, !isFirstOfDocument && styles.passageRule]}
       >
         <Text variant="captionBold" color="primary" style={styles.label}>

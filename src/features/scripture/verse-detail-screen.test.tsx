@@ -68,6 +68,14 @@ describe('citations', () => {
     expect(getPathname()).toBe('/passage/catechism.2');
   });
 
+  it('highlight those words in the Reader', async () => {
+    await renderApp('/verse/ROM.8.28');
+
+    await press(/…and he turns all things to the good/);
+
+    expect(screen.getByTestId('highlight')).toHaveTextContent(/^and he turns all things to the good/);
+  });
+
   it('list a passage once for a range that it cites throughout', async () => {
     await renderApp('/verse/ROM.8.28-ROM.8.30');
 

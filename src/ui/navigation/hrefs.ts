@@ -12,9 +12,18 @@ export function getDocumentSearchHref(documentId: string): Href {
   return { pathname: '/document-search/[documentId]', params: { documentId } };
 }
 
-/** `query` is a search whose matches the Reader highlights. */
-export function getPassageHref(passageId: string, options: { query?: string } = {}): Href {
-  return { pathname: '/passage/[passageId]', params: { passageId, ...options } };
+/** The Reader highlights the matches of the search `query`, or the spans of the proofs with `proofNumbers`. */
+export function getPassageHref(
+  passageId: string,
+  { proofNumbers, ...options }: { query?: string; proofNumbers?: number[] } = {},
+): Href {
+  const proofs = proofNumbers && { proofs: proofNumbers.join(',') };
+  return { pathname: '/passage/[passageId]', params: { passageId, ...options, ...proofs } };
+}
+
+/** Returns the argument of `router.setParams` that shows another passage in the open Reader, without highlights. */
+export function getPagingParams(passageId: string) {
+  return { passageId, query: undefined, proofs: undefined };
 }
 
 /** `highlightedReference` is a part of `reference` that Verse Detail marks and scrolls to. */

@@ -7,6 +7,7 @@ import { listSectionPassages } from '../../../content/passage-queries';
 import type { PassageSummary } from '../../../domain/library/passage';
 import { Button } from '../../../ui/button';
 import { Chip, ChipGroup } from '../../../ui/chip';
+import { getPagingParams } from '../../../ui/navigation/hrefs';
 import { SectionHeading } from '../../../ui/section-heading';
 import { getRecitationHref } from './practice-href';
 
@@ -32,7 +33,7 @@ export function LordsDayPanel({ passage }: { passage: PassageSummary }) {
             aria-label={`Question ${number}`}
             isSelected={id === passage.id}
             isCurrent={id === passage.id}
-            onPress={() => router.setParams({ passageId: id, query: undefined })}
+            onPress={() => router.setParams(getPagingParams(id))}
           />
         ))}
       </ChipGroup>

@@ -1,0 +1,33 @@
+import type { Page } from '@playwright/test';
+
+import { FONT_SCALE_RANGE } from '../src/domain/settings/settings';
+import { expect, press, test } from './fixtures';
+import { waitForStableLayout } from './scenes/scene';
+
+async function selectLargestFont(page: Page) {
+  const stepCount = Math.round((FONT_SCALE_RANGE.max - 1) / FONT_SCALE_RANGE.step);
+  await press(page, 'Font size and theme');
+  for (let step = 0; step < stepCount; step++) await press(page, 'Increase font size');
+  await press(page, 'Close');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+test('scrolls a highlighted proof span far down a passage into view', async ({ page }) => {
+  await page.goto('/passage/wlc.151?proofs=50');
+
+  await waitForStableLayout(page);
+
+  await expect(page.getByTestId('highlight')).toBeInViewport({ ratio: 1 });
+});
+
+test('keeps the last proof span of a page above the proof sheet at the largest font', async ({ page }) => {
+  await page.goto('/passage/helvetic.14.16');
+  await selectLargestFont(page);
+  const marker = page.getByText('¹', { exact: true });
+
+  await marker.click();
+  await waitForStableLayout(page);
+
+  const sheetTitleBox = (await page.getByRole('heading', { name: 'Proof 1 of 1' }).boundingBox())!;
+  await expect.poll(async () => (await marker.boundingBox())!.y).toBeLessThan(sheetTitleBox.y - 100);
+});
