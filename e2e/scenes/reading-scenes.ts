@@ -16,6 +16,12 @@ export const READING_SCENES: Scene[] = [
   { name: 'reader-proof-sheet', url: '/passage/wsc.33', prepare: (page) => page.getByText('and accepteth us').click() },
   { name: 'reader-appearance-sheet', url: '/passage/wsc.33', prepare: (page) => press(page, 'Font size and theme') },
   { name: 'reader-share-sheet', url: '/passage/wsc.33', prepare: (page) => press(page, 'Copy or share') },
+  {
+    name: 'reader-share-lords-day',
+    url: '/passage/heidelberg.27',
+    prepare: (page) => press(page, 'Copy or share Lord’s Day 10'),
+  },
+  { name: 'reader-cited-proofs', url: '/passage/heidelberg.1?proofs=8,10' },
   { name: 'verse', url: '/verse/ROM.8.28' },
   { name: 'verse-in-context', url: '/verse/ROM.8?highlight=ROM.8.28' },
   { name: 'verse-fallback', url: '/verse/ACT.8.37' },

@@ -57,13 +57,31 @@ export function formatCitation(document: LibraryDocument, passage: PassageSummar
 /** Returns the citation for text that leaves the app, with the rejection label and any required credit. */
 export function formatFullCitation(document: LibraryDocument, passage: PassageSummary): string {
   const citation = appendNumber(document.title, passage) + (passage.isRejection ? ` (${REJECTION_LABEL})` : '');
-  return document.credit ? `${citation}. ${document.credit}` : citation;
+  return appendCredit(citation, document);
 }
 
 /** Returns the passage and its citation as plain text, for the clipboard and the share sheet. */
 export function formatPassageText(document: LibraryDocument, passage: Passage): string {
-  const paragraphs = [...(passage.title ? [passage.title] : []), ...passage.body.split('\n')];
-  return [...paragraphs, `— ${formatFullCitation(document, passage)}`].join('\n\n');
+  return [...listParagraphs(passage), `— ${formatFullCitation(document, passage)}`].join('\n\n');
+}
+
+/** Returns "Heidelberg Catechism, Lord’s Day 10", with any required credit. */
+export function formatSectionCitation(document: LibraryDocument, sectionLabel: string): string {
+  return appendCredit(`${document.title}, ${sectionLabel}`, document);
+}
+
+/** Returns the labelled `passages` of one section as plain text, with one citation at the end. */
+export function formatSectionText(document: LibraryDocument, sectionLabel: string, passages: Passage[]): string {
+  const passageTexts = passages.map((passage) => `${passage.label}. ${listParagraphs(passage).join('\n\n')}`);
+  return [...passageTexts, `— ${formatSectionCitation(document, sectionLabel)}`].join('\n\n');
+}
+
+function listParagraphs({ title, body }: Passage): string[] {
+  return [...(title ? [title] : []), ...body.split('\n')];
+}
+
+function appendCredit(citation: string, { credit }: LibraryDocument): string {
+  return credit ? `${citation}. ${credit}` : citation;
 }
 
 function appendNumber(documentName: string, { number }: PassageSummary): string {

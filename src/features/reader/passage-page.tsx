@@ -10,9 +10,9 @@ import { Deferred } from '../../ui/deferred';
 import { Heading, Text } from '../../ui/text';
 import { READING_COLUMN } from '../../ui/theme/layout';
 import { CompareLink } from '../compare';
-import { LordsDayPanel } from '../learn';
 import { NoteCard, ReadingListProgress } from '../saved-items';
 import { PassageTopics, RelatedPassages } from '../topics';
+import { LordsDayCard } from './lords-day-card';
 import { PassageText } from './passage-text';
 import { ProofList } from './proof-list';
 import { ProofSheet } from './proof-sheet';
@@ -49,8 +49,10 @@ export function PassagePage({ document, passage }: { document: LibraryDocument; 
           <NoteCard target={createPassageTarget(passage.id)} style={styles.note} />
           <ReadingListProgress passageId={passage.id} />
           <Deferred>
+            {document.hasWeeklyCycle && passage.sectionNumber !== null && (
+              <LordsDayCard document={document} sectionNumber={passage.sectionNumber} currentPassageId={passage.id} />
+            )}
             {proofs.length > 0 && <ProofList proofs={proofs} onSelectProof={setSelectedProof} />}
-            <LordsDayPanel passage={passage} />
             <CompareLink passageId={passage.id} />
             <RelatedPassages passageId={passage.id} />
             <PassageTopics passageId={passage.id} />

@@ -4,20 +4,20 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { LibraryDocument } from '../../domain/library/document';
-import type { Passage } from '../../domain/library/passage';
+import { formatFullCitation, formatPassageText, type Passage } from '../../domain/library/passage';
 import { IconButton } from '../../ui/icon-button';
 import { getDocumentHref } from '../../ui/navigation/hrefs';
 import { HeaderTitle, ScreenHeader } from '../../ui/screen-header';
 import { Sheet } from '../../ui/sheet';
+import { Heading } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { ListenButton } from '../audio';
 import { AppearanceControls } from '../settings';
-import { PassageShareButton } from './passage-share-button';
+import { ShareButton } from './share-button';
 
-const MIN_WIDTH_FOR_FULL_NAME = 375;
+const MIN_WIDTH_FOR_ONE_LINE = 375;
 
 export function ReaderHeader({ document, passage }: { document: LibraryDocument; passage: Passage }) {
-  const { width, fontScale } = useWindowDimensions();
   const [isAppearanceSheetOpen, setIsAppearanceSheetOpen] = useState(false);
   return (
     <>
@@ -28,14 +28,19 @@ export function ReaderHeader({ document, passage }: { document: LibraryDocument;
             onPress={() => router.push(getDocumentHref(document.id))}
             style={styles.title}
           >
-            <HeaderTitle title={width / fontScale < MIN_WIDTH_FOR_FULL_NAME ? document.shortName : document.name} />
+            <DocumentName name={document.name} />
           </Touchable>
         }
         actions={
           <>
             <ListenButton document={document} passageId={passage.id} />
             <IconButton icon={ALargeSmall} label="Font size and theme" onPress={() => setIsAppearanceSheetOpen(true)} />
-            <PassageShareButton document={document} passage={passage} />
+            <ShareButton
+              label="Copy or share"
+              passages={[passage]}
+              citation={formatFullCitation(document, passage)}
+              text={formatPassageText(document, passage)}
+            />
           </>
         }
       />
@@ -48,4 +53,18 @@ export function ReaderHeader({ document, passage }: { document: LibraryDocument;
   );
 }
 
-const styles = StyleSheet.create({ title: { justifyContent: 'center' } });
+/** In a narrow window, the name is smaller and may take two lines. */
+function DocumentName({ name }: { name: string }) {
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale >= MIN_WIDTH_FOR_ONE_LINE) return <HeaderTitle title={name} />;
+  return (
+    <Heading level={1} variant="label" numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.compactName}>
+      {name}
+    </Heading>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { justifyContent: 'center' },
+  compactName: { fontSize: 15, lineHeight: 18 },
+});

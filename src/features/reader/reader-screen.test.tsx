@@ -1,8 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { press, renderApp } from '../../../test/render-app';
+import { PHONE_WINDOW, setWindowSize } from '../../../test/set-window-size';
 import { swipe } from '../../../test/swipe';
 import { COLORS } from '../../ui/theme/colors';
+
+beforeEach(() => setWindowSize(PHONE_WINDOW));
 
 describe('passage', () => {
   it('shows each proof marker after the words that it supports', async () => {
@@ -173,6 +176,44 @@ describe('copy and share', () => {
       expect.stringContaining('— Sample Canons 1.R1 (Rejection of errors). © The sample authors'),
     );
   });
+});
+
+describe('the Lord’s Day card', () => {
+  it('precedes the proofs', async () => {
+    await renderApp('/passage/catechism.4');
+
+    const headings = screen.getAllByRole('heading', { name: /^(Lord’s Day 2|Scripture proofs)$/ });
+    expect(headings.map((heading) => heading.props.children)).toEqual(['Lord’s Day 2', 'Scripture proofs']);
+  });
+
+  it('shares every question with one citation', async () => {
+    const { services } = await renderApp('/passage/catechism.5');
+    await press('Copy or share Lord’s Day 2');
+
+    await press('Share');
+
+    expect(services.textSharing.shareText).toHaveBeenCalledWith(
+      expect.stringMatching(
+        /^Q\. 4\. What is sin\?\n\n[^—]+Q\. 5\. [^—]+Q\. 6\. [^—]+— Sample Catechism, Lord’s Day 2$/,
+      ),
+    );
+  });
+
+  it('adds every question to the reading list', async () => {
+    await renderApp('/passage/catechism.5');
+
+    await press('Add Lord’s Day 2 to reading list');
+
+    expect(await screen.findByText('3 passages added to reading list')).toBeVisible();
+  });
+});
+
+it('names the document in full in a narrow window', async () => {
+  setWindowSize({ ...PHONE_WINDOW, width: 320 });
+
+  await renderApp('/passage/primer.2');
+
+  expect(screen.getByRole('heading', { name: 'Sample Primer' })).toBeVisible();
 });
 
 it('applies a font size change from the Reader at once', async () => {

@@ -6,6 +6,7 @@ import { useContent } from '../../../content/content-context';
 import type { LibraryDocument } from '../../../domain/library/document';
 import type { PassageSummary } from '../../../domain/library/passage';
 import { Button } from '../../../ui/button';
+import { Chip } from '../../../ui/chip';
 import { IconButton } from '../../../ui/icon-button';
 import { getPracticeSetupHref, getRecitationHref } from './practice-href';
 
@@ -15,6 +16,19 @@ export function PracticeButton({ passage }: { passage: PassageSummary }) {
   if (!document.hasDeck) return null;
   const href = getRecitationHref(document.id, [passage], { isLargeType: false });
   return <IconButton icon={GraduationCap} label="Practice this question" onPress={() => router.push(href)} />;
+}
+
+/** Practices the `questions` of one Lord's Day by clause, in large type for reading together. */
+export function LordsDayPracticeButton({ documentId, questions }: { documentId: string; questions: PassageSummary[] }) {
+  const href = getRecitationHref(documentId, questions, { isLargeType: true });
+  return (
+    <Chip
+      icon={GraduationCap}
+      label="Practice"
+      aria-label="Practice this Lord’s Day"
+      onPress={() => router.push(href)}
+    />
+  );
 }
 
 interface DocumentPracticeButtonProps {
