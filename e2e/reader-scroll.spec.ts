@@ -13,7 +13,7 @@ async function selectLargestFont(page: Page) {
 }
 
 test('scrolls a highlighted proof span far down a passage into view', async ({ page }) => {
-  await page.goto('/passage/wlc.151?proofs=50');
+  await page.goto('/passage/wlc.151?proofs=60');
 
   await waitForStableLayout(page);
 
@@ -24,6 +24,8 @@ test('keeps the last proof span of a page above the proof sheet at the largest f
   await page.goto('/passage/helvetic.14.16');
   await selectLargestFont(page);
   const marker = page.getByText('¹', { exact: true });
+  await marker.scrollIntoViewIfNeeded();
+  await waitForStableLayout(page);
 
   await marker.click();
   await waitForStableLayout(page);

@@ -16,18 +16,15 @@ export function usePassageScroll() {
   const maxTapY = windowHeight * MAX_TAP_POSITION[useIsWideLayout() ? 'wide' : 'narrow'];
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffsetRef = useRef(0);
-  const highlightOffsetRef = useRef(0);
+  const hasUserScrolledRef = useRef(false);
   const contentHeightRef = useRef(0);
   const pendingOffsetRef = useRef<number>(undefined);
   const [minContentHeight, setMinContentHeight] = useState(0);
 
   /** `y` is relative to the top of the page. It changes when deferred proof markers reflow the text. */
   function scrollToHighlight(y: number) {
-    const hasUserScrolled =
-      scrollOffsetRef.current > 0 && Math.abs(scrollOffsetRef.current - highlightOffsetRef.current) > 1;
-    if (hasUserScrolled || y <= windowHeight * MAX_HIGHLIGHT_POSITION) return;
-    highlightOffsetRef.current = y - windowHeight * SCROLLED_HIGHLIGHT_POSITION;
-    scrollViewRef.current?.scrollTo({ y: highlightOffsetRef.current, animated: false });
+    if (hasUserScrolledRef.current || y <= windowHeight * MAX_HIGHLIGHT_POSITION) return;
+    scrollViewRef.current?.scrollTo({ y: y - windowHeight * SCROLLED_HIGHLIGHT_POSITION, animated: false });
   }
 
   /** `tapY` is relative to the top of the window. */
@@ -52,6 +49,7 @@ export function usePassageScroll() {
     contentContainerStyle: { minHeight: minContentHeight },
     onContentSizeChange: handleContentSizeChange,
     onScroll: ({ nativeEvent }) => (scrollOffsetRef.current = nativeEvent.contentOffset.y),
+    onScrollBeginDrag: () => (hasUserScrolledRef.current = true),
     scrollEventThrottle: 50,
   };
   return { scrollViewRef, scrollViewProps, scrollToHighlight, scrollAboveProofSheet };
