@@ -13,6 +13,7 @@ async function selectLargestFont(page: Page) {
 }
 
 test('scrolls a highlighted proof span far down a passage into view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
   await page.goto('/passage/wlc.151?proofs=60');
 
   await waitForStableLayout(page);

@@ -10,6 +10,11 @@ const MAX_TAP_POSITION = { narrow: 0.24, wide: 0.38 };
 const MAX_HIGHLIGHT_POSITION = 0.55;
 const SCROLLED_HIGHLIGHT_POSITION = 0.24;
 
+interface ScrollRequest {
+  y: number;
+  animated: boolean;
+}
+
 /** Scrolls words of the Reader's page into view. The page's `ScrollView` takes `scrollViewProps`. */
 export function usePassageScroll() {
   const { height: windowHeight } = useWindowDimensions();
@@ -18,31 +23,37 @@ export function usePassageScroll() {
   const scrollOffsetRef = useRef(0);
   const hasUserScrolledRef = useRef(false);
   const contentHeightRef = useRef(0);
-  const pendingOffsetRef = useRef<number>(undefined);
+  const pendingRequestRef = useRef<ScrollRequest>(undefined);
   const [minContentHeight, setMinContentHeight] = useState(0);
 
   /** `y` is relative to the top of the page. It changes when deferred proof markers reflow the text. */
   function scrollToHighlight(y: number) {
     if (hasUserScrolledRef.current || y <= windowHeight * MAX_HIGHLIGHT_POSITION) return;
-    scrollViewRef.current?.scrollTo({ y: y - windowHeight * SCROLLED_HIGHLIGHT_POSITION, animated: false });
+    requestScroll({ y: y - windowHeight * SCROLLED_HIGHLIGHT_POSITION, animated: false });
   }
 
   /** `tapY` is relative to the top of the window. */
   function scrollAboveProofSheet(tapY: number) {
-    if (tapY <= maxTapY) return;
-    const offset = scrollOffsetRef.current + tapY - maxTapY;
-    const requiredHeight = Math.floor(offset + windowHeight);
-    if (requiredHeight <= Math.ceil(contentHeightRef.current)) return scrollViewRef.current?.scrollTo({ y: offset });
+    if (tapY > maxTapY) requestScroll({ y: scrollOffsetRef.current + tapY - maxTapY, animated: true });
+  }
 
-    // An offset is clamped to the content, so the page grows first. It keeps that height, or it would jump on close.
-    pendingOffsetRef.current = offset;
-    setMinContentHeight(requiredHeight);
+  // An offset is clamped to the content, so a short page grows first. It keeps that height, or it would jump back.
+  function requestScroll(request: ScrollRequest) {
+    pendingRequestRef.current = request;
+    applyPendingRequest();
+    if (pendingRequestRef.current) setMinContentHeight(Math.ceil(request.y + windowHeight) + 1);
+  }
+
+  function applyPendingRequest() {
+    const request = pendingRequestRef.current;
+    if (!request || contentHeightRef.current < request.y + windowHeight) return;
+    pendingRequestRef.current = undefined;
+    scrollViewRef.current?.scrollTo(request);
   }
 
   function handleContentSizeChange(_width: number, height: number) {
     contentHeightRef.current = height;
-    if (pendingOffsetRef.current !== undefined) scrollViewRef.current?.scrollTo({ y: pendingOffsetRef.current });
-    pendingOffsetRef.current = undefined;
+    applyPendingRequest();
   }
 
   const scrollViewProps: ScrollViewProps = {
