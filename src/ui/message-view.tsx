@@ -6,6 +6,7 @@ import { Button } from './button';
 import { Icon } from './icon';
 import { Heading, Text } from './text';
 import { createStylesHook } from './theme/theme';
+import { useIsShortWindow } from './theme/use-is-short-window';
 
 interface MessageViewProps {
   icon: LucideIcon;
@@ -33,11 +34,14 @@ export function MessageView({ action, children, ...messageProps }: MessageViewPr
 /** The badge, title and message of a `MessageView`, for a screen with a layout of its own. */
 export function Message({ icon, title, message, headingLevel }: Omit<MessageViewProps, 'action' | 'children'>) {
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.messageGroup}>
-      <View style={styles.badge}>
-        <Icon icon={icon} size={30} color="primary" />
-      </View>
+      {!isShortWindow && (
+        <View style={styles.badge}>
+          <Icon icon={icon} size={30} color="primary" />
+        </View>
+      )}
       <Heading level={headingLevel} variant="headline" style={styles.text}>
         {title}
       </Heading>
@@ -49,7 +53,14 @@ export function Message({ icon, title, message, headingLevel }: Omit<MessageView
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 32 },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 32,
+    paddingVertical: 16,
+  },
   messageGroup: { maxWidth: '100%', alignItems: 'center', gap: 8 },
   badge: { padding: 23, marginBottom: 12, borderRadius: 38, backgroundColor: colors.primaryContainer },
   text: { maxWidth: 340, textAlign: 'center' },

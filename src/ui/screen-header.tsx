@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './icon-button';
 import { goBack } from './navigation/go-back';
 import { Heading } from './text';
-import { SCREEN_COLUMN } from './theme/layout';
+import { MIN_TOUCH_TARGET, SCREEN_COLUMN } from './theme/layout';
+import { useIsShortWindow } from './theme/use-is-short-window';
 
 const BACK_BUTTON = <BackButton />;
 
@@ -39,9 +40,15 @@ export function HeaderTitle({ title }: { title: string }) {
 
 /** The large title of a tab screen. */
 export function TabHeader({ title, actions }: { title: string; actions?: ReactNode }) {
+  const isShortWindow = useIsShortWindow();
   return (
-    <View style={[SCREEN_COLUMN, styles.tabBar]}>
-      <Heading level={1} variant="display" maxFontSizeMultiplier={1.3} style={styles.tabTitle}>
+    <View style={[SCREEN_COLUMN, styles.tabBar, isShortWindow && styles.shortTabBar]}>
+      <Heading
+        level={1}
+        variant={isShortWindow ? 'headline' : 'display'}
+        maxFontSizeMultiplier={1.3}
+        style={styles.tabTitle}
+      >
         {title}
       </Heading>
       <View style={styles.tabActions}>{actions}</View>
@@ -57,6 +64,7 @@ const styles = StyleSheet.create({
   bar: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6 },
   title: { flex: 1, paddingHorizontal: 6 },
   tabBar: { flexDirection: 'row', alignItems: 'center', paddingTop: 12, paddingBottom: 10 },
+  shortTabBar: { minHeight: MIN_TOUCH_TARGET, paddingTop: 0, paddingBottom: 0 },
   tabTitle: { flex: 1 },
   tabActions: { flexDirection: 'row', marginRight: -10 },
 });

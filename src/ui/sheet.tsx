@@ -98,8 +98,10 @@ export function Sheet({ title, actions, snapPoints, contentKey, currentItemRef, 
                 <Heading variant="overline" color="primary" style={styles.title}>
                   {title}
                 </Heading>
-                {actions}
-                <IconButton icon={X} label="Close" onPress={closeSheet} />
+                <View style={styles.actions}>
+                  {actions}
+                  <IconButton icon={X} label="Close" onPress={closeSheet} />
+                </View>
               </View>
             </View>
             <View ref={contentRef} style={[SCREEN_COLUMN, { paddingBottom: insets.bottom + 24 }]}>
@@ -161,8 +163,9 @@ const useStyles = createStylesHook(({ colors }) => ({
   handle: { alignItems: 'center', paddingTop: 8, paddingBottom: 6 },
   handleBar: { width: 38, height: 5, borderRadius: 3, backgroundColor: colors.border },
   stickyHeader: { backgroundColor: colors.surface },
-  header: { flexDirection: 'row', alignItems: 'center', paddingRight: 8, paddingBottom: 4 },
+  header: { flexDirection: 'row', alignItems: 'center', paddingBottom: 4 },
   title: { flex: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', marginRight: -12 },
   snackbarArea: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   spacer: { pointerEvents: 'none' },
 }));

@@ -7,6 +7,7 @@ import { Text } from '../text';
 import { MAX_LINE_WIDTH } from '../theme/layout';
 import { createStylesHook } from '../theme/theme';
 import { FONTS } from '../theme/typography';
+import { useIsShortWindow } from '../theme/use-is-short-window';
 import { TAB_ROLE, Touchable } from '../touchable';
 
 export interface Tab {
@@ -43,9 +44,15 @@ export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & 
 
 function TabButton({ tab, isSelected, onPress }: { tab: Tab; isSelected: boolean; onPress: () => void }) {
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   const color = isSelected ? 'primary' : 'textSecondary';
   return (
-    <Touchable role={TAB_ROLE} aria-selected={isSelected} onPress={onPress} style={styles.tab}>
+    <Touchable
+      role={TAB_ROLE}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.tab, isShortWindow && styles.shortTab]}
+    >
       <Icon icon={tab.icon} size={24} color={color} />
       <Text color={color} maxFontSizeMultiplier={1.2} style={[styles.label, isSelected && styles.selectedLabel]}>
         {tab.label}
@@ -58,6 +65,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   bar: { alignItems: 'center', borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
   tabs: { width: '100%', maxWidth: MAX_LINE_WIDTH, flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: 9, paddingBottom: 7 },
+  shortTab: { flexDirection: 'row', justifyContent: 'center', gap: 8 },
   label: { fontFamily: FONTS.sansMedium, fontSize: 11, lineHeight: 14 },
   selectedLabel: { fontFamily: FONTS.sansBold },
 }));
