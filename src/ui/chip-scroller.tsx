@@ -14,10 +14,12 @@ interface ChipScrollerProps extends Pick<ViewProps, 'role' | 'aria-label'> {
   chips: ComponentProps<typeof Chip>[];
   /** The index of the chip that is scrolled into view. */
   activeIndex: number;
+  /** The space before the first chip and after the last. */
+  margin?: number;
 }
 
 /** One row of chips that scrolls horizontally from edge to edge. */
-export function ChipScroller({ chips, activeIndex, ...groupProps }: ChipScrollerProps) {
+export function ChipScroller({ chips, activeIndex, margin = SCREEN_MARGIN, ...groupProps }: ChipScrollerProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const chipOffsetsRef = useRef(new Map<number, number>());
 
@@ -42,7 +44,7 @@ export function ChipScroller({ chips, activeIndex, ...groupProps }: ChipScroller
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
     >
-      <View {...groupProps} style={styles.chips}>
+      <View {...groupProps} style={[styles.chips, { paddingHorizontal: margin }]}>
         {renderedChips.map((chip, index) => (
           <Chip
             key={chip.label}
@@ -61,5 +63,5 @@ function scrollToChip(scrollView: ScrollView | null, chipOffset: number, animate
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
-  chips: { flexDirection: 'row', gap: 8, paddingHorizontal: SCREEN_MARGIN },
+  chips: { flexDirection: 'row', gap: 8 },
 });

@@ -7,6 +7,7 @@ import { findPassageBySequence, listSectionPassages, listSections } from '../../
 import type { LibraryDocument } from '../../domain/library/document';
 import { getCurrentLordsDay } from '../../domain/library/get-current-lords-day';
 import type { PassageSummary } from '../../domain/library/passage';
+import { formatCitation } from '../../domain/library/passage';
 import { useNow } from '../../services/use-now';
 import { TouchableCard } from '../../ui/card';
 import { getPassageHref } from '../../ui/navigation/hrefs';
@@ -39,7 +40,7 @@ function ContinueCard() {
     <PassageCard
       overline={lastReadPassage ? 'Continue' : 'Start here'}
       passage={passage}
-      caption={[document.shortName, passage.label].filter(Boolean).join(' · ')}
+      caption={formatCitation(document, passage)}
       progress={lastReadPassage && passage.sequence / document.passageCount}
     />
   );

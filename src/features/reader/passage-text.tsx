@@ -14,7 +14,7 @@ import { useDeferredSlice } from '../../ui/use-deferred-slice';
 import { useHighlights } from './use-highlights';
 
 /** About as many proofs as a phone's first screenful holds. The markers of the others come in the second render. */
-const INITIAL_PROOF_COUNT = 16;
+const INITIAL_PROOF_COUNT = 24;
 
 interface PassageTextProps {
   passage: Passage;

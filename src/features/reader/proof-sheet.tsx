@@ -15,10 +15,11 @@ import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useIsWideLayout } from '../../ui/theme/layout';
 import { createStylesHook } from '../../ui/theme/theme';
+import { useIsShortWindow } from '../../ui/theme/use-is-short-window';
 import { MisprintLabel, RejectionLabel } from '../../ui/warning-label';
 import { TranslationToggle, VerseText } from '../scripture';
 
-const SNAP_POINTS = { narrow: ['56%', '92%'], wide: ['42%', '92%'] };
+const SNAP_POINTS = { narrow: ['56%', '92%'], wide: ['42%', '92%'], short: ['92%'] };
 
 interface ProofSheetProps {
   passage: Passage;
@@ -31,7 +32,8 @@ interface ProofSheetProps {
 /** The verses of one proof in full, with buttons that step through the passage's other proofs. */
 export function ProofSheet({ passage, proofs, proof, onSelectProof, onClose }: ProofSheetProps) {
   const styles = useStyles();
-  const snapPoints = SNAP_POINTS[useIsWideLayout() ? 'wide' : 'narrow'];
+  const widthClass = useIsWideLayout() ? 'wide' : 'narrow';
+  const snapPoints = SNAP_POINTS[useIsShortWindow() ? 'short' : widthClass];
   const previousProof = proofs[proof.number - 2];
   const nextProof = proofs[proof.number];
 

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CitationCounts } from '../../content/scripture-queries';
 import { formatCount } from '../../domain/text/format-count';
+import { joinDetails } from '../../domain/text/join-details';
 import { Heading, Text } from '../../ui/text';
 
 /** The title of a Scripture Index screen, above the totals of `counts`. */
@@ -16,7 +17,7 @@ export function IndexTitle({ title, counts }: { title: string; counts: CitationC
       <Text color="textSecondary">
         {citationCount === 0
           ? 'No verse is cited in these documents'
-          : `${formatCount(citedVerseCount, 'verse')}, cited ${formatCount(citationCount, 'time')}`}
+          : joinDetails([formatCount(citedVerseCount, 'cited verse'), formatCount(citationCount, 'citation')])}
       </Text>
     </View>
   );

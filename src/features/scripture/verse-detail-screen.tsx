@@ -20,6 +20,7 @@ import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { Heading } from '../../ui/text';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
+import { useIsShortWindow } from '../../ui/theme/use-is-short-window';
 import { useSettings } from '../../user-data/user-data-context';
 import { useShareText } from '../common';
 import { BookmarkButton, NoteButton } from '../saved-items';
@@ -43,6 +44,7 @@ interface VerseDetailViewProps {
 function VerseDetailView({ reference, highlightedReference }: VerseDetailViewProps) {
   const { database } = useContent();
   const { translation } = useSettings();
+  const isShortWindow = useIsShortWindow();
   const shareText = useShareText();
   const verses = useMemo(() => listVerses(database, reference), [database, reference]);
   const target = createVerseTarget(reference);
@@ -53,6 +55,7 @@ function VerseDetailView({ reference, highlightedReference }: VerseDetailViewPro
 
   const actions = (
     <>
+      {isShortWindow && <TranslationToggle />}
       <BookmarkButton target={target} />
       <NoteButton target={target} />
       <IconButton icon={Share} label="Share" onPress={shareVerses} />
@@ -60,16 +63,18 @@ function VerseDetailView({ reference, highlightedReference }: VerseDetailViewPro
   );
   return (
     <Screen
-      header={<ScreenHeader actions={actions} />}
+      header={<ScreenHeader title={isShortWindow ? formatReference(reference) : undefined} actions={actions} />}
       footer={isWholeChapter(reference) && <ChapterFooter reference={reference} />}
       isFooterRaised={isWholeChapter(reference)}
     >
-      <View style={[SCREEN_COLUMN, styles.titleRow]}>
-        <Heading level={1} variant="headline" maxFontSizeMultiplier={1.3} style={styles.title}>
-          {formatReference(reference)}
-        </Heading>
-        <TranslationToggle />
-      </View>
+      {!isShortWindow && (
+        <View style={[SCREEN_COLUMN, styles.titleRow]}>
+          <Heading level={1} variant="headline" maxFontSizeMultiplier={1.3} style={styles.title}>
+            {formatReference(reference)}
+          </Heading>
+          <TranslationToggle />
+        </View>
+      )}
       <VerseDetailList
         key={formatReferenceId(reference)}
         reference={reference}

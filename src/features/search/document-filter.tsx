@@ -1,10 +1,12 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useContent } from '../../content/content-context';
 import { Chip, ChipGroup } from '../../ui/chip';
 import { ChipScroller } from '../../ui/chip-scroller';
-import { SCREEN_COLUMN, useIsWideLayout } from '../../ui/theme/layout';
+import { MAX_LINE_WIDTH, SCREEN_COLUMN, SCREEN_MARGIN } from '../../ui/theme/layout';
+import { useIsLargeWindow } from '../../ui/theme/use-is-large-window';
 
 interface DocumentFilterProps {
   /** Null for all documents. */
@@ -14,7 +16,9 @@ interface DocumentFilterProps {
 
 export const DocumentFilter = memo(function DocumentFilter({ documentId, onChange }: DocumentFilterProps) {
   const { documents } = useContent();
-  const isWideLayout = useIsWideLayout();
+  const isLargeWindow = useIsLargeWindow();
+  const { left, right } = useSafeAreaInsets();
+  const columnMargin = Math.max(SCREEN_MARGIN, (useWindowDimensions().width - left - right - MAX_LINE_WIDTH) / 2);
   const options = [{ id: null, shortName: 'All', name: 'All documents' }, ...documents];
   const chips = options.map(({ id, shortName, name }) => ({
     role: 'radio' as const,
@@ -26,15 +30,15 @@ export const DocumentFilter = memo(function DocumentFilter({ documentId, onChang
   }));
 
   return (
-    <View role="radiogroup" aria-label="Document filter" style={[isWideLayout && SCREEN_COLUMN, styles.filter]}>
-      {isWideLayout ? (
+    <View role="radiogroup" aria-label="Document filter" style={[isLargeWindow && SCREEN_COLUMN, styles.filter]}>
+      {isLargeWindow ? (
         <ChipGroup>
           {chips.map((chip) => (
             <Chip key={chip.label} {...chip} />
           ))}
         </ChipGroup>
       ) : (
-        <ChipScroller chips={chips} activeIndex={chips.findIndex((chip) => chip.isSelected)} />
+        <ChipScroller chips={chips} activeIndex={chips.findIndex((chip) => chip.isSelected)} margin={columnMargin} />
       )}
     </View>
   );
