@@ -62,3 +62,13 @@ test('expands the parallels of a passage and opens a distant one', async ({ page
 
   await expect(getVisibleText(page, 'Article 23')).toBeVisible();
 });
+
+test('shows the toolbar of a topic beside its title in landscape', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await page.goto('/topic/justification');
+
+  const titleBox = await page.getByRole('heading', { name: 'Justification', exact: true }).boundingBox();
+  const buttonBox = await page.getByRole('button', { name: 'Key verses' }).boundingBox();
+  expect(buttonBox!.y).toBeLessThan(titleBox!.y + titleBox!.height);
+});

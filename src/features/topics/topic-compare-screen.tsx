@@ -14,7 +14,7 @@ import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { Heading, Text } from '../../ui/text';
 import { SCREEN_MARGIN } from '../../ui/theme/layout';
-import { useShareText } from '../common';
+import { useIsLandscapePhone, useShareText } from '../common';
 import { ColumnPager, type ColumnState } from './column-pager';
 import { ColumnPicker } from './column-picker';
 import { DocumentColumn } from './document-column';
@@ -36,6 +36,7 @@ function TopicCompareView({ topic }: { topic: Topic }) {
   const { database, documents } = useContent();
   const shareText = useShareText();
   const { height, fontScale } = useWindowDimensions();
+  const isLandscapePhone = useIsLandscapePhone();
   const hasLargeTitle = height / fontScale >= MIN_HEIGHT_FOR_LARGE_TITLE;
 
   const comparison = useMemo(
@@ -60,22 +61,25 @@ function TopicCompareView({ topic }: { topic: Topic }) {
     return <DocumentColumn column={column} {...state} />;
   }
 
+  const toolbar = (
+    <TopicToolbar
+      topic={topic}
+      unlinkedDocumentCount={unlinkedDocuments.length}
+      isInHeader={isLandscapePhone}
+      onShowUnlinkedDocuments={() => setSelectedIndex(columns.length)}
+    />
+  );
+  const actions = (
+    <>
+      {isLandscapePhone && toolbar}
+      <IconButton icon={Share} label="Share topic" onPress={shareTopic} />
+    </>
+  );
   return (
     <Screen
-      header={
-        <ScreenHeader
-          title={hasLargeTitle ? undefined : topic.name}
-          actions={<IconButton icon={Share} label="Share topic" onPress={shareTopic} />}
-        />
-      }
-      footer={
-        <TopicToolbar
-          topic={topic}
-          unlinkedDocumentCount={unlinkedDocuments.length}
-          onShowUnlinkedDocuments={() => setSelectedIndex(columns.length)}
-        />
-      }
-      isFooterRaised
+      header={<ScreenHeader title={hasLargeTitle ? undefined : topic.name} actions={actions} />}
+      footer={!isLandscapePhone && toolbar}
+      isFooterRaised={!isLandscapePhone}
     >
       {hasLargeTitle && <TopicTitle topic={topic} />}
       <ColumnPicker labels={columnLabels} layout={layout} onSelect={setSelectedIndex} />

@@ -1,4 +1,4 @@
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { TopicMatch } from '../../domain/topics/filter-topics';
 import { ListRow } from '../../ui/list-row';
@@ -6,12 +6,13 @@ import { Text } from '../../ui/text';
 
 interface TopicRowProps extends TopicMatch {
   onPress: () => void;
-  style?: StyleProp<ViewStyle>;
+  /** A grid cell has no chevron, which would point at the neighboring cell. */
+  isInGrid?: boolean;
 }
 
-export function TopicRow({ topic, alias, onPress, style }: TopicRowProps) {
+export function TopicRow({ topic, alias, onPress, isInGrid }: TopicRowProps) {
   return (
-    <ListRow onPress={onPress} style={style}>
+    <ListRow onPress={onPress} trailing={isInGrid ? null : undefined} style={isInGrid && styles.gridRow}>
       <Text variant="title">{topic.name}</Text>
       {alias !== undefined && (
         <Text variant="captionBold" color="primary">
@@ -24,3 +25,8 @@ export function TopicRow({ topic, alias, onPress, style }: TopicRowProps) {
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  // Neighboring rows grow to the same height, so that both their names and their separators align.
+  gridRow: { flexGrow: 1, alignItems: 'flex-start' },
+});

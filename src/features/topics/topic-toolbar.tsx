@@ -18,18 +18,30 @@ import { TopicVersesSheet } from './topic-verses-sheet';
 interface TopicToolbarProps {
   topic: Topic;
   unlinkedDocumentCount: number;
+  isInHeader: boolean;
   onShowUnlinkedDocuments: () => void;
 }
 
 /** What concerns the topic as a whole, one tap away from any column. */
-export function TopicToolbar({ topic, unlinkedDocumentCount, onShowUnlinkedDocuments }: TopicToolbarProps) {
+export function TopicToolbar({ topic, unlinkedDocumentCount, isInHeader, onShowUnlinkedDocuments }: TopicToolbarProps) {
   const [openSheet, setOpenSheet] = useState<'verses' | 'relatedTopics'>();
   const closeSheet = () => setOpenSheet(undefined);
+  const buttonStyle = isInHeader ? styles.headerButton : styles.footerButton;
   return (
-    <View style={[SCREEN_COLUMN, styles.toolbar]}>
-      <ToolbarButton icon={BookOpenText} label="Key verses" onPress={() => setOpenSheet('verses')} />
+    <View style={isInHeader ? styles.headerToolbar : styles.footerToolbar}>
+      <ToolbarButton
+        icon={BookOpenText}
+        label="Key verses"
+        onPress={() => setOpenSheet('verses')}
+        style={buttonStyle}
+      />
       {topic.relatedTopicIds.length > 0 && (
-        <ToolbarButton icon={Tags} label="Related topics" onPress={() => setOpenSheet('relatedTopics')} />
+        <ToolbarButton
+          icon={Tags}
+          label="Related topics"
+          onPress={() => setOpenSheet('relatedTopics')}
+          style={buttonStyle}
+        />
       )}
       {unlinkedDocumentCount > 0 && (
         <ToolbarButton
@@ -37,6 +49,7 @@ export function TopicToolbar({ topic, unlinkedDocumentCount, onShowUnlinkedDocum
           label="Not addressed"
           aria-label={`Not addressed in ${formatCount(unlinkedDocumentCount, 'document')}`}
           onPress={onShowUnlinkedDocuments}
+          style={buttonStyle}
         />
       )}
       {openSheet === 'verses' && <TopicVersesSheet topic={topic} onClose={closeSheet} />}
@@ -45,14 +58,14 @@ export function TopicToolbar({ topic, unlinkedDocumentCount, onShowUnlinkedDocum
   );
 }
 
-interface ToolbarButtonProps extends Pick<TouchableProps, 'aria-label' | 'onPress'> {
+interface ToolbarButtonProps extends Pick<TouchableProps, 'aria-label' | 'onPress' | 'style'> {
   icon: LucideIcon;
   label: string;
 }
 
 function ToolbarButton({ icon, label, ...props }: ToolbarButtonProps) {
   return (
-    <Touchable {...props} style={styles.button}>
+    <Touchable {...props}>
       <Icon icon={icon} size={20} color="primary" />
       <Text maxFontSizeMultiplier={1.2} style={styles.label}>
         {label}
@@ -62,7 +75,9 @@ function ToolbarButton({ icon, label, ...props }: ToolbarButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', paddingHorizontal: 6 },
-  button: { flexGrow: 1, flexBasis: 0, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 6 },
+  headerToolbar: { flexDirection: 'row' },
+  headerButton: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 10 },
+  footerToolbar: { ...SCREEN_COLUMN, flexDirection: 'row', paddingHorizontal: 6 },
+  footerButton: { flexGrow: 1, flexBasis: 0, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 6 },
   label: { fontFamily: FONTS.sansMedium, fontSize: 12, lineHeight: 16, textAlign: 'center' },
 });

@@ -13,6 +13,7 @@ import { TabHeader } from '../../ui/screen-header';
 import { SearchField } from '../../ui/search-field';
 import { SCREEN_COLUMN, SCREEN_MARGIN, useIsWideLayout } from '../../ui/theme/layout';
 import { useVisibleRowCount } from '../../ui/use-visible-row-count';
+import { useIsLandscapePhone } from '../common';
 import { TopicRow } from './topic-row';
 
 const TYPICAL_ROW_HEIGHT = 80;
@@ -26,6 +27,7 @@ export function TopicsScreen() {
   const listRef = useRef<FlatList<TopicMatch>>(null);
   useScrollToTop(listRef);
   const columnCount = useIsWideLayout() ? 2 : 1;
+  const isLandscapePhone = useIsLandscapePhone();
   const visibleRowCount = useVisibleRowCount(TYPICAL_ROW_HEIGHT);
 
   function changeQuery(text: string) {
@@ -33,11 +35,14 @@ export function TopicsScreen() {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
+  const filterField = (
+    <View style={isLandscapePhone ? styles.headerFilter : styles.filter}>
+      <SearchField label="Filter topics" value={query} onChangeText={changeQuery} maxLength={MAX_FILTER_LENGTH} />
+    </View>
+  );
   return (
-    <Screen hasTabBar header={<TabHeader title="Topics" />}>
-      <View style={[SCREEN_COLUMN, styles.filter]}>
-        <SearchField label="Filter topics" value={query} onChangeText={changeQuery} maxLength={MAX_FILTER_LENGTH} />
-      </View>
+    <Screen hasTabBar header={<TabHeader title="Topics" actions={isLandscapePhone && filterField} />}>
+      {!isLandscapePhone && filterField}
       <FlatList
         initialNumToRender={visibleRowCount}
         key={columnCount}
@@ -59,7 +64,7 @@ export function TopicsScreen() {
         }
         renderItem={({ item }) => (
           <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-            <TopicRow {...item} onPress={() => router.push(getTopicHref(item.topic.id))} style={styles.row} />
+            <TopicRow {...item} onPress={() => router.push(getTopicHref(item.topic.id))} isInGrid={columnCount > 1} />
           </View>
         )}
       />
@@ -68,10 +73,9 @@ export function TopicsScreen() {
 }
 
 const styles = StyleSheet.create({
-  filter: { paddingBottom: 6 },
+  filter: { ...SCREEN_COLUMN, paddingBottom: 6 },
+  headerFilter: { width: 320, marginRight: 10, paddingTop: 8, paddingBottom: 4 },
   column: { ...SCREEN_COLUMN, paddingHorizontal: 0 },
   list: { paddingBottom: 32 },
-  // Neighboring rows grow to the same height, so that their separators align.
   cell: { paddingHorizontal: SCREEN_MARGIN },
-  row: { flexGrow: 1 },
 });
