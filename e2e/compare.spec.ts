@@ -41,3 +41,11 @@ test('says that every chapter has changes when the picker hides none', async ({ 
 
   await expect(page.getByText('Every chapter has changes').first()).toBeVisible();
 });
+
+test('shows the whole first paragraph of a chapter in landscape', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await page.goto('/compare?passageId=wcf.16.1');
+
+  await expect(page.getByRole('group', { name: /^Good works are only/ }).first()).toBeInViewport({ ratio: 1 });
+});

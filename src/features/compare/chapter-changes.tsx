@@ -43,6 +43,7 @@ export function ChapterChanges({
     listedPairs.findIndex(({ id }) => id === linkedPairId),
   );
   const renderedPairs = useDeferredSlice(listedPairs, linkedIndex + INITIAL_PAIR_COUNT);
+  const hasBothSides = chapterPair.sections.base !== null && chapterPair.sections.revision !== null;
   const Pair = isSideBySide ? SideBySidePair : MergedPair;
   const columnStyle = isSideBySide ? WIDE_COLUMN : SCREEN_COLUMN;
   const scrollViewRef = useRef<ScrollView>(null);
@@ -57,11 +58,17 @@ export function ChapterChanges({
 
   return (
     <ScrollView ref={scrollViewRef}>
-      <View style={[columnStyle, styles.header]}>
-        <View style={styles.legendRow}>
-          <DiffLegend documents={documents} />
-          <UnchangedToggle itemNoun="paragraph" hiddenCount={pairs.length - listedPairs.length} {...unchangedFilter} />
-        </View>
+      <View style={[columnStyle, styles.header, !hasBothSides && styles.headerWithoutLegend]}>
+        {hasBothSides && (
+          <View style={styles.legendRow}>
+            <DiffLegend documents={documents} />
+            <UnchangedToggle
+              itemNoun="paragraph"
+              hiddenCount={pairs.length - listedPairs.length}
+              {...unchangedFilter}
+            />
+          </View>
+        )}
         <ChapterNotice documents={documents} chapterPair={chapterPair} />
         {isSideBySide ? (
           <SideBySideTitles documents={documents} chapterPair={chapterPair} />
@@ -96,5 +103,6 @@ function ChapterNotice({ documents, chapterPair }: Pick<ChapterChangesProps, 'do
 
 const styles = StyleSheet.create({
   header: { gap: 8, paddingTop: 2 },
+  headerWithoutLegend: { paddingTop: 8 },
   legendRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
 });

@@ -9,7 +9,8 @@ import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Sheet } from '../../ui/sheet';
-import { Text } from '../../ui/text';
+import { Heading, Text } from '../../ui/text';
+import { Touchable } from '../../ui/touchable';
 import { formatChapterChange, formatChapterNumbers, getChapterTitle } from './compare-labels';
 import { StatusLabel } from './status-label';
 import { type UnchangedFilterProps, UnchangedToggle } from './unchanged-toggle';
@@ -19,6 +20,8 @@ interface ChapterPickerProps extends UnchangedFilterProps {
   chapterPair: ChapterPair;
   listedChapterPairs: ChapterPair[];
   hiddenCount: number;
+  /** In the header, the picker has no card and its chapter title is the screen's heading. */
+  isInHeader: boolean;
   onSelect: (chapterPairNumber: number) => void;
 }
 
@@ -27,6 +30,7 @@ export function ChapterPicker({
   documents,
   chapterPair,
   listedChapterPairs,
+  isInHeader,
   onSelect,
   ...toggleProps
 }: ChapterPickerProps) {
@@ -34,6 +38,7 @@ export function ChapterPicker({
   const currentRowRef = useRef<View>(null);
   const numbers = formatChapterNumbers(chapterPair, documents);
   const title = getChapterTitle(chapterPair);
+  const Trigger = isInHeader ? Touchable : TouchableCard;
 
   function selectChapterPair({ number }: ChapterPair) {
     setIsSheetOpen(false);
@@ -42,21 +47,27 @@ export function ChapterPicker({
 
   return (
     <>
-      <TouchableCard
+      <Trigger
         aria-label={`${numbers} ${title}, choose a chapter`}
         onPress={() => setIsSheetOpen(true)}
-        style={styles.button}
+        style={isInHeader ? styles.headerButton : styles.cardButton}
       >
         <View style={styles.names}>
           <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {numbers}
           </Text>
-          <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-            {title}
-          </Text>
+          {isInHeader ? (
+            <Heading level={1} variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              {title}
+            </Heading>
+          ) : (
+            <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+              {title}
+            </Text>
+          )}
         </View>
         <Icon icon={ChevronsUpDown} size={20} color="textSecondary" />
-      </TouchableCard>
+      </Trigger>
       {isSheetOpen && (
         <Sheet title="Chapters" currentItemRef={currentRowRef} onClose={() => setIsSheetOpen(false)}>
           <View style={styles.sheetHeader}>
@@ -99,7 +110,7 @@ function ChapterRow({ documents, chapterPair, isCurrent, onPress }: ChapterRowPr
       <Text variant="caption" color={isCurrent ? 'primary' : 'textSecondary'}>
         {formatChapterNumbers(chapterPair, documents)}
       </Text>
-      <Text variant={isCurrent ? 'title' : 'excerpt'} color={isCurrent ? 'primary' : 'text'}>
+      <Text variant={isCurrent ? 'compactPassageTitle' : 'excerpt'} color={isCurrent ? 'primary' : 'text'}>
         {getChapterTitle(chapterPair)}
       </Text>
     </ListRow>
@@ -107,9 +118,10 @@ function ChapterRow({ documents, chapterPair, isCurrent, onPress }: ChapterRowPr
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
+  cardButton: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
+  headerButton: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   names: { flex: 1, gap: 2 },
   sheetHeader: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   row: { paddingVertical: 10 },
-  change: { minWidth: 88, maxWidth: '40%', gap: 6 },
+  change: { minWidth: 92, maxWidth: '40%', gap: 6 },
 });

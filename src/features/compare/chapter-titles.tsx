@@ -53,7 +53,7 @@ export function SideBySideTitles({
 
 const useStyles = createStylesHook(({ colors }) => ({
   block: { paddingTop: 8, paddingBottom: 16, borderBottomWidth: 1, borderBottomColor: colors.border },
-  document: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  document: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
   texts: { gap: 6 },
   fill: { flex: 1 },
 }));

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { press, renderApp } from '../../../test/render-app';
-import { PHONE_WINDOW, setWindowSize, TABLET_WINDOW } from '../../../test/set-window-size';
+import { LANDSCAPE_WINDOW, PHONE_WINDOW, setWindowSize, TABLET_WINDOW } from '../../../test/set-window-size';
 import { COLORS } from '../../ui/theme/colors';
 
 const CHURCH_URL = '/compare?passageId=first.3.1';
@@ -90,7 +90,8 @@ describe('chapters', () => {
     expect(row).toHaveTextContent(expectedChange);
   });
 
-  it('shows the picked chapter', async () => {
+  it.each([PHONE_WINDOW, LANDSCAPE_WINDOW])('shows the picked chapter at $width × $height', async (window) => {
+    setWindowSize(window);
     await renderApp('/compare');
     await press(/choose a chapter/);
 
@@ -126,6 +127,13 @@ describe('hiding what is unchanged', () => {
 
     expect(screen.queryByText('Of Scripture')).toBeNull();
     expect(screen.getByText('1 chapter hidden')).toBeVisible();
+  });
+
+  it('is not offered in a chapter that only one document has', async () => {
+    await renderApp('/compare?passageId=revised.3.1');
+
+    expect(screen.getByText('Only the Revised Sample Confession has this chapter.')).toBeVisible();
+    expect(screen.queryByRole('switch', { name: 'Hide unchanged' })).toBeNull();
   });
 
   it('does not page to an unchanged chapter', async () => {

@@ -11,6 +11,7 @@ import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { SCREEN_COLUMN, useIsWideLayout } from '../../ui/theme/layout';
+import { useIsLandscapePhone } from '../common';
 import { ChapterChanges } from './chapter-changes';
 import { ChapterNavigation } from './chapter-navigation';
 import { ChapterPicker } from './chapter-picker';
@@ -43,6 +44,7 @@ function CompareView({ documents, linkedPair }: CompareViewProps) {
   const [chapterPairNumber, setChapterPairNumber] = useState(linkedPair?.chapterPairNumber ?? 1);
   const [isHidingUnchanged, setIsHidingUnchanged] = useState(false);
   const isWideLayout = useIsWideLayout();
+  const isLandscapePhone = useIsLandscapePhone();
   const { mode, modeOptions, setMode } = useCompareMode(documents, isWideLayout);
 
   const chapterPair = chapterPairs.find(({ number }) => number === chapterPairNumber);
@@ -54,23 +56,32 @@ function CompareView({ documents, linkedPair }: CompareViewProps) {
     <ChapterNavigation chapterPairs={listedChapterPairs} chapterPair={chapterPair} onSelect={setChapterPairNumber} />
   );
 
-  return (
-    <Screen header={<ScreenHeader title={`${documents.base.shortName} and ${documents.revision.shortName}`} />}>
+  const chapterPicker = (
+    <ChapterPicker
+      documents={documents}
+      chapterPair={chapterPair}
+      listedChapterPairs={listedChapterPairs}
+      hiddenCount={chapterPairs.length - listedChapterPairs.length}
+      isInHeader={isLandscapePhone}
+      onSelect={setChapterPairNumber}
+      {...unchangedFilter}
+    />
+  );
+  const modeControl = <SegmentedControl label="View" options={modeOptions} value={mode} onChange={setMode} />;
+  const header = isLandscapePhone ? (
+    <ScreenHeader title={chapterPicker} actions={<View style={styles.headerControl}>{modeControl}</View>} />
+  ) : (
+    <>
+      <ScreenHeader title={`${documents.base.shortName} and ${documents.revision.shortName}`} />
       <View style={[isWideLayout ? WIDE_COLUMN : SCREEN_COLUMN, styles.controls]}>
-        <View style={styles.control}>
-          <ChapterPicker
-            documents={documents}
-            chapterPair={chapterPair}
-            listedChapterPairs={listedChapterPairs}
-            hiddenCount={chapterPairs.length - listedChapterPairs.length}
-            onSelect={setChapterPairNumber}
-            {...unchangedFilter}
-          />
-        </View>
-        <View style={styles.control}>
-          <SegmentedControl label="View" options={modeOptions} value={mode} onChange={setMode} />
-        </View>
+        <View style={styles.control}>{chapterPicker}</View>
+        <View style={styles.control}>{modeControl}</View>
       </View>
+    </>
+  );
+
+  return (
+    <Screen header={header}>
       {mode === 'base' || mode === 'revision' ? (
         <ChapterText
           key={`${chapterPair.number}-${mode}`}
@@ -116,4 +127,5 @@ const styles = StyleSheet.create({
   },
   // Both controls share a row where the window is wide enough.
   control: { flexGrow: 1, flexShrink: 1, flexBasis: 400 },
+  headerControl: { width: '50%', marginVertical: 6, marginLeft: 16, marginRight: 14 },
 });
