@@ -3,7 +3,14 @@ import type { Page } from '@playwright/test';
 
 import { createBookmark, createNote, createReadingListItem } from '../test/saved-item-factories';
 import { expect, getVisibleText, press, test } from './fixtures';
-import { dragByTouch, getFirstDragHandle, seedSavedItems, swipeRowAway } from './saved-items-actions';
+import {
+  createExportText,
+  dragByTouch,
+  getFirstDragHandle,
+  pickImportFile,
+  seedSavedItems,
+  swipeRowAway,
+} from './saved-items-actions';
 
 const createReadingList = (passageIds: string[]) =>
   passageIds.map((passageId, position) => createReadingListItem({ passageId, position }));
@@ -152,4 +159,14 @@ test('renders only the visible rows of 500 notes', async ({ page }) => {
 
   await expect(page.getByText('A note').first()).toBeVisible();
   expect(await page.getByText('A note').count()).toBeLessThan(25);
+});
+
+test('keeps the Import button in view in landscape', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await page.goto('/settings');
+  const data = { bookmarks: [createBookmark()], notes: [createNote()], readingList: createReadingList(['wsc.1']) };
+
+  await pickImportFile(page, createExportText(data));
+
+  await expect(page.getByRole('button', { name: 'Import', exact: true })).toBeInViewport({ ratio: 1 });
 });

@@ -124,6 +124,14 @@ describe('import', () => {
     expect(screen.queryByText('Reading list')).toBeNull();
   });
 
+  it('says why a file with nothing new cannot be imported', async () => {
+    const data = createExportData({ bookmarks: [createBookmark()] });
+
+    await pickFile(createExportText(data), data);
+
+    expect(screen.getByText('You already have everything in this file.')).toBeVisible();
+  });
+
   it('writes the changes on confirmation', async () => {
     const bookmarks = [createBookmark()];
     const { userData } = await pickFile(createExportText({ bookmarks }));

@@ -26,6 +26,7 @@ export function ImportPreview({ plan }: { plan: ImportPlan }) {
       fallback: plan.areSettingsIgnored && 'Yours are kept',
     },
   ].filter(({ change, fallback }) => change || fallback);
+  const isEverythingPresent = !hasChanges(plan) && !plan.areSettingsIgnored && plan.oversizedNotes.length === 0;
   return (
     <>
       <Heading level={3} variant="headline">
@@ -44,10 +45,14 @@ export function ImportPreview({ plan }: { plan: ImportPlan }) {
         </View>
       )}
       {plan.oversizedNotes.length > 0 && <OversizedNotesNotice notes={plan.oversizedNotes} />}
-      <Text variant="caption" color="textSecondary">
-        Importing never removes anything of yours.
-        {plan.extendedNotes.length > 0 && ' Where you already have a note, the imported text goes below it.'}
-      </Text>
+      {isEverythingPresent ? (
+        <Text color="textSecondary">You already have everything in this file.</Text>
+      ) : (
+        <Text variant="caption" color="textSecondary">
+          Importing never removes anything of yours.
+          {plan.extendedNotes.length > 0 && ' Where you already have a note, the imported text goes below it.'}
+        </Text>
+      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { ExportData } from '../../domain/saved-items/export-format';
 import { hasChanges } from '../../domain/saved-items/plan-import';
@@ -7,35 +7,49 @@ import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { useShowSnackbar } from '../../ui/snackbar';
 import { Heading, Text } from '../../ui/text';
+import { MIN_TOUCH_TARGET } from '../../ui/theme/layout';
 import { useUserData } from '../../user-data/user-data-context';
+import { useIsLandscapePhone } from '../common';
 import { ImportPreview } from './import-preview';
 import type { PickedImport } from './pick-import';
 
 /** Shows what a picked file would change and asks for confirmation, or says why it cannot be imported. */
 export function ImportSheet({ pickedImport, onClose }: { pickedImport: PickedImport; onClose: () => void }) {
-  const doneButton = <Button variant="tonal" label="Done" onPress={onClose} />;
+  const canImport = pickedImport.status !== 'invalid' && hasChanges(pickedImport.plan);
+  // In landscape the preview is taller than the sheet, and would push the button out of view.
+  const isButtonInHeader = useIsLandscapePhone() && canImport;
+  const button = canImport ? (
+    <ImportButton data={pickedImport.data} onImported={onClose} style={isButtonInHeader && styles.headerButton} />
+  ) : (
+    <Button variant="tonal" label="Done" onPress={onClose} />
+  );
   return (
-    <Sheet title="Import data" onClose={onClose}>
-      {pickedImport.status === 'invalid' ? (
-        <View style={styles.content}>
-          <Heading level={3} variant="headline">
-            Can’t import this file
-          </Heading>
-          <Text>{pickedImport.reason}</Text>
-          <Text color="textSecondary">Nothing was changed.</Text>
-          {doneButton}
-        </View>
-      ) : (
-        <View style={styles.content}>
+    <Sheet title="Import data" actions={isButtonInHeader && button} onClose={onClose}>
+      <View style={styles.content}>
+        {pickedImport.status === 'invalid' ? (
+          <>
+            <Heading level={3} variant="headline">
+              Can’t import this file
+            </Heading>
+            <Text>{pickedImport.reason}</Text>
+            <Text color="textSecondary">Nothing was changed.</Text>
+          </>
+        ) : (
           <ImportPreview plan={pickedImport.plan} />
-          {hasChanges(pickedImport.plan) ? <ImportButton data={pickedImport.data} onImported={onClose} /> : doneButton}
-        </View>
-      )}
+        )}
+        {!isButtonInHeader && button}
+      </View>
     </Sheet>
   );
 }
 
-function ImportButton({ data, onImported }: { data: ExportData; onImported: () => void }) {
+interface ImportButtonProps {
+  data: ExportData;
+  onImported: () => void;
+  style: StyleProp<ViewStyle>;
+}
+
+function ImportButton({ data, onImported, style }: ImportButtonProps) {
   const { exports } = useUserData();
   const showSnackbar = useShowSnackbar();
   const [isRunning, setIsRunning] = useState(false);
@@ -55,7 +69,17 @@ function ImportButton({ data, onImported }: { data: ExportData; onImported: () =
     }
   }
 
-  return <Button label={isRunning ? 'Importing…' : 'Import'} disabled={isRunning} onPress={() => void importData()} />;
+  return (
+    <Button
+      label={isRunning ? 'Importing…' : 'Import'}
+      disabled={isRunning}
+      onPress={() => void importData()}
+      style={style}
+    />
+  );
 }
 
-const styles = StyleSheet.create({ content: { gap: 14 } });
+const styles = StyleSheet.create({
+  content: { gap: 14 },
+  headerButton: { minHeight: MIN_TOUCH_TARGET, marginRight: 8, paddingVertical: 0 },
+});
