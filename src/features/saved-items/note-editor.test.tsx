@@ -79,7 +79,7 @@ it.each(['MAT.10.29', 'MAT.10.29-MAT.10.30'])('shows the note of an overlapping 
 
   await renderWithSavedItems(`/verse/${referenceId}`, { notes });
 
-  expect(await screen.findByRole('button', { name: 'Your note on Matthew 10:29–31' })).toHaveTextContent(/Sparrows/);
+  expect(await screen.findByRole('button', { name: 'My note on Matthew 10:29–31' })).toHaveTextContent(/Sparrows/);
 });
 
 it('keeps the text and shows an error when saving fails', async () => {

@@ -26,7 +26,7 @@ export function OverlappingNotes({ reference, cardStyle }: OverlappingNotesProps
     <NoteCard
       key={formatReferenceId(range)}
       target={createVerseTarget(range)}
-      title={`Your note on\n${formatReference(range)}`}
+      title={`My note on\n${formatReference(range)}`}
       maxLineCount={2}
       style={cardStyle}
     />

@@ -23,6 +23,8 @@ interface TargetSummaryProps {
 export function TargetSummary({ description, lineCount, caption, isDimmed, filter = [] }: TargetSummaryProps) {
   const { citation, title, excerpt, document, isRejection } = description;
   const excerptLineCount = title ? lineCount - 1 : lineCount;
+  // A single line is only the context of a note, and must not compete with the note's own text.
+  const isExcerptSecondary = Boolean(title) || isDimmed || lineCount === 1;
   return (
     <View style={styles.summary}>
       <View style={styles.header}>
@@ -44,7 +46,7 @@ export function TargetSummary({ description, lineCount, caption, isDimmed, filte
       )}
       {excerpt === null && <Text color="textSecondary">Not in this library</Text>}
       {excerpt !== null && excerptLineCount > 0 && (
-        <Text variant="excerpt" color={title || isDimmed ? 'textSecondary' : 'text'} numberOfLines={excerptLineCount}>
+        <Text variant="excerpt" color={isExcerptSecondary ? 'textSecondary' : 'text'} numberOfLines={excerptLineCount}>
           <FilterMatches text={excerpt} filter={filter} />
         </Text>
       )}
