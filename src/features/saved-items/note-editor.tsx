@@ -19,6 +19,7 @@ import { MIN_TOUCH_TARGET, SCREEN_COLUMN } from '../../ui/theme/layout';
 import { createStylesHook, useTheme } from '../../ui/theme/theme';
 import { useBlockTouches } from '../../ui/touch-blocker';
 import { useUserData } from '../../user-data/user-data-context';
+import { useIsLandscapePhone } from '../common';
 import { NoteStatusBar } from './note-status-bar';
 import { getTargetHref } from './target-hrefs';
 import { TargetSummary } from './target-summary';
@@ -34,6 +35,7 @@ export function NoteEditor({ target }: { target: Target }) {
   const styles = useStyles();
   const { typography } = useTheme();
   const { height, fontScale } = useWindowDimensions();
+  const isLandscapePhone = useIsLandscapePhone();
   const { notes } = useUserData();
   const { haptics } = useServices();
   const showSnackbar = useShowSnackbar();
@@ -87,8 +89,12 @@ export function NoteEditor({ target }: { target: Target }) {
 
   if (description.excerpt === null && !initialVersion) return <NotFoundScreen />;
 
+  const statusBar = (
+    <NoteStatusBar note={note} body={body} isInHeader={isLandscapePhone} onDiscardChanges={discardChanges} />
+  );
   const actions = (
     <>
+      {isLandscapePhone && statusBar}
       <IconButton
         icon={Trash}
         label="Delete note"
@@ -106,7 +112,7 @@ export function NoteEditor({ target }: { target: Target }) {
   return (
     <KeyboardAvoidingScreen
       header={<ScreenHeader title={hasTargetRow ? 'Note' : description.citation} actions={actions} />}
-      footer={<NoteStatusBar note={note} body={body} onDiscardChanges={discardChanges} />}
+      footer={!isLandscapePhone && statusBar}
     >
       <View style={[SCREEN_COLUMN, styles.fill]}>
         {hasTargetRow && (

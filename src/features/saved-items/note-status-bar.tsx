@@ -14,11 +14,12 @@ const MIN_LENGTH_FOR_COUNTER = 9_000;
 interface NoteStatusBarProps {
   note: Note | undefined;
   body: string;
+  isInHeader: boolean;
   onDiscardChanges: () => void;
 }
 
 /** Says whether `body` is saved and, near the limit, how long it is. */
-export function NoteStatusBar({ note, body, onDiscardChanges }: NoteStatusBarProps) {
+export function NoteStatusBar({ note, body, isInHeader, onDiscardChanges }: NoteStatusBarProps) {
   const characterCount = countCharacters(body);
   const isOverLimit = characterCount > MAX_NOTE_LENGTH;
   const hasChanges = body !== (note?.body ?? '');
@@ -34,7 +35,7 @@ export function NoteStatusBar({ note, body, onDiscardChanges }: NoteStatusBarPro
 
   useAnnounceChanges(isOverLimit ? 'Too long to save' : '');
   return (
-    <View style={[SCREEN_COLUMN, styles.bar]}>
+    <View style={[styles.bar, isInHeader ? styles.headerBar : SCREEN_COLUMN]}>
       <Text
         variant={isOverLimit ? 'captionBold' : 'caption'}
         color={isOverLimit ? 'deletion' : 'textSecondary'}
@@ -52,5 +53,6 @@ export function NoteStatusBar({ note, body, onDiscardChanges }: NoteStatusBarPro
 
 const styles = StyleSheet.create({
   bar: { minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  status: { flex: 1 },
+  headerBar: { maxWidth: '45%', paddingRight: 8 },
+  status: { flexGrow: 1, flexShrink: 1 },
 });

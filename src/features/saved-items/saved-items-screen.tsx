@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
@@ -10,6 +10,7 @@ import { SegmentedControl } from '../../ui/segmented-control';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
 import { useLiveValue } from '../../user-data/live-value';
 import { useUserData } from '../../user-data/user-data-context';
+import { useIsLandscapePhone } from '../common';
 import { BookmarksSegment } from './bookmarks-segment';
 import { LoadFailureMessage } from './load-failure-message';
 import { NotesSegment } from './notes-segment';
@@ -27,17 +28,27 @@ export function SavedItemsScreen() {
   const params = useLocalSearchParams<{ segment?: string }>();
   const defaultSegment = useDefaultSegment();
   const segment = SEGMENTS.find(({ value }) => value === params.segment)?.value ?? defaultSegment;
-  const settingsButton = <IconButton icon={Settings} label="Settings" onPress={() => router.push('/settings')} />;
+  const isLandscapePhone = useIsLandscapePhone();
+
+  const segmentControl = (
+    <View style={isLandscapePhone ? styles.headerControl : SCREEN_COLUMN}>
+      <SegmentedControl
+        label="Saved items"
+        options={SEGMENTS}
+        value={segment}
+        onChange={(value) => router.setParams({ segment: value })}
+      />
+    </View>
+  );
+  const actions = (
+    <>
+      {isLandscapePhone && segmentControl}
+      <IconButton icon={Settings} label="Settings" onPress={() => router.push('/settings')} />
+    </>
+  );
   return (
-    <Screen hasTabBar header={<TabHeader title="My Stuff" actions={settingsButton} />}>
-      <View style={SCREEN_COLUMN}>
-        <SegmentedControl
-          label="Saved items"
-          options={SEGMENTS}
-          value={segment}
-          onChange={(value) => router.setParams({ segment: value })}
-        />
-      </View>
+    <Screen hasTabBar header={<TabHeader title="My Stuff" actions={actions} />}>
+      {!isLandscapePhone && segmentControl}
       {segment && <SegmentContent segment={segment} />}
     </Screen>
   );
@@ -89,3 +100,5 @@ function SegmentContent({ segment }: { segment: Segment }) {
       return readingList.items && <ReadingListSegment items={readingList.items} />;
   }
 }
+
+const styles = StyleSheet.create({ headerControl: { width: 360, marginRight: 8, paddingVertical: 4 } });

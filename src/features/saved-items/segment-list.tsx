@@ -15,6 +15,7 @@ import { Heading, Text } from '../../ui/text';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
 import { useVisibleRowCount } from '../../ui/use-visible-row-count';
 import { useSettings } from '../../user-data/user-data-context';
+import { useIsLandscapePhone } from '../common';
 import { EmptySegment, type EmptySegmentProps } from './empty-segment';
 import type { SavedEntry } from './saved-entries';
 
@@ -39,6 +40,7 @@ export function SegmentList<Entry extends SavedEntry>(props: SegmentListProps<En
   const filter = useMemo(() => parseTextFilter(filterText), [filterText]);
   const matchingEntries = useMatchingEntries(entries, filter);
   const visibleRowCount = useVisibleRowCount(TYPICAL_ROW_HEIGHT);
+  const isLandscapePhone = useIsLandscapePhone();
 
   if (entries.length === 0) return <EmptySegment {...emptyState} />;
 
@@ -62,7 +64,7 @@ export function SegmentList<Entry extends SavedEntry>(props: SegmentListProps<En
 
   return (
     <>
-      <View style={[SCREEN_COLUMN, styles.filter]}>
+      <View style={[SCREEN_COLUMN, styles.filter, isLandscapePhone && styles.landscapeFilter]}>
         <SearchField label={filterLabel} value={filterText} onChangeText={setFilterText} />
       </View>
       {renderList()}
@@ -104,6 +106,7 @@ function useMatchingEntries<Entry extends SavedEntry>(entries: Entry[], filter: 
 
 const styles = StyleSheet.create({
   filter: { paddingTop: 12, paddingBottom: 4 },
+  landscapeFilter: { paddingTop: 4 },
   noMatches: { alignItems: 'center', gap: 4, paddingTop: 20 },
   list: { paddingBottom: LIST_BOTTOM_PADDING },
 });
