@@ -23,17 +23,20 @@ export function ChipScroller({ chips, activeIndex, margin = SCREEN_MARGIN, ...gr
   const scrollViewRef = useRef<ScrollView>(null);
   const chipOffsetsRef = useRef(new Map<number, number>());
 
+  // A layout event can reach the handler of an earlier render, which must still see the current index.
+  const activeIndexRef = useRef(activeIndex);
   const visibleChipCount = Math.ceil(useWindowDimensions().width / TYPICAL_CHIP_WIDTH);
   const renderedChips = useDeferredSlice(chips, activeIndex + visibleChipCount);
 
   useEffect(() => {
+    activeIndexRef.current = activeIndex;
     const offset = chipOffsetsRef.current.get(activeIndex);
     if (offset !== undefined) scrollToChip(scrollViewRef.current, offset, true);
   }, [activeIndex]);
 
   function recordChipOffset(index: number, offset: number) {
     chipOffsetsRef.current.set(index, offset);
-    if (index === activeIndex) scrollToChip(scrollViewRef.current, offset, false);
+    if (index === activeIndexRef.current) scrollToChip(scrollViewRef.current, offset, false);
   }
 
   return (

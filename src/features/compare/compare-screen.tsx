@@ -11,7 +11,7 @@ import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { SCREEN_COLUMN, useIsWideLayout } from '../../ui/theme/layout';
-import { useIsLandscapePhone } from '../common';
+import { useIsLandscapePhone } from '../../ui/theme/use-is-landscape-phone';
 import { ChapterChanges } from './chapter-changes';
 import { ChapterNavigation } from './chapter-navigation';
 import { ChapterPicker } from './chapter-picker';

@@ -8,6 +8,7 @@ import type { LibraryDocument } from '../../domain/library/document';
 import { getCurrentLordsDay } from '../../domain/library/get-current-lords-day';
 import type { PassageSummary } from '../../domain/library/passage';
 import { formatCitation } from '../../domain/library/passage';
+import { bindNumbers } from '../../domain/text/bind-numbers';
 import { useNow } from '../../services/use-now';
 import { TouchableCard } from '../../ui/card';
 import { getPassageHref } from '../../ui/navigation/hrefs';
@@ -40,7 +41,7 @@ function ContinueCard() {
     <PassageCard
       overline={lastReadPassage ? 'Continue' : 'Start here'}
       passage={passage}
-      caption={formatCitation(document, passage)}
+      caption={bindNumbers(formatCitation(document, passage))}
       progress={lastReadPassage && passage.sequence / document.passageCount}
     />
   );

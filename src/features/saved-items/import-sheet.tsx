@@ -8,8 +8,8 @@ import { Sheet } from '../../ui/sheet';
 import { useShowSnackbar } from '../../ui/snackbar';
 import { Heading, Text } from '../../ui/text';
 import { MIN_TOUCH_TARGET } from '../../ui/theme/layout';
+import { useIsLandscapePhone } from '../../ui/theme/use-is-landscape-phone';
 import { useUserData } from '../../user-data/user-data-context';
-import { useIsLandscapePhone } from '../common';
 import { ImportPreview } from './import-preview';
 import type { PickedImport } from './pick-import';
 

@@ -13,9 +13,9 @@ import { Button } from '../../ui/button';
 import { SearchField } from '../../ui/search-field';
 import { Heading, Text } from '../../ui/text';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
+import { useIsLandscapePhone } from '../../ui/theme/use-is-landscape-phone';
 import { useVisibleRowCount } from '../../ui/use-visible-row-count';
 import { useSettings } from '../../user-data/user-data-context';
-import { useIsLandscapePhone } from '../common';
 import { EmptySegment, type EmptySegmentProps } from './empty-segment';
 import type { SavedEntry } from './saved-entries';
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TargetDescription } from '../../content/describe-targets';
 import { findFilterMatches, type TextFilter } from '../../domain/saved-items/text-filter';
+import { bindNumbers } from '../../domain/text/bind-numbers';
 import { DocumentMark } from '../../ui/document-cover';
 import { HighlightedText } from '../../ui/highlighted-text';
 import { Icon } from '../../ui/icon';
@@ -56,11 +57,6 @@ export function TargetSummary({ description, lineCount, caption, isDimmed, filte
 
 export function FilterMatches({ text, filter }: { text: string; filter: TextFilter }) {
   return <HighlightedText text={text} ranges={findFilterMatches(filter, text)} />;
-}
-
-/** Replaces the space before each number with a no-break space, so that no line starts with the number. */
-function bindNumbers(citation: string): string {
-  return citation.replace(/ (?=\d)/g, '\u00A0');
 }
 
 const styles = StyleSheet.create({

@@ -12,8 +12,8 @@ import { Screen } from '../../ui/screen';
 import { TabHeader } from '../../ui/screen-header';
 import { SearchField } from '../../ui/search-field';
 import { SCREEN_COLUMN, SCREEN_MARGIN, useIsWideLayout } from '../../ui/theme/layout';
+import { useIsLandscapePhone } from '../../ui/theme/use-is-landscape-phone';
 import { useVisibleRowCount } from '../../ui/use-visible-row-count';
-import { useIsLandscapePhone } from '../common';
 import { TopicRow } from './topic-row';
 
 const TYPICAL_ROW_HEIGHT = 80;

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { useIsShortWindow } from '../../ui/theme/use-is-short-window';
+import { useIsShortWindow } from './use-is-short-window';
 
 const MIN_LANDSCAPE_PHONE_WIDTH = 640;
 
