@@ -24,14 +24,18 @@ export function useClauseScroll(clause: FieldRange | undefined) {
     scrollViewRef.current?.scrollTo({ y: scrollY, animated: !isMotionReduced });
   }, [scrollY, isMotionReduced]);
 
+  /** `layout` must be relative to the scroll view's content. */
+  function recordParagraphLayout(range: FieldRange, layout: LayoutRectangle) {
+    const paragraphKey = `${range.field}:${range.start}`;
+    setParagraphs((previous) => ({ ...previous, [paragraphKey]: { range, layout } }));
+  }
+
   return {
     scrollViewProps: {
       ref: scrollViewRef,
       onLayout: ({ nativeEvent }: LayoutChangeEvent) => setViewportHeight(nativeEvent.layout.height),
     },
-    /** `layout` must be relative to the scroll view's content. */
-    recordParagraphLayout: (range: FieldRange, layout: LayoutRectangle) =>
-      setParagraphs((previous) => ({ ...previous, [`${range.field}:${range.start}`]: { range, layout } })),
+    recordParagraphLayout,
   };
 }
 
