@@ -6,11 +6,12 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { formatTrackRange } from '../../domain/audio/track-range';
 import { Chip } from '../../ui/chip';
 import { READING_MARGIN } from '../../ui/theme/layout';
+import { useIsShortWindow } from '../../ui/theme/use-is-short-window';
 import { usePlayback, usePlaybackController } from './playback-context';
 import { RepeatSheet } from './repeat-sheet';
 import { SpeedSheet } from './speed-sheet';
 
-/** In a narrower window the three chips fit only without their icons. */
+/** In a narrower window, or beside the text, the three chips fit only without their icons. */
 const MIN_WIDTH_FOR_ICONS = 360;
 
 /** The speed, repeat and answer delay chips. They scroll sideways, so that large text does not crowd out the answer. */
@@ -20,7 +21,8 @@ export function PlaybackOptions() {
   const repeatRange = usePlayback(({ playhead }) => playhead?.repeatRange ?? null);
   const isAnswerDelayEnabled = usePlayback(({ playhead }) => playhead?.isAnswerDelayEnabled ?? false);
   const [openSheet, setOpenSheet] = useState<'speed' | 'repeat' | null>(null);
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  const isShortWindow = useIsShortWindow();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS && !isShortWindow;
   const closeSheet = () => setOpenSheet(null);
 
   return (

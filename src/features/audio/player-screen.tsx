@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import List from 'lucide-react-native/icons/list';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useCallback, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
 import type { LibraryDocument } from '../../domain/library/document';
@@ -14,6 +14,7 @@ import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Screen } from '../../ui/screen';
 import { HeaderTitle, ScreenHeader } from '../../ui/screen-header';
 import { READING_COLUMN } from '../../ui/theme/layout';
+import { useIsShortWindow } from '../../ui/theme/use-is-short-window';
 import { LargeTypeProvider } from '../common';
 import { isDocumentOpen } from './playback/playback-state';
 import { usePlayback, usePlaybackController, usePlayingPassage } from './playback-context';
@@ -22,9 +23,6 @@ import { QuestionPickerSheet } from './question-picker-sheet';
 import { Scrubber } from './scrubber';
 import { SpokenText } from './spoken-text';
 import { TransportControls } from './transport-controls';
-
-/** In a shorter window, which is a phone in landscape, the controls go beside the text. */
-const MIN_STACKED_HEIGHT = 480;
 
 export function PlayerScreen() {
   const { documentId } = useLocalSearchParams<{ documentId: string }>();
@@ -37,7 +35,7 @@ function PlayerView({ document }: { document: LibraryDocument }) {
   const playingPassage = usePlayingPassage();
   const hasFailed = usePlayback(({ status }) => status === 'failed');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const isShortWindow = useWindowDimensions().height < MIN_STACKED_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const passage = !hasFailed && playingPassage?.documentId === document.id ? playingPassage : undefined;
 
   // A link opens the screen without starting playback.
@@ -100,5 +98,5 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   sideBySideBody: { flexDirection: 'row' },
   controls: { gap: 8, paddingBottom: 12 },
-  sideControls: { width: 360 },
+  sideControls: { width: '50%', minWidth: 300, maxWidth: 360 },
 });

@@ -47,6 +47,7 @@ function PlayPauseButton() {
 }
 
 function QuestionButton({ icon, label, step }: StepButtonProps) {
+  const styles = useStyles();
   const controller = usePlaybackController();
   const trackIndex = usePlayback(({ playhead }) => playhead && getAdjacentTrackIndex(playhead, step));
   return (
@@ -54,7 +55,7 @@ function QuestionButton({ icon, label, step }: StepButtonProps) {
       aria-label={label}
       disabled={trackIndex === null}
       onPress={() => controller.seek((playhead) => moveToTrack(playhead, trackIndex ?? playhead.trackIndex))}
-      style={useStyles().button}
+      style={[styles.button, step === 1 ? styles.lastButton : styles.firstButton]}
     >
       <Icon icon={icon} size={28} />
     </Touchable>
@@ -88,6 +89,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignSelf: 'center',
   },
   button: { alignItems: 'center', justifyContent: 'center' },
+  // The outer icons, not their touch targets, align with the ends of the scrubber.
+  firstButton: { marginLeft: -10 },
+  lastButton: { marginRight: -10 },
   playButton: { width: 76, height: 76, borderRadius: 38, backgroundColor: colors.primary },
   skipSeconds: { position: 'absolute', fontFamily: FONTS.sansBold, fontSize: 11, lineHeight: 14 },
 }));
