@@ -9,9 +9,10 @@ import { DocumentCover } from '../../ui/document-cover';
 import { IconButton } from '../../ui/icon-button';
 import { getPlayerHref } from '../../ui/navigation/hrefs';
 import { Text } from '../../ui/text';
-import { MAX_LINE_WIDTH } from '../../ui/theme/layout';
+import { useIsWideLayout } from '../../ui/theme/layout';
 import { createStylesHook } from '../../ui/theme/theme';
 import { FONTS } from '../../ui/theme/typography';
+import { useIsShortWindow } from '../../ui/theme/use-is-short-window';
 import { Touchable } from '../../ui/touchable';
 import { usePlayback, usePlaybackController, usePlayingPassage } from './playback-context';
 import { usePlayToggle } from './use-play-toggle';
@@ -33,65 +34,65 @@ function MiniPlayerBar({ documentId }: { documentId: string }) {
   const passage = usePlayingPassage();
   const hasFailed = usePlayback(({ status }) => status === 'failed');
   const playToggle = usePlayToggle();
+  const isShortWindow = useIsShortWindow();
+  // A card would straddle the columns of a wide layout, and its margins would cost a short window a line of text.
+  const isDocked = useIsWideLayout() || isShortWindow;
   const title = passage?.title ?? document.name;
   const caption = hasFailed ? 'Couldn’t play the audio' : `${passage?.label} · ${document.name}`;
 
   return (
-    <View style={styles.margins}>
-      <View style={styles.bar}>
-        <Touchable
-          aria-label={`Open the player: ${caption}, ${title}`}
-          onPress={() => router.push(getPlayerHref(documentId))}
-          style={styles.summary}
-        >
-          <DocumentCover document={document} width={30} />
-          <View style={styles.texts}>
-            <Text numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.title}>
-              {title}
-            </Text>
-            <Text
-              variant="caption"
-              color={hasFailed ? 'primary' : 'textSecondary'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
-              {caption}
-            </Text>
-          </View>
-        </Touchable>
-        <IconButton {...playToggle} isActive />
-        <IconButton icon={X} label="Close the player" onPress={() => controller.close()} />
-        <ProgressLine />
-      </View>
+    <View style={[styles.bar, isDocked ? styles.dockedBar : styles.cardBar]}>
+      <Touchable
+        aria-label={`Open the player: ${caption}, ${title}`}
+        onPress={() => router.push(getPlayerHref(documentId))}
+        style={[styles.summary, isShortWindow && styles.compactSummary]}
+      >
+        <DocumentCover document={document} width={30} />
+        <View style={styles.texts}>
+          <Text numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.title}>
+            {title}
+          </Text>
+          <Text
+            variant="caption"
+            color={hasFailed ? 'primary' : 'textSecondary'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {caption}
+          </Text>
+        </View>
+      </Touchable>
+      <IconButton {...playToggle} isActive />
+      <IconButton icon={X} label="Close the player" onPress={() => controller.close()} />
+      <ProgressLine edge={isDocked ? 'top' : 'bottom'} />
     </View>
   );
 }
 
-function ProgressLine() {
+function ProgressLine({ edge }: { edge: 'top' | 'bottom' }) {
   // Every screen in the stack mounts a mini player. Only the focused one follows the position.
   const isFocused = useIsFocused();
   const percentage = usePlayback(({ playhead }) =>
     isFocused && playhead ? Math.round((100 * playhead.offsetMs) / getTrack(playhead).durationMs) : 0,
   );
-  return <View style={[useStyles().progress, { width: `${percentage}%` }]} />;
+  return <View style={[useStyles().progress, { [edge]: 0, width: `${percentage}%` }]} />;
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  margins: { alignItems: 'center', paddingHorizontal: 8, paddingTop: 4, paddingBottom: 8 },
-  bar: {
-    width: '100%',
-    maxWidth: MAX_LINE_WIDTH,
-    flexDirection: 'row',
-    alignItems: 'center',
+  bar: { flexDirection: 'row', alignItems: 'center', borderColor: colors.border },
+  dockedBar: { paddingHorizontal: 8, borderTopWidth: 1 },
+  cardBar: {
     overflow: 'hidden',
+    margin: 8,
+    marginTop: 4,
     paddingRight: 4,
     borderRadius: 14,
     borderWidth: 1,
-    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingLeft: 12, paddingVertical: 8 },
+  compactSummary: { paddingVertical: 4 },
   texts: { flex: 1 },
   title: { fontFamily: FONTS.serifBold },
-  progress: { position: 'absolute', left: 0, bottom: 0, height: 2, backgroundColor: colors.primary },
+  progress: { position: 'absolute', left: 0, height: 2, backgroundColor: colors.primary },
 }));
