@@ -69,6 +69,16 @@ it('shows the missed words of a typed answer', async () => {
   expect(screen.getByTestId('extra-word')).toHaveTextContent('earth');
 });
 
+it('marks consecutive missed words as one phrase, up to a punctuation mark', async () => {
+  await renderPrimer('typing');
+
+  await submitAnswer('It is made it');
+
+  const [firstPhrase, secondPhrase] = screen.getAllByTestId('missed-word');
+  expect(firstPhrase).toHaveTextContent('God’s world');
+  expect(secondPhrase).toHaveTextContent('for he');
+});
+
 it('keeps typed text across a change of mode', async () => {
   await renderPrimer('typing');
   fireEvent.changeText(screen.getByLabelText('Your answer'), 'It is');

@@ -7,6 +7,7 @@ import { Heading, Span } from '../../../ui/text';
 import { createStylesHook } from '../../../ui/theme/theme';
 import { AnswerText } from '../session/answer-text';
 import { Verdict } from '../session/verdict';
+import { mergeWordRanges } from './merge-word-ranges';
 
 interface TypingResultProps {
   answer: string;
@@ -23,10 +24,10 @@ export function TypingResult({ answer, typedAnswer, check }: TypingResultProps) 
   const score = `${wordCount - missedRanges.length} of ${formatCount(wordCount, 'word')}`;
   const extraWords = extraRanges.length > 0 ? `, ${extraRanges.length} wrong or extra` : '';
   const createMarkRenderer = (kind: 'missed' | 'extra') =>
-    function renderMark(word: string, { start }: TextRange) {
+    function renderMark(words: string, { start }: TextRange) {
       return (
         <Span key={start} testID={`${kind}-word`} style={styles[kind]}>
-          {word}
+          {words}
         </Span>
       );
     };
@@ -38,13 +39,21 @@ export function TypingResult({ answer, typedAnswer, check }: TypingResultProps) 
         text={isPerfect ? 'Word-perfect' : score + extraWords}
         spokenDetail={describeWords('Missed', answer, missedRanges) + describeWords('Wrong', typedAnswer, extraRanges)}
       />
-      <AnswerText text={answer} markedRanges={missedRanges} renderMark={createMarkRenderer('missed')} />
+      <AnswerText
+        text={answer}
+        markedRanges={mergeWordRanges(answer, missedRanges)}
+        renderMark={createMarkRenderer('missed')}
+      />
       {!isPerfect && (
         <View style={styles.typedAnswer}>
           <Heading variant="overline" color="textSecondary">
             You typed
           </Heading>
-          <AnswerText text={typedAnswer} markedRanges={extraRanges} renderMark={createMarkRenderer('extra')} />
+          <AnswerText
+            text={typedAnswer}
+            markedRanges={mergeWordRanges(typedAnswer, extraRanges)}
+            renderMark={createMarkRenderer('extra')}
+          />
         </View>
       )}
     </>
