@@ -67,7 +67,7 @@ export function QuestionSelector({ form }: { form: ReturnType<typeof usePractice
             <Text variant="captionBold" color="textSecondary" style={styles.label}>
               {passage.label}
             </Text>
-            <Text variant="excerpt" numberOfLines={1} style={styles.title}>
+            <Text variant="excerpt" numberOfLines={2} style={styles.title}>
               {passage.title}
             </Text>
           </View>
