@@ -25,6 +25,7 @@ export const LEARN_SCENES: Scene[] = [
       await finishReview(page);
       await press(page, 'Done');
       await press(page, 'Larger Catechism deck', 'switch');
+      await page.getByRole('heading', { name: 'All caught up' }).scrollIntoViewIfNeeded();
     },
   },
   { name: 'review-question', url: '/review' },

@@ -27,6 +27,7 @@ export function DeckRow({ deck, plan, cardStates }: { deck: Deck; plan: StudyPla
   const maturities = deck.passageIds.map((passageId) => getCardMaturity(cardStates.get(passageId)));
   const startedCount = maturities.filter((maturity) => maturity !== 'new').length;
   const status = isEnabled ? `${countInDeck(plan.duePassageIds)} due · ${countInDeck(plan.newPassageIds)} new` : 'Off';
+  const progress = `${startedCount}\u00A0of\u00A0${maturities.length}\u00A0started`;
 
   function setIsEnabled(value: boolean) {
     updateSettings({ enabledDecks: value ? [...enabledDecks, deck.id] : enabledDecks.filter((id) => id !== deck.id) });
@@ -43,12 +44,7 @@ export function DeckRow({ deck, plan, cardStates }: { deck: Deck; plan: StudyPla
           <DocumentCover document={document} width={36} />
           <View style={styles.texts}>
             <Text variant="title">{document.name}</Text>
-            <View style={styles.counts}>
-              <Text variant="caption" color="textSecondary">
-                {status}
-              </Text>
-              <Text variant="caption" color="textSecondary">{`${startedCount} of ${maturities.length} started`}</Text>
-            </View>
+            <Text variant="caption" color="textSecondary">{`${status} · ${progress}`}</Text>
           </View>
         </View>
         {isEnabled && <ProgressGrid maturities={maturities} color={documentColors[document.coverColor]} />}
@@ -63,9 +59,8 @@ export function DeckRow({ deck, plan, cardStates }: { deck: Deck; plan: StudyPla
 const useStyles = createStylesHook(({ colors }) => ({
   summary: { gap: 10, paddingVertical: 12 },
   deck: { borderBottomWidth: 1, borderBottomColor: colors.border },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingRight: 64 },
-  texts: { flex: 1 },
-  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: 12, paddingRight: 64 },
+  texts: { flex: 1, alignSelf: 'center' },
   // Laid over the row, because a control nested in another is unreachable for a screen reader.
   toggle: { position: 'absolute', top: 14, right: 0 },
 }));

@@ -8,8 +8,10 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Heading, Text } from '../../ui/text';
+import { useIsPhoneLandscape } from '../common';
 
 export function TodayCard({ plan, now }: { plan: StudyPlan; now: Date }) {
+  const isPhoneLandscape = useIsPhoneLandscape();
   const dueCount = plan.duePassageIds.length;
   const newCount = plan.newPassageIds.length;
   const cardCount = dueCount + newCount;
@@ -28,14 +30,18 @@ export function TodayCard({ plan, now }: { plan: StudyPlan; now: Date }) {
 
   const breakdown = `${cardCount === 1 ? 'card' : 'cards'} today · ${dueCount} due, ${newCount} new`;
   return (
-    <Card style={styles.card}>
-      <View accessible style={styles.count}>
+    <Card style={isPhoneLandscape ? styles.rowCard : styles.card}>
+      <View accessible style={[styles.count, isPhoneLandscape && styles.rowCount]}>
         <Text variant="display" maxFontSizeMultiplier={1.3} style={styles.number}>
           {cardCount}
         </Text>
         <Text color="textSecondary">{breakdown}</Text>
       </View>
-      <Button label="Start review" onPress={() => router.push('/review')} />
+      <Button
+        label="Start review"
+        onPress={() => router.push('/review')}
+        style={isPhoneLandscape && styles.rowButton}
+      />
     </Card>
   );
 }
@@ -43,6 +49,9 @@ export function TodayCard({ plan, now }: { plan: StudyPlan; now: Date }) {
 const styles = StyleSheet.create({
   card: { gap: 12, padding: 18, paddingTop: 12 },
   count: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
+  rowCard: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 18, paddingVertical: 12 },
+  rowCount: { flex: 2 },
+  rowButton: { flex: 1 },
   number: { fontSize: 46, lineHeight: 60 },
   caughtUp: { padding: 18, flexDirection: 'row', alignItems: 'center', gap: 12 },
   caughtUpTexts: { flex: 1 },
