@@ -125,3 +125,46 @@ test('a number picker of the practice setup opens at its value', async ({ page }
 
   await expect(page.getByRole('button', { name: 'Last question 196' })).toBeInViewport({ ratio: 1 });
 });
+
+test.describe('on a phone in landscape', () => {
+  test.use({ viewport: { width: 844, height: 390 } });
+
+  test('shows a whole answer of the Shorter Catechism with its links', async ({ page }) => {
+    await page.goto('/practice/wsc?firstSequence=33&lastSequence=33');
+
+    await press(page, 'Show answer');
+
+    await expect(page.getByRole('button', { name: /^Listen/ })).toBeInViewport({ ratio: 1 });
+  });
+
+  test('puts the options of a drill in two columns', async ({ page }) => {
+    await page.goto('/drill');
+    const options = page.getByTestId('drill-option');
+
+    const firstBox = await options.nth(0).boundingBox();
+    const secondBox = await options.nth(1).boundingBox();
+
+    expect(secondBox!.y).toBe(firstBox!.y);
+  });
+
+  test('keeps the answer field and Check in the height that a keyboard leaves', async ({ page }) => {
+    await page.goto('/practice/wsc?firstSequence=33&lastSequence=33&mode=typing');
+    const answerField = page.getByRole('textbox', { name: 'Your answer' });
+    await answerField.fill('Justification');
+
+    await page.setViewportSize({ width: 844, height: 180 });
+
+    await expect(answerField).toBeInViewport({ ratio: 1 });
+    await expect(page.getByRole('button', { name: 'Check' })).toBeInViewport({ ratio: 1 });
+  });
+});
+
+test('keeps the buttons beneath the question in half of a split screen', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 400 });
+  await page.goto('/review');
+
+  const hintBox = await page.getByRole('button', { name: 'Hint' }).boundingBox();
+  const showAnswerBox = await page.getByRole('button', { name: 'Show answer' }).boundingBox();
+
+  expect(showAnswerBox!.y).toBe(hintBox!.y);
+});

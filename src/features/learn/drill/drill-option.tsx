@@ -19,15 +19,20 @@ interface DrillOptionProps {
   topic: Topic;
   /** `open` until the user has answered. */
   status: 'open' | keyof typeof MARKS;
-  /** A cell of a two-column grid instead of a row. */
-  isTile: boolean;
+  /** The layout of the parent. A grid has two columns. */
+  layout: 'list' | 'grid' | 'largeGrid';
   onPress: () => void;
 }
 
-export function DrillOption({ topic, status, isTile, onPress }: DrillOptionProps) {
+export function DrillOption({ topic, status, layout, onPress }: DrillOptionProps) {
   const styles = useStyles();
   const { height } = useWindowDimensions();
-  const optionStyle = [styles.option, isTile && [styles.tile, { minHeight: height * TILE_HEIGHT_FRACTION }]];
+  const isTile = layout === 'largeGrid';
+  const optionStyle = [
+    styles.option,
+    layout !== 'list' && styles.cell,
+    isTile && [styles.tile, { minHeight: height * TILE_HEIGHT_FRACTION }],
+  ];
   const nameStyle = [styles.name, isTile && styles.tileName];
   if (status === 'open') {
     return (
@@ -52,7 +57,8 @@ export function DrillOption({ topic, status, isTile, onPress }: DrillOptionProps
 
 const useStyles = createStylesHook(({ colors }) => ({
   option: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 14, borderRadius: 14 },
-  tile: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: 28 },
+  cell: { flexGrow: 1, flexBasis: '40%' },
+  tile: { paddingHorizontal: 28 },
   name: { flex: 1 },
   tileName: { fontSize: 22, lineHeight: 30 },
   correct: { borderColor: colors.insertion, backgroundColor: colors.insertionBackground },

@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import type { DrillItem } from '../../../domain/learn/drill';
 import type { Topic } from '../../../domain/library/topic';
 import { useServices } from '../../../services/services-context';
-import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { useIsLargeWindow } from '../../../ui/theme/use-is-large-window';
+import { useIsPhoneLandscape } from '../../common';
 import { CardPage } from '../session/card-page';
 import { DoubleTapGuard } from '../session/double-tap-guard';
 import { FooterButton, SessionFooter } from '../session/session-footer';
+import { SessionScreen } from '../session/session-screen';
 import { DrillFeedback } from './drill-feedback';
 import { DrillOption } from './drill-option';
 import { DrillVerse } from './drill-verse';
@@ -24,6 +25,9 @@ interface DrillQuestionProps {
 export function DrillQuestion({ header, item, isLast, onFinish }: DrillQuestionProps) {
   const { haptics } = useServices();
   const isLargeWindow = useIsLargeWindow();
+  const isPhoneLandscape = useIsPhoneLandscape();
+  const phoneOptionLayout = isPhoneLandscape ? 'grid' : 'list';
+  const optionLayout = isLargeWindow ? 'largeGrid' : phoneOptionLayout;
   const [chosenTopic, setChosenTopic] = useState<Topic>();
   const isCorrect = chosenTopic === item.topic;
   // The other options make way for the feedback, so that the correct one stays in view on a small phone.
@@ -39,23 +43,26 @@ export function DrillQuestion({ header, item, isLast, onFinish }: DrillQuestionP
     return topic === item.topic ? 'correct' : 'wrong';
   }
 
-  const footer = chosenTopic && (
+  // A footer at the side is there from the start, so that the text does not reflow with the answer.
+  const footer = (chosenTopic !== undefined || isPhoneLandscape) && (
     <SessionFooter>
-      <FooterButton label={isLast ? 'See score' : 'Next'} onPress={() => onFinish(isCorrect)} />
+      <FooterButton label={isLast ? 'See score' : 'Next'} disabled={!chosenTopic} onPress={() => onFinish(isCorrect)} />
     </SessionFooter>
   );
   return (
-    <Screen header={header} footer={footer} isFooterRaised={chosenTopic !== undefined}>
+    <SessionScreen header={header} footer={footer}>
       <CardPage isFollowingEnd={chosenTopic !== undefined}>
         <DrillVerse verse={item.verse} />
         <DoubleTapGuard style={styles.group}>
-          <Text color="textSecondary">Which doctrine is this a proof of?</Text>
-          <View style={isLargeWindow ? styles.grid : styles.group}>
+          <Text color="textSecondary" style={isLargeWindow && styles.largePrompt}>
+            Which doctrine is this a proof of?
+          </Text>
+          <View style={styles[optionLayout]}>
             {shownOptions.map((topic) => (
               <DrillOption
                 key={topic.id}
                 topic={topic}
-                isTile={isLargeWindow}
+                layout={optionLayout}
                 status={getOptionStatus(topic)}
                 onPress={() => chooseTopic(topic)}
               />
@@ -64,11 +71,14 @@ export function DrillQuestion({ header, item, isLast, onFinish }: DrillQuestionP
         </DoubleTapGuard>
         {chosenTopic && <DrillFeedback item={item} isCorrect={isCorrect} />}
       </CardPage>
-    </Screen>
+    </SessionScreen>
   );
 }
 
 const styles = StyleSheet.create({
   group: { gap: 8 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 16 },
+  largePrompt: { paddingVertical: 8, fontSize: 20, lineHeight: 28 },
+  list: { gap: 8 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  largeGrid: { flexDirection: 'row', flexWrap: 'wrap', gap: 16 },
 });

@@ -6,12 +6,12 @@ import { createVerseReference, formatReference } from '../../../domain/scripture
 import { ListRow } from '../../../ui/list-row';
 import { goBack } from '../../../ui/navigation/go-back';
 import { getVerseHref } from '../../../ui/navigation/hrefs';
-import { Screen } from '../../../ui/screen';
 import { SectionHeading } from '../../../ui/section-heading';
 import { Text } from '../../../ui/text';
 import { VerseText } from '../../scripture';
 import { FooterButton, SessionFooter } from '../session/session-footer';
 import { SessionHeader } from '../session/session-header';
+import { SessionScreen } from '../session/session-screen';
 import { SessionSummary } from '../session/session-summary';
 
 interface DrillSummaryProps {
@@ -29,7 +29,7 @@ export function DrillSummary({ itemCount, missedItems, onNewRound }: DrillSummar
     </SessionFooter>
   );
   return (
-    <Screen header={<SessionHeader />} footer={footer} isFooterRaised>
+    <SessionScreen header={<SessionHeader />} footer={footer}>
       <SessionSummary
         icon={BookCheck}
         title={`${itemCount - missedItems.length} of ${itemCount} correct`}
@@ -45,6 +45,6 @@ export function DrillSummary({ itemCount, missedItems, onNewRound }: DrillSummar
           </ListRow>
         ))}
       </SessionSummary>
-    </Screen>
+    </SessionScreen>
   );
 }

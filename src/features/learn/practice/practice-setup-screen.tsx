@@ -5,7 +5,6 @@ import { useContent } from '../../../content/content-context';
 import type { LibraryDocument } from '../../../domain/library/document';
 import { Card } from '../../../ui/card';
 import { NotFoundScreen } from '../../../ui/not-found-screen';
-import { Screen } from '../../../ui/screen';
 import { ScreenHeader } from '../../../ui/screen-header';
 import { ScrollColumn } from '../../../ui/scroll-column';
 import { SectionHeading } from '../../../ui/section-heading';
@@ -16,6 +15,7 @@ import { SCREEN_COLUMN } from '../../../ui/theme/layout';
 import { Toggle } from '../../../ui/toggle';
 import { useReportFailure } from '../../../ui/use-report-failure';
 import { FooterButton, SessionFooter } from '../session/session-footer';
+import { SessionScreen } from '../session/session-screen';
 import { MODE_DESCRIPTIONS, ModeControl } from './mode-control';
 import { getPracticeHref, getSequenceRange } from './practice-href';
 import { QuestionSelector } from './question-selector';
@@ -43,7 +43,7 @@ function PracticeSetupForm({ catechisms }: { catechisms: [LibraryDocument, ...Li
     </SessionFooter>
   );
   return (
-    <Screen header={<ScreenHeader title="Practice" />} footer={footer} isFooterRaised>
+    <SessionScreen header={<ScreenHeader title="Practice" />} footer={footer}>
       <ScrollColumn>
         <SegmentedControl
           label="Catechism"
@@ -72,7 +72,7 @@ function PracticeSetupForm({ catechisms }: { catechisms: [LibraryDocument, ...Li
           Practice never changes your review schedule.
         </Text>
       </ScrollColumn>
-    </Screen>
+    </SessionScreen>
   );
 }
 

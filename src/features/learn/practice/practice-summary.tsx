@@ -8,11 +8,11 @@ import { formatCount } from '../../../domain/text/format-count';
 import { ListRow } from '../../../ui/list-row';
 import { goBack } from '../../../ui/navigation/go-back';
 import { getPassageHref } from '../../../ui/navigation/hrefs';
-import { Screen } from '../../../ui/screen';
 import { SectionHeading } from '../../../ui/section-heading';
 import { Text } from '../../../ui/text';
 import { FooterButton, SessionFooter } from '../session/session-footer';
 import type { SessionProgress } from '../session/session-header';
+import { SessionScreen } from '../session/session-screen';
 import { SessionSummary } from '../session/session-summary';
 
 interface PracticeSummaryProps {
@@ -44,7 +44,7 @@ export function PracticeSummary({ header, progress, missedPassages, onContinue, 
       </SessionFooter>
     );
   return (
-    <Screen header={header} footer={footer} isFooterRaised>
+    <SessionScreen header={header} footer={footer}>
       <SessionSummary
         icon={hasMisses ? Repeat : CheckCheck}
         title={`${finishedCount - missedPassages.length} of ${finishedCount} from memory`}
@@ -60,7 +60,7 @@ export function PracticeSummary({ header, progress, missedPassages, onContinue, 
           </ListRow>
         ))}
       </SessionSummary>
-    </Screen>
+    </SessionScreen>
   );
 }
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '../../../ui/screen';
 import { AnswerLinks } from '../session/answer-links';
 import { AnswerText } from '../session/answer-text';
 import { CardPage } from '../session/card-page';
 import { QuestionHeading } from '../session/question-heading';
 import { FooterButton, SessionFooter } from '../session/session-footer';
+import { SessionScreen } from '../session/session-screen';
 import type { ExerciseProps } from './exercise-props';
 
 interface RecitationScreenProps {
@@ -29,13 +29,13 @@ export function RecitationScreen({ exercise, isAnswerShown, isFollowingEnd, cue,
     <SessionFooter key="cue">{cueButtons}</SessionFooter>
   );
   return (
-    <Screen header={header} footer={footer} isFooterRaised>
+    <SessionScreen header={header} footer={footer}>
       <CardPage isFollowingEnd={isFollowingEnd}>
         {modeControl}
         <QuestionHeading passage={passage} />
         {isAnswerShown ? <AnswerText text={passage.body} /> : cue}
         {isAnswerShown && <AnswerLinks passageId={passage.id} />}
       </CardPage>
-    </Screen>
+    </SessionScreen>
   );
 }

@@ -2,8 +2,6 @@ import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { type AnswerCheck, checkTypedAnswer, MAX_TYPED_ANSWER_LENGTH } from '../../../domain/learn/check-typed-answer';
-import { KeyboardAvoidingScreen } from '../../../ui/keyboard-avoiding-screen';
-import { Screen } from '../../../ui/screen';
 import { TextField } from '../../../ui/text-field';
 import { READING_COLUMN } from '../../../ui/theme/layout';
 import { createStylesHook } from '../../../ui/theme/theme';
@@ -11,6 +9,7 @@ import { useQuestionTopPadding } from '../../common';
 import { CardPage } from '../session/card-page';
 import { QuestionHeading } from '../session/question-heading';
 import { FooterButton, SessionFooter } from '../session/session-footer';
+import { SessionScreen } from '../session/session-screen';
 import type { ExerciseProps } from './exercise-props';
 import { TypingResult } from './typing-result';
 
@@ -38,13 +37,13 @@ export function TypingExercise(exercise: ExerciseProps) {
     </SessionFooter>
   );
   return (
-    <Screen header={header} footer={footer} isFooterRaised>
+    <SessionScreen header={header} footer={footer}>
       <CardPage>
         {modeControl}
         <QuestionHeading passage={passage} />
         <TypingResult answer={passage.body} typedAnswer={typedAnswer} check={check} />
       </CardPage>
-    </Screen>
+    </SessionScreen>
   );
 }
 
@@ -64,7 +63,7 @@ function AnswerForm({ onSubmit, ...exercise }: ExerciseProps & { onSubmit: () =>
   );
 
   return (
-    <KeyboardAvoidingScreen header={header} footer={footer} isFooterRaised>
+    <SessionScreen header={header} footer={footer} avoidsKeyboard>
       <ScrollView
         ref={questionRef}
         tabIndex={0}
@@ -91,7 +90,7 @@ function AnswerForm({ onSubmit, ...exercise }: ExerciseProps & { onSubmit: () =>
           style={styles.input}
         />
       </View>
-    </KeyboardAvoidingScreen>
+    </SessionScreen>
   );
 }
 

@@ -47,7 +47,6 @@ export function GradeButtons({ cardState, now, onGrade }: GradeButtonsProps) {
 const useStyles = createStylesHook(({ colors }) => ({
   button: {
     flex: 1,
-    minHeight: 62,
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: 8,

@@ -6,13 +6,13 @@ import { findPassage } from '../../../content/passage-queries';
 import type { CardState } from '../../../domain/learn/card-state';
 import type { Grade } from '../../../domain/learn/schedule-review';
 import { useServices } from '../../../services/services-context';
-import { Screen } from '../../../ui/screen';
 import { useShowSnackbar } from '../../../ui/snackbar';
 import { AnswerLinks } from '../session/answer-links';
 import { CardPage } from '../session/card-page';
 import { QuestionHeading } from '../session/question-heading';
 import { RevealedAnswer } from '../session/revealed-answer';
 import { FooterButton, SessionFooter } from '../session/session-footer';
+import { SessionScreen } from '../session/session-screen';
 import { useClauseReveal } from '../session/use-clause-reveal';
 import { GradeButtons } from './grade-buttons';
 
@@ -55,12 +55,12 @@ export function ReviewCard({ header, cardState, now, onGrade }: ReviewCardProps)
   );
 
   return (
-    <Screen header={header} footer={footer} isFooterRaised>
+    <SessionScreen header={header} footer={footer}>
       <CardPage isFollowingEnd={reveal.isStepwise}>
         <QuestionHeading passage={passage} />
         <RevealedAnswer reveal={reveal} />
         {reveal.isComplete && <AnswerLinks passageId={passage.id} />}
       </CardPage>
-    </Screen>
+    </SessionScreen>
   );
 }

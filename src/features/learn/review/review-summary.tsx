@@ -10,9 +10,9 @@ import { capitalizeText } from '../../../domain/text/capitalize-text';
 import { formatCount } from '../../../domain/text/format-count';
 import { Card } from '../../../ui/card';
 import { goBack } from '../../../ui/navigation/go-back';
-import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { FooterButton, SessionFooter } from '../session/session-footer';
+import { SessionScreen } from '../session/session-screen';
 import { SessionSummary } from '../session/session-summary';
 import type { CompletedReview } from './use-review-session';
 
@@ -33,7 +33,7 @@ export function ReviewSummary({ header, reviews, plan, now }: ReviewSummaryProps
     </SessionFooter>
   );
   return (
-    <Screen header={header} footer={footer} isFooterRaised>
+    <SessionScreen header={header} footer={footer}>
       <SessionSummary
         icon={CheckCheck}
         title={cardCount === 0 ? 'All caught up' : `${formatCount(cardCount, 'card')} reviewed`}
@@ -41,7 +41,7 @@ export function ReviewSummary({ header, reviews, plan, now }: ReviewSummaryProps
       >
         {cardCount > 0 && <GradeCounts reviews={reviews} />}
       </SessionSummary>
-    </Screen>
+    </SessionScreen>
   );
 }
 

@@ -13,12 +13,24 @@ export interface SessionProgress {
   totalCount: number;
 }
 
+interface SessionHeaderProps {
+  progress?: SessionProgress;
+  /** A control before the progress bar. Only a window in landscape has the width for one. */
+  control?: ReactNode;
+  actions?: ReactNode;
+}
+
 /** The header of a review, a practice or a drill round. */
-export function SessionHeader({ progress, actions }: { progress?: SessionProgress; actions?: ReactNode }) {
+export function SessionHeader({ progress, control, actions }: SessionHeaderProps) {
   return (
     <ScreenHeader
       leading={<IconButton icon={X} label="Close" onPress={goBack} />}
-      title={progress && progress.totalCount > 1 ? <ProgressIndicator {...progress} /> : undefined}
+      title={
+        <View style={styles.title}>
+          {control && <View style={styles.control}>{control}</View>}
+          {progress && progress.totalCount > 1 && <ProgressIndicator {...progress} />}
+        </View>
+      }
       actions={actions}
     />
   );
@@ -26,19 +38,20 @@ export function SessionHeader({ progress, actions }: { progress?: SessionProgres
 
 function ProgressIndicator({ finishedCount, totalCount }: SessionProgress) {
   return (
-    <View style={styles.indicator}>
+    <>
       <View style={styles.bar}>
         <ProgressBar fraction={finishedCount / totalCount} />
       </View>
       <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.position}>
         {`${finishedCount + 1} of ${totalCount}`}
       </Text>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  indicator: { flexDirection: 'row', alignItems: 'center', gap: 16, paddingRight: 6 },
+  control: { width: 360, maxWidth: '70%' },
+  title: { flexDirection: 'row', alignItems: 'center', gap: 16, paddingRight: 6 },
   bar: { flex: 1 },
   position: { fontVariant: ['tabular-nums'] },
 });

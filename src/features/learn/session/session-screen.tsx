@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { KeyboardAvoidingScreen } from '../../../ui/keyboard-avoiding-screen';
+import { Screen } from '../../../ui/screen';
+import { useIsPhoneLandscape } from '../../common';
+import { SIDE_FOOTER_WIDTH } from './session-footer';
+
+interface SessionScreenProps {
+  header: ReactNode;
+  /** A `SessionFooter`. */
+  footer: ReactNode;
+  avoidsKeyboard?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of a screen with a `SessionFooter`, which goes beside `children` on a phone in landscape. */
+export function SessionScreen({ header, footer, avoidsKeyboard = false, children }: SessionScreenProps) {
+  const isPhoneLandscape = useIsPhoneLandscape();
+  const Frame = avoidsKeyboard ? KeyboardAvoidingScreen : Screen;
+  const bottomFooter = !isPhoneLandscape && footer;
+  return (
+    <Frame header={header} footer={bottomFooter} isFooterRaised={Boolean(bottomFooter)}>
+      <View style={[styles.body, isPhoneLandscape && styles.narrowBody]}>{children}</View>
+      {isPhoneLandscape && footer}
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  narrowBody: { marginRight: SIDE_FOOTER_WIDTH },
+});
