@@ -8,10 +8,10 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Heading, Text } from '../../ui/text';
-import { useIsPhoneLandscape } from '../common';
+import { useIsLandscapePhone } from '../../ui/theme/use-is-landscape-phone';
 
 export function TodayCard({ plan, now }: { plan: StudyPlan; now: Date }) {
-  const isPhoneLandscape = useIsPhoneLandscape();
+  const isLandscapePhone = useIsLandscapePhone();
   const dueCount = plan.duePassageIds.length;
   const newCount = plan.newPassageIds.length;
   const cardCount = dueCount + newCount;
@@ -30,8 +30,8 @@ export function TodayCard({ plan, now }: { plan: StudyPlan; now: Date }) {
 
   const breakdown = `${cardCount === 1 ? 'card' : 'cards'} today · ${dueCount} due, ${newCount} new`;
   return (
-    <Card style={isPhoneLandscape ? styles.rowCard : styles.card}>
-      <View accessible style={[styles.count, isPhoneLandscape && styles.rowCount]}>
+    <Card style={isLandscapePhone ? styles.rowCard : styles.card}>
+      <View accessible style={[styles.count, isLandscapePhone && styles.rowCount]}>
         <Text variant="display" maxFontSizeMultiplier={1.3} style={styles.number}>
           {cardCount}
         </Text>
@@ -40,7 +40,7 @@ export function TodayCard({ plan, now }: { plan: StudyPlan; now: Date }) {
       <Button
         label="Start review"
         onPress={() => router.push('/review')}
-        style={isPhoneLandscape && styles.rowButton}
+        style={isLandscapePhone && styles.rowButton}
       />
     </Card>
   );

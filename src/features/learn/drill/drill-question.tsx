@@ -5,8 +5,8 @@ import type { DrillItem } from '../../../domain/learn/drill';
 import type { Topic } from '../../../domain/library/topic';
 import { useServices } from '../../../services/services-context';
 import { Text } from '../../../ui/text';
+import { useIsLandscapePhone } from '../../../ui/theme/use-is-landscape-phone';
 import { useIsLargeWindow } from '../../../ui/theme/use-is-large-window';
-import { useIsPhoneLandscape } from '../../common';
 import { CardPage } from '../session/card-page';
 import { DoubleTapGuard } from '../session/double-tap-guard';
 import { FooterButton, SessionFooter } from '../session/session-footer';
@@ -25,8 +25,8 @@ interface DrillQuestionProps {
 export function DrillQuestion({ header, item, isLast, onFinish }: DrillQuestionProps) {
   const { haptics } = useServices();
   const isLargeWindow = useIsLargeWindow();
-  const isPhoneLandscape = useIsPhoneLandscape();
-  const phoneOptionLayout = isPhoneLandscape ? 'grid' : 'list';
+  const isLandscapePhone = useIsLandscapePhone();
+  const phoneOptionLayout = isLandscapePhone ? 'grid' : 'list';
   const optionLayout = isLargeWindow ? 'largeGrid' : phoneOptionLayout;
   const [chosenTopic, setChosenTopic] = useState<Topic>();
   const isCorrect = chosenTopic === item.topic;
@@ -44,7 +44,7 @@ export function DrillQuestion({ header, item, isLast, onFinish }: DrillQuestionP
   }
 
   // A footer at the side is there from the start, so that the text does not reflow with the answer.
-  const footer = (chosenTopic !== undefined || isPhoneLandscape) && (
+  const footer = (chosenTopic !== undefined || isLandscapePhone) && (
     <SessionFooter>
       <FooterButton label={isLast ? 'See score' : 'Next'} disabled={!chosenTopic} onPress={() => onFinish(isCorrect)} />
     </SessionFooter>

@@ -10,7 +10,8 @@ import type { PracticeMode, PracticeOptions } from '../../../domain/learn/practi
 import type { Passage } from '../../../domain/library/passage';
 import { IconButton } from '../../../ui/icon-button';
 import { NotFoundScreen } from '../../../ui/not-found-screen';
-import { LargeTypeProvider, useIsPhoneLandscape } from '../../common';
+import { useIsLandscapePhone } from '../../../ui/theme/use-is-landscape-phone';
+import { LargeTypeProvider } from '../../common';
 import { SessionHeader } from '../session/session-header';
 import { BlanksExercise } from './blanks-exercise';
 import { ClausesExercise, LettersExercise } from './clause-exercises';
@@ -45,7 +46,7 @@ function PracticeSession({ options, passages }: { options: PracticeOptions; pass
   const [mode, setMode] = useState(options.mode);
   const [isLargeType, setIsLargeType] = useState(options.isLargeType);
   const [isPaused, setIsPaused] = useState(false);
-  const isPhoneLandscape = useIsPhoneLandscape();
+  const isLandscapePhone = useIsLandscapePhone();
 
   // Close, the back gesture and Android's back button show the results so far before they discard a round.
   usePreventRemove(passage !== undefined && progress.finishedCount > 0 && !isPaused, () => setIsPaused(true));
@@ -93,8 +94,8 @@ function PracticeSession({ options, passages }: { options: PracticeOptions; pass
       <Exercise
         key={passage.id}
         passage={passage}
-        header={<SessionHeader progress={progress} control={isPhoneLandscape && modeControl} actions={actions} />}
-        modeControl={!isPhoneLandscape && modeControl}
+        header={<SessionHeader progress={progress} control={isLandscapePhone && modeControl} actions={actions} />}
+        modeControl={!isLandscapePhone && modeControl}
         typedAnswer={round.typedAnswers[passage.id] ?? ''}
         onChangeTypedAnswer={(text) => round.setTypedAnswer(passage.id, text)}
         onMiss={() => round.recordMiss(passage.id)}

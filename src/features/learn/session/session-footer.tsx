@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 
 import { Button } from '../../../ui/button';
 import { READING_COLUMN, SCREEN_MARGIN } from '../../../ui/theme/layout';
-import { useIsPhoneLandscape } from '../../common';
+import { useIsLandscapePhone } from '../../../ui/theme/use-is-landscape-phone';
 import { DoubleTapGuard } from './double-tap-guard';
 
 /** Two buttons of this width share a row on the narrowest phone. With large system text they stack. */
@@ -21,13 +21,13 @@ interface SessionFooterProps {
  * so that the double tap guard restarts.
  */
 export function SessionFooter({ columnStyle = READING_COLUMN, children }: SessionFooterProps) {
-  const style = useIsPhoneLandscape() ? styles.sideFooter : [columnStyle, styles.footer];
+  const style = useIsLandscapePhone() ? styles.sideFooter : [columnStyle, styles.footer];
   return <DoubleTapGuard style={style}>{children}</DoubleTapGuard>;
 }
 
 export function FooterButton(props: Omit<ComponentProps<typeof Button>, 'style'>) {
   const { fontScale } = useWindowDimensions();
-  const rowStyle = !useIsPhoneLandscape() && { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale };
+  const rowStyle = !useIsLandscapePhone() && { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale };
   return <Button style={[styles.button, rowStyle]} {...props} />;
 }
 

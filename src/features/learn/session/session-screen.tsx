@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { KeyboardAvoidingScreen } from '../../../ui/keyboard-avoiding-screen';
 import { Screen } from '../../../ui/screen';
-import { useIsPhoneLandscape } from '../../common';
+import { useIsLandscapePhone } from '../../../ui/theme/use-is-landscape-phone';
 import { SIDE_FOOTER_WIDTH } from './session-footer';
 
 interface SessionScreenProps {
@@ -16,13 +16,13 @@ interface SessionScreenProps {
 
 /** The frame of a screen with a `SessionFooter`, which goes beside `children` on a phone in landscape. */
 export function SessionScreen({ header, footer, avoidsKeyboard = false, children }: SessionScreenProps) {
-  const isPhoneLandscape = useIsPhoneLandscape();
+  const isLandscapePhone = useIsLandscapePhone();
   const Frame = avoidsKeyboard ? KeyboardAvoidingScreen : Screen;
-  const bottomFooter = !isPhoneLandscape && footer;
+  const bottomFooter = !isLandscapePhone && footer;
   return (
     <Frame header={header} footer={bottomFooter} isFooterRaised={Boolean(bottomFooter)}>
-      <View style={[styles.body, isPhoneLandscape && styles.narrowBody]}>{children}</View>
-      {isPhoneLandscape && footer}
+      <View style={[styles.body, isLandscapePhone && styles.narrowBody]}>{children}</View>
+      {isLandscapePhone && footer}
     </Frame>
   );
 }
