@@ -51,6 +51,7 @@ export function jumpToRow<Row>(list: FlashListRef<Row> | null, index: number, vi
 }
 
 const styles = StyleSheet.create({
-  initialColumn: { flex: 1, overflow: 'hidden' },
+  // A press that began in the column would never end, since the list replaces it.
+  initialColumn: { flex: 1, overflow: 'hidden', pointerEvents: 'none' },
   list: { paddingBottom: 32 },
 });

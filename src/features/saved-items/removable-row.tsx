@@ -33,7 +33,7 @@ interface RemovableRowProps {
 /** A row that a swipe to the left removes. Its gesture costs as much to mount as its content, so it comes second. */
 export function RemovableRow(props: RemovableRowProps) {
   return (
-    <Deferred fallback={<RowContent {...props} />}>
+    <Deferred fallback={<RowContent {...props} isInert />}>
       <SwipeableRow {...props} />
     </Deferred>
   );
@@ -54,11 +54,16 @@ function SwipeableRow(props: RemovableRowProps) {
   );
 }
 
-function RowContent({ leading, trailing, actions = [], onPress, onRemove, children }: RemovableRowProps) {
+interface RowContentProps extends RemovableRowProps {
+  /** Ignores touches. A press that began in a row that is then replaced would never end. */
+  isInert?: boolean;
+}
+
+function RowContent({ leading, trailing, actions = [], onPress, onRemove, isInert, children }: RowContentProps) {
   const styles = useStyles();
   const allActions = [...actions, { label: REMOVE_LABEL, onActivate: () => void onRemove() }];
   return (
-    <View style={SCREEN_COLUMN}>
+    <View style={[SCREEN_COLUMN, isInert && styles.inert]}>
       <View style={styles.row}>
         {leading}
         <Touchable
@@ -89,6 +94,7 @@ function RemoveBackground() {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  inert: { pointerEvents: 'none' },
   viewport: { overflow: 'hidden' },
   foreground: { backgroundColor: colors.background },
   row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderBottomColor: colors.border },
