@@ -46,9 +46,9 @@ export function PassagePage({ document, passage }: { document: LibraryDocument; 
               {document.credit}
             </Text>
           )}
-          <NoteCard target={createPassageTarget(passage.id)} style={styles.note} />
-          <ReadingListProgress passageId={passage.id} />
           <Deferred>
+            <NoteCard target={createPassageTarget(passage.id)} style={styles.note} />
+            <ReadingListProgress passageId={passage.id} />
             {document.hasWeeklyCycle && passage.sectionNumber !== null && (
               <LordsDayCard document={document} sectionNumber={passage.sectionNumber} currentPassageId={passage.id} />
             )}

@@ -1,4 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
+import { useDeferredValue } from 'react';
 import { type GestureResponderEvent, type LayoutChangeEvent, View } from 'react-native';
 
 import { type Passage, type PassageField, type Proof, REJECTION_LABEL } from '../../domain/library/passage';
@@ -10,11 +11,10 @@ import { Notice } from '../../ui/notice';
 import { Heading, Span, Text } from '../../ui/text';
 import { createStylesHook } from '../../ui/theme/theme';
 import { FONTS } from '../../ui/theme/typography';
-import { useDeferredSlice } from '../../ui/use-deferred-slice';
 import { useHighlights } from './use-highlights';
 
-/** About as many proofs as a phone's first screenful holds. The markers of the others come in the second render. */
-const INITIAL_PROOF_COUNT = 24;
+/** About as many proofs as a phone's first screenful holds. The text after them comes in the second render. */
+const INITIAL_PROOF_COUNT = 22;
 
 interface PassageTextProps {
   passage: Passage;
@@ -30,7 +30,12 @@ interface PassageTextProps {
 export function PassageText({ passage, proofs, selectedProof, onSelectProof, onLayoutHighlight }: PassageTextProps) {
   const styles = useStyles();
   const highlights = useHighlights(passage, proofs);
-  const markedProofs = useDeferredSlice(proofs, INITIAL_PROOF_COUNT);
+  // A highlight that is scrolled to may lie anywhere in the body.
+  const initialBody =
+    highlights.scrollTargetOffset === undefined
+      ? passage.body.slice(0, proofs[INITIAL_PROOF_COUNT - 1]?.markerOffset)
+      : passage.body;
+  const renderedBody = useDeferredValue(passage.body, initialBody);
 
   // While the proof sheet is open, only the words of its proof are highlighted.
   function getHighlightedRanges(field: PassageField): TextRange[] {
@@ -39,7 +44,7 @@ export function PassageText({ passage, proofs, selectedProof, onSelectProof, onL
   }
 
   function renderRange(field: PassageField, text: string, range: TextRange) {
-    const fieldProofs = markedProofs.filter((proof) => proof.field === field);
+    const fieldProofs = proofs.filter((proof) => proof.field === field);
     return segmentProofText(range, fieldProofs, highlights[field]).map(({ proof, markerNumbers, ...segment }) => {
       const isHighlighted = getHighlightedRanges(field).some((highlight) => containsRange(highlight, segment));
       const onPress = proof && ((event?: GestureResponderEvent) => onSelectProof(proof, event));
@@ -102,7 +107,7 @@ export function PassageText({ passage, proofs, selectedProof, onSelectProof, onL
           message="The synod quotes a teaching that it condemns, then answers it."
         />
       )}
-      {getParagraphRanges(passage.body).map((paragraph) => (
+      {getParagraphRanges(renderedBody).map((paragraph) => (
         <Text key={paragraph.start} variant="passage" onLayout={createLayoutHandler(paragraph)}>
           {renderRange('body', passage.body, paragraph)}
         </Text>

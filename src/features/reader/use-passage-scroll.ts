@@ -26,7 +26,7 @@ export function usePassageScroll() {
   const pendingRequestRef = useRef<ScrollRequest>(undefined);
   const [minContentHeight, setMinContentHeight] = useState(0);
 
-  /** `y` is relative to the top of the page. It changes when deferred proof markers reflow the text. */
+  /** `y` is relative to the top of the page. */
   function scrollToHighlight(y: number) {
     if (hasUserScrolledRef.current || y <= windowHeight * MAX_HIGHLIGHT_POSITION) return;
     requestScroll({ y: y - windowHeight * SCROLLED_HIGHLIGHT_POSITION, animated: false });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
@@ -16,6 +16,9 @@ export function SearchView({ initialDocumentId }: { initialDocumentId: string | 
   const content = useContent();
   const [text, setText] = useState('');
   const [documentId, setDocumentId] = useState(initialDocumentId);
+  const hasQuery = isSearchableText(text);
+  // The first results only hide the suggestions. Unmounting them waits for the second render.
+  const hadQuery = useDeferredValue(hasQuery);
   const recordSearch = useRecordSearch();
   usePreload(() => prepareSearch(content));
 
@@ -37,13 +40,18 @@ export function SearchView({ initialDocumentId }: { initialDocumentId: string | 
         />
       </View>
       <DocumentFilter documentId={documentId} onChange={setDocumentId} />
-      {isSearchableText(text) ? (
-        <SearchResults text={text} documentId={documentId} onChangeDocumentId={setDocumentId} />
-      ) : (
-        <SearchSuggestions onSelect={selectSuggestion} />
+      {hasQuery && <SearchResults text={text} documentId={documentId} onChangeDocumentId={setDocumentId} />}
+      {!(hasQuery && hadQuery) && (
+        <View style={hasQuery ? styles.hidden : styles.suggestions}>
+          <SearchSuggestions onSelect={selectSuggestion} />
+        </View>
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ field: { paddingBottom: 6 } });
+const styles = StyleSheet.create({
+  field: { paddingBottom: 6 },
+  suggestions: { flex: 1 },
+  hidden: { display: 'none' },
+});
