@@ -45,7 +45,7 @@ export function Screen({ header, footer, isFooterRaised, hasTabBar, isAccessoryH
 }
 
 function FocusedSnackbarOutlet() {
-  return useIsFocused() ? <SnackbarOutlet /> : null;
+  return <SnackbarOutlet isHidden={!useIsFocused()} />;
 }
 
 const useStyles = createStylesHook(({ colors }) => ({

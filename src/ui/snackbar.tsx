@@ -70,11 +70,11 @@ export function useShowSnackbar(slot: SnackbarSlot = 'message'): (update: Snackb
 }
 
 /** Shows the current snackbars at the bottom of its parent. */
-export function SnackbarOutlet() {
+export function SnackbarOutlet({ isHidden = false }: { isHidden?: boolean }) {
   const styles = useStyles();
   const entries = use(EntriesContext);
   const dispatch = use(DispatchContext);
-  if (entries.length === 0) return null;
+  if (isHidden || entries.length === 0) return null;
 
   function runAction({ slot, snackbar }: SnackbarEntry) {
     dispatch({ type: 'hide', slot });
