@@ -1,5 +1,5 @@
 import type { Section } from '../domain/library/document';
-import type { Passage, PassageSummary, Proof, ProofReference } from '../domain/library/passage';
+import type { Passage, PassageLocator, PassageSummary, Proof, ProofReference } from '../domain/library/passage';
 import type { SqlDatabase, SqlParameter } from '../services/sql-database';
 import { decodePassageRow, PASSAGE_COLUMNS, PASSAGE_SUMMARY_COLUMNS, type PassageRow } from './passage-rows';
 
@@ -27,6 +27,13 @@ export function listPassages(database: SqlDatabase, documentId: string): Passage
 
 export function listPassageSummaries(database: SqlDatabase, documentId: string): PassageSummary[] {
   return selectSummaries(database, 'documentId = ?', [documentId]);
+}
+
+export function listPassageLocators(database: SqlDatabase, documentId: string): PassageLocator[] {
+  return database.getAll(
+    'SELECT id, sectionNumber, number, label FROM passages WHERE documentId = ? ORDER BY sequence',
+    [documentId],
+  );
 }
 
 export function listSectionPassages(database: SqlDatabase, documentId: string, sectionNumber: number): Passage[] {

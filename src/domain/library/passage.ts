@@ -24,6 +24,9 @@ export interface PassageSummary {
   isRejection: boolean;
 }
 
+/** What orders and names a passage in its document. */
+export type PassageLocator = Pick<PassageSummary, 'id' | 'sectionNumber' | 'number' | 'label'>;
+
 export interface Passage extends PassageSummary {
   /** "Question 33", "Lord’s Day 2 · Question 3", "Chapter 11 · Paragraph 1". Empty in a one-passage document. */
   longLabel: string;

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import type { Section } from '../../domain/library/document';
-import type { PassageSummary } from '../../domain/library/passage';
+import type { PassageLocator } from '../../domain/library/passage';
 import { ListRow } from '../../ui/list-row';
 import { NumberGrid } from '../../ui/number-grid';
 import { Sheet } from '../../ui/sheet';
@@ -64,7 +64,7 @@ export function JumpSheet({
   );
 }
 
-function isNumbered(passage: PassageSummary): boolean {
+function isNumbered(passage: PassageLocator): boolean {
   return /^\d/.test(passage.number);
 }
 

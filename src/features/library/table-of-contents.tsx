@@ -2,8 +2,10 @@ import { type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type RefObject, useEffect, useState } from 'react';
 import { type ScrollViewProps, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useContent } from '../../content/content-context';
+import { findPassage } from '../../content/passage-queries';
 import type { Section } from '../../domain/library/document';
-import type { PassageSummary } from '../../domain/library/passage';
+import type { PassageLocator } from '../../domain/library/passage';
 import { createPassageTarget } from '../../domain/saved-items/target';
 import { EditorialHeading } from '../../ui/editorial-heading';
 import { IndexedList, jumpToRow } from '../../ui/indexed-list';
@@ -60,7 +62,7 @@ export function TableOfContents({
           <SectionRow section={entry.section} passages={entry.passages} />
         ) : (
           <PassageRow
-            passage={entry.passage}
+            passageId={entry.passage.id}
             isCurrent={entry.passage.id === currentPassageId}
             onPress={() => onSelectPassage(entry.passage.id)}
           />
@@ -70,7 +72,7 @@ export function TableOfContents({
   );
 }
 
-function SectionRow({ section, passages }: { section: Section; passages: PassageSummary[] }) {
+function SectionRow({ section, passages }: { section: Section; passages: PassageLocator[] }) {
   return (
     <View style={[SCREEN_COLUMN, styles.section, section.title !== null && styles.titledSection]}>
       <View style={styles.sectionTitles}>
@@ -87,14 +89,18 @@ function SectionRow({ section, passages }: { section: Section; passages: Passage
 }
 
 interface PassageRowProps {
-  passage: PassageSummary;
+  passageId: string;
   isCurrent: boolean;
   onPress: () => void;
 }
 
-function PassageRow({ passage, isCurrent, onPress }: PassageRowProps) {
+/** Reads its own passage, so that opening a document loads the text of the visible rows only. */
+function PassageRow({ passageId, isCurrent, onPress }: PassageRowProps) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const passage = findPassage(useContent().database, passageId);
+  if (!passage) return null;
+
   // The section row above already gives the chapter, and a named passage has no number.
   const number = /R?\d[\d–]*$/.exec(passage.number)?.[0];
   return (

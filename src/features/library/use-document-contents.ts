@@ -1,16 +1,16 @@
 import { useMemo } from 'react';
 
 import { useContent } from '../../content/content-context';
-import { listPassageSummaries, listSections } from '../../content/passage-queries';
+import { listPassageLocators, listSections } from '../../content/passage-queries';
 import type { Section } from '../../domain/library/document';
-import type { PassageSummary } from '../../domain/library/passage';
+import type { PassageLocator } from '../../domain/library/passage';
 
 export type ContentsEntry =
-  { type: 'section'; section: Section; passages: PassageSummary[] } | { type: 'passage'; passage: PassageSummary };
+  { type: 'section'; section: Section; passages: PassageLocator[] } | { type: 'passage'; passage: PassageLocator };
 
 export interface DocumentContents {
   sections: Section[];
-  passages: PassageSummary[];
+  passages: PassageLocator[];
   /** The passages in order, with each section before its first passage. */
   entries: ContentsEntry[];
 }
@@ -19,7 +19,7 @@ export function useDocumentContents(documentId: string): DocumentContents {
   const { database } = useContent();
   return useMemo(() => {
     const sections = listSections(database, documentId);
-    const passages = listPassageSummaries(database, documentId);
+    const passages = listPassageLocators(database, documentId);
     const listPassagesOf = (sectionNumber: number | null) =>
       passages.filter((passage) => passage.sectionNumber === sectionNumber);
 
@@ -34,6 +34,6 @@ export function useDocumentContents(documentId: string): DocumentContents {
   }, [database, documentId]);
 }
 
-function createPassageEntry(passage: PassageSummary): ContentsEntry {
+function createPassageEntry(passage: PassageLocator): ContentsEntry {
   return { type: 'passage', passage };
 }
