@@ -77,15 +77,15 @@ it('keeps the splash screen visible before the first render', () => {
 it('installs the bundled database and opens the Library', async () => {
   render(<RootComponent />);
 
-  expect(await screen.findByRole('button', { name: /^Sample Catechism/ })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Sample Catechism' })).toBeVisible();
 });
 
 it('opens the Library again when Android recreates the activity in the same runtime', async () => {
   const { unmount } = render(<RootComponent />);
-  await screen.findByRole('button', { name: /^Sample Catechism/ });
+  await screen.findByRole('button', { name: 'Sample Catechism' });
   unmount();
 
   render(<RootComponent />);
 
-  expect(await screen.findByRole('button', { name: /^Sample Catechism/ })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Sample Catechism' })).toBeVisible();
 });
