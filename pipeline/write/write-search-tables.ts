@@ -13,8 +13,9 @@ import { indexWords } from '../index/index-words';
 import { insertRows } from './insert-rows';
 
 const SCHEMA = `
-  -- The normalized terms of each passage, by its ordinal, for phrase and proximity matching.
-  CREATE VIRTUAL TABLE searchText USING fts5 (title, body, content = '', columnsize = 0, tokenize = 'ascii');
+  -- The normalized terms of each passage, by its ordinal, for phrase and proximity matching. The prefix index
+  -- serves a phrase that ends in the first letter of a word.
+  CREATE VIRTUAL TABLE searchText USING fts5 (title, body, content = '', columnsize = 0, prefix = 1, tokenize = 'ascii');
 
   -- Each row is an IndexedTerm. The lists are JSON.
   CREATE TABLE searchTerms (

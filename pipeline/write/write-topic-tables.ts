@@ -5,7 +5,7 @@ import { insertRows } from './insert-rows';
 
 const SCHEMA = `
   -- "json" is a Topic, which is always read whole.
-  CREATE TABLE topics (id TEXT PRIMARY KEY, json TEXT NOT NULL) STRICT;
+  CREATE TABLE topics (id TEXT PRIMARY KEY, name TEXT NOT NULL, json TEXT NOT NULL) STRICT;
 
   CREATE TABLE topicLinks (
     topicId TEXT NOT NULL REFERENCES topics,
@@ -25,7 +25,7 @@ const SCHEMA = `
 `;
 
 export function writeTopicTables(database: Database, library: Library): void {
-  const topicRows = library.topics.map((topic) => ({ id: topic.id, json: topic }));
+  const topicRows = library.topics.map((topic) => ({ id: topic.id, name: topic.name, json: topic }));
   const relatedPassageRows = [...library.relatedPassageIds].flatMap(([passageId, relatedPassageIds]) =>
     relatedPassageIds.map((relatedPassageId, position) => ({ passageId, position, relatedPassageId })),
   );

@@ -1,5 +1,6 @@
 import type { Deck } from '../domain/learn/deck';
 import type { Content } from './content';
+import { selectJsonArray } from './json-rows';
 
 /** Returns a deck for each catechism, in library order. */
 export function listDecks({ database, documents }: Content): Deck[] {
@@ -7,8 +8,10 @@ export function listDecks({ database, documents }: Content): Deck[] {
     .filter((document) => document.hasDeck)
     .map(({ id }) => ({
       id,
-      passageIds: database
-        .getAll<{ id: string }>('SELECT id FROM passages WHERE documentId = ? ORDER BY sequence', [id])
-        .map((row) => row.id),
+      passageIds: selectJsonArray(
+        database,
+        'SELECT json_group_array(id ORDER BY sequence) AS json FROM passages WHERE documentId = ?',
+        [id],
+      ),
     }));
 }

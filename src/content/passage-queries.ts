@@ -1,6 +1,7 @@
 import type { Section } from '../domain/library/document';
 import type { Passage, PassageLocator, PassageSummary, Proof, ProofReference } from '../domain/library/passage';
 import type { SqlDatabase, SqlParameter } from '../services/sql-database';
+import { selectJsonArray } from './json-rows';
 import { decodePassageRow, PASSAGE_COLUMNS, PASSAGE_SUMMARY_COLUMNS, type PassageRow } from './passage-rows';
 
 interface ProofRow extends Omit<Proof, 'proofSpan' | 'references'> {
@@ -30,8 +31,14 @@ export function listPassageSummaries(database: SqlDatabase, documentId: string):
 }
 
 export function listPassageLocators(database: SqlDatabase, documentId: string): PassageLocator[] {
-  return database.getAll(
-    'SELECT id, sectionNumber, number, label FROM passages WHERE documentId = ? ORDER BY sequence',
+  return selectJsonArray(
+    database,
+    `SELECT json_group_array(
+       json_object(
+         'id', id, 'sectionNumber', sectionNumber, 'number', number, 'label', label,
+         'isRejection', json(iif(isRejection, 'true', 'false'))
+       ) ORDER BY sequence
+     ) AS json FROM passages WHERE documentId = ?`,
     [documentId],
   );
 }

@@ -4,6 +4,7 @@ import { createChapterReference, type ScriptureReference } from '../domain/scrip
 import type { Verse } from '../domain/scripture/verse';
 import { decodeVerseKey, getEndpointVerseKeys, getVerseKeyRange } from '../domain/scripture/verse-key';
 import type { SqlDatabase } from '../services/sql-database';
+import { selectJsonArray } from './json-rows';
 import { decodePassageRow, PASSAGE_SUMMARY_COLUMNS, type PassageRow } from './passage-rows';
 import { decodeVerseRow, VERSE_COLUMNS, type VerseRow } from './verse-rows';
 
@@ -70,6 +71,21 @@ export function listCitations(database: SqlDatabase, reference: ScriptureReferen
     proofSpanExcerpt,
     reference: JSON.parse(scriptureReference) as ProofReference,
   }));
+}
+
+/** Returns the ids of the passages that cite `reference`, in library order. A null `documentId` means all documents. */
+export function listCitingPassageIds(
+  database: SqlDatabase,
+  reference: ScriptureReference,
+  documentId: string | null = null,
+): string[] {
+  return selectJsonArray(
+    database,
+    `SELECT json_group_array(id ORDER BY ordinal) AS json FROM passages
+     WHERE id IN (SELECT passageId FROM citations WHERE verseKey BETWEEN ? AND ?)
+       AND documentId = coalesce(?, documentId)`,
+    [...getVerseKeyRange(reference), documentId],
+  );
 }
 
 export function getCitationCountsByBook(database: SqlDatabase): Map<string, CitationCounts> {

@@ -3,7 +3,7 @@ import type { Topic } from '../domain/library/topic';
 import type { Verse } from '../domain/scripture/verse';
 import type { TopicPassage } from '../domain/topics/topic-comparison';
 import type { SqlDatabase } from '../services/sql-database';
-import { selectJsonValues } from './json-rows';
+import { selectJsonArray, selectJsonValues } from './json-rows';
 import { decodePassageRow, PASSAGE_COLUMNS, PASSAGE_SUMMARY_COLUMNS, type PassageRow } from './passage-rows';
 import { decodeVerseRow, VERSE_COLUMNS, type VerseRow } from './verse-rows';
 
@@ -14,7 +14,7 @@ interface TopicVerse extends Verse {
 
 /** Returns every topic in alphabetical order. */
 export function listTopics(database: SqlDatabase): Topic[] {
-  return selectJsonValues(database, `SELECT json FROM topics ORDER BY json ->> 'name' COLLATE NOCASE`);
+  return selectJsonValues(database, 'SELECT json FROM topics ORDER BY name COLLATE NOCASE');
 }
 
 export function findTopic(database: SqlDatabase, topicId: string): Topic | undefined {
@@ -28,13 +28,31 @@ export function listPassageTopics(database: SqlDatabase, passageId: string): Top
   return selectJsonValues(database, sql, [passageId]);
 }
 
-/** Returns a topic's lead passages, other primary ones, remaining ones and then rejections, each in library order. */
-export function listTopicPassages(database: SqlDatabase, topicId: string): TopicPassage[] {
+/** Returns the document of each passage on a topic, which is enough to lay out its columns. */
+export function listTopicLinks(database: SqlDatabase, topicId: string): Pick<Passage, 'documentId'>[] {
+  return selectJsonArray(
+    database,
+    `SELECT json_group_array(json_object('documentId', documentId)) AS json
+     FROM topicLinks JOIN passages ON passages.id = passageId WHERE topicId = ?`,
+    [topicId],
+  );
+}
+
+/**
+ * Returns a topic's lead passages, other primary ones, remaining ones and then rejections, each in library order. A null
+ * `documentId` means all documents.
+ */
+export function listTopicPassages(
+  database: SqlDatabase,
+  topicId: string,
+  documentId: string | null = null,
+): TopicPassage[] {
   return database
     .getAll<PassageRow<Passage> & { isPrimary: number }>(
       `SELECT ${PASSAGE_COLUMNS}, isPrimary FROM topicLinks JOIN passages ON passages.id = passageId
-       WHERE topicId = ? ORDER BY isLead DESC, isPrimary DESC, isRejection, ordinal`,
-      [topicId],
+       WHERE topicId = ? AND documentId = coalesce(?, documentId)
+       ORDER BY isLead DESC, isPrimary DESC, isRejection, ordinal`,
+      [topicId, documentId],
     )
     .map((row) => ({ ...decodePassageRow(row), isPrimary: row.isPrimary === 1 }));
 }

@@ -1,5 +1,5 @@
 import type { LibraryDocument } from '../../domain/library/document';
-import { formatCitation, type PassageSummary } from '../../domain/library/passage';
+import { formatCitation, type PassageLocator } from '../../domain/library/passage';
 import {
   isQuestionCitation,
   type Locator,
@@ -9,10 +9,10 @@ import {
 } from '../../domain/search/parse-citation';
 import { formatCount } from '../../domain/text/format-count';
 import type { Content } from '../content';
-import { listPassageSummaries, listSections } from '../passage-queries';
+import { listPassageLocators, listSections } from '../passage-queries';
 import { listCitationNames } from './index-queries';
 
-type PassageRun = [PassageSummary, ...PassageSummary[]];
+type PassageRun = [PassageLocator, ...PassageLocator[]];
 
 /** The passages that a text cites in one document. */
 interface PassageGroup {
@@ -69,7 +69,7 @@ function resolveLocator(
   document: LibraryDocument,
   locator: Exclude<Locator, { type: 'document' }>,
 ): RangeResult[] {
-  const passages = listPassageSummaries(database, document.id);
+  const passages = listPassageLocators(database, document.id);
   if (locator.type === 'named') {
     const passage = passages.find(({ number }) => number.toLowerCase() === locator.name);
     return [passage ? { run: [passage] } : { problem: `${document.name} has no ${locator.name}` }];
@@ -96,7 +96,7 @@ function resolveLocator(
   });
 }
 
-function describeSize(document: LibraryDocument, passages: PassageSummary[], parts: LocatorPart[]): string {
+function describeSize(document: LibraryDocument, passages: PassageLocator[], parts: LocatorPart[]): string {
   if (parts.length > 1) {
     const isRejection = parts.some((part) => part.isRejection);
     const lastPassage = passages
@@ -123,7 +123,7 @@ function createPassageGroup(
 }
 
 /** Returns "1–3, 7". A passage's own number can be a range, such as "1–28". */
-function formatRuns(runs: PassageRun[], getNumber: (passage: PassageSummary) => string): string {
+function formatRuns(runs: PassageRun[], getNumber: (passage: PassageLocator) => string): string {
   const labels = runs.map((run) => {
     const numbers = run.flatMap((passage) => getNumber(passage).split('–'));
     return [...new Set([numbers[0], numbers.at(-1)])].join('–');

@@ -1,7 +1,15 @@
 import { MAX_EDIT_COUNT } from '../../domain/search/find-nearest-word';
 import type { CitationName } from '../../domain/search/parse-citation';
-import { type Concept, decodePostings, type IndexedTerm, type VocabularyWord } from '../../domain/search/search-index';
+import {
+  type Concept,
+  decodePostings,
+  type IndexedTerm,
+  type Posting,
+  type VocabularyWord,
+} from '../../domain/search/search-index';
 import type { SqlDatabase, SqlParameter } from '../../services/sql-database';
+import { cacheQuery } from '../cache-query';
+import { selectJsonArray } from '../json-rows';
 
 // Lists go in and come out as JSON, so that each step of a search is one statement with few rows.
 
@@ -26,6 +34,17 @@ export function getIndexedTerms(database: SqlDatabase, terms: string[]): Map<str
   );
 }
 
+/** Returns the postings of each of `terms` that is in the index, in order. A short prefix has over a hundred terms. */
+export function listPostings(database: SqlDatabase, terms: string[]): Posting[][] {
+  if (terms.length === 0) return [];
+  return selectJsonArray<number[]>(
+    database,
+    `SELECT concat('[', group_concat(postings, ',' ORDER BY key), ']') AS json
+     FROM json_each(?) CROSS JOIN searchTerms ON term = value`,
+    [JSON.stringify(terms)],
+  ).map(decodePostings);
+}
+
 export function listUnknownWords(database: SqlDatabase, words: string[]): string[] {
   return database
     .getAll<{ value: string }>('SELECT value FROM json_each(?) WHERE value NOT IN (SELECT word FROM searchWords)', [
@@ -36,12 +55,13 @@ export function listUnknownWords(database: SqlDatabase, words: string[]): string
 
 /** Returns the terms of the words that start with `prefix`, the most frequent first. */
 export function listCompletionTerms(database: SqlDatabase, prefix: string): string[] {
-  return database
-    .getAll<{ term: string }>(
-      'SELECT term FROM searchWords WHERE word BETWEEN ? AND ? GROUP BY term ORDER BY sum(occurrenceCount) DESC, term',
-      [prefix, prefix + LAST_CHARACTER],
-    )
-    .map((row) => row.term);
+  return selectJsonArray(
+    database,
+    `SELECT json_group_array(term ORDER BY occurrenceCount DESC, term) AS json FROM (
+       SELECT term, sum(occurrenceCount) AS occurrenceCount FROM searchWords WHERE word BETWEEN ? AND ? GROUP BY term
+     )`,
+    [prefix, prefix + LAST_CHARACTER],
+  );
 }
 
 /** Returns the words of a similar length that share the first letter of `word`. A prefix has no greatest length. */
@@ -87,23 +107,24 @@ export function listConcepts(database: SqlDatabase, keys: string[]): Concept[] {
     .map((row) => ({ ...row, passages: JSON.parse(row.passages) as Concept['passages'] }));
 }
 
+const listAllPassageIds = cacheQuery<string>((database) =>
+  selectJsonArray(database, 'SELECT json_group_array(id ORDER BY ordinal) AS json FROM passages'),
+);
+
 export function listPassageIds(database: SqlDatabase, ordinals: number[]): string[] {
-  const [row] = database.getAll<{ ids: string }>(
-    'SELECT json_group_array((SELECT id FROM passages WHERE ordinal = value)) AS ids FROM json_each(?)',
-    [JSON.stringify(ordinals)],
-  );
-  return JSON.parse(row?.ids ?? '[]') as string[];
+  const passageIds = listAllPassageIds(database);
+  return ordinals.flatMap((ordinal) => passageIds[ordinal - 1] ?? []);
 }
 
-export function listCitationNames(database: SqlDatabase): CitationName[] {
-  return database.getAll('SELECT name, documentId FROM citationNames ORDER BY rowid');
-}
+export const listCitationNames = cacheQuery<CitationName>((database) =>
+  database.getAll('SELECT name, documentId FROM citationNames ORDER BY rowid'),
+);
 
 function selectWords(database: SqlDatabase, condition: string, parameters: SqlParameter[]): VocabularyWord[] {
-  const [row] = database.getAll<{ words: string }>(
-    `SELECT json_group_array(json_object('word', word, 'term', term, 'occurrenceCount', occurrenceCount)) AS words
+  return selectJsonArray(
+    database,
+    `SELECT json_group_array(json_object('word', word, 'term', term, 'occurrenceCount', occurrenceCount)) AS json
      FROM searchWords WHERE ${condition}`,
     parameters,
   );
-  return JSON.parse(row?.words ?? '[]') as VocabularyWord[];
 }

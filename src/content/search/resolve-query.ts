@@ -38,7 +38,7 @@ export function resolveQuery(database: SqlDatabase, text: string): ResolvedQuery
     return isCorrectable(token, typedQuery) ? correctToken(database, token) : token;
   });
   const query = { ...typedQuery, tokens };
-  const terms = listKeywords(query).flatMap(({ term, completions }) => [term, ...completions]);
+  const terms = listKeywords(query).map(({ term }) => term);
   return { query, indexedTerms: getIndexedTerms(database, terms) };
 }
 

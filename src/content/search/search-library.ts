@@ -1,5 +1,5 @@
 import type { LibraryDocument } from '../../domain/library/document';
-import type { PassageSummary } from '../../domain/library/passage';
+import type { PassageLocator } from '../../domain/library/passage';
 import type { Topic } from '../../domain/library/topic';
 import type { Book } from '../../domain/scripture/books';
 import type { ScriptureReference } from '../../domain/scripture/reference';
@@ -7,7 +7,7 @@ import { EMPTY_MATCH_PATTERN } from '../../domain/search/find-matches';
 import { MAX_RESULT_COUNT } from '../../domain/search/rank-passages';
 import { removeQuotationMarks, truncateQuery } from '../../domain/search/search-query';
 import type { Content } from '../content';
-import { listCitations } from '../scripture-queries';
+import { listCitingPassageIds } from '../scripture-queries';
 import { findTopic } from '../topic-queries';
 import { detectCitation } from './detect-citation';
 import { detectBook, detectVerses } from './detect-verses';
@@ -17,7 +17,7 @@ import { type PassageSearch, searchPassages } from './search-passages';
 export type Shortcut =
   | { type: 'verse'; reference: ScriptureReference }
   | { type: 'book'; book: Book }
-  | { type: 'passage'; passage: PassageSummary; title: string }
+  | { type: 'passage'; passage: PassageLocator; title: string }
   | { type: 'document'; document: LibraryDocument }
   | { type: 'topic'; topic: Topic };
 
@@ -59,7 +59,8 @@ function findSearchMatches(content: Content, text: string, documentId: string | 
   const { references, problems } = detectVerses(database, text);
   if (references.length > 0 || problems.length > 0) {
     const shortcuts = references.map((reference): Shortcut => ({ type: 'verse', reference }));
-    const passageIds = listCitingPassageIds(content, references, documentId);
+    const citingPassageIds = references.flatMap((reference) => listCitingPassageIds(database, reference, documentId));
+    const passageIds = [...new Set(citingPassageIds)].slice(0, MAX_RESULT_COUNT);
     return { kind: 'verses', shortcuts, problems, passageIds, ...NO_WORD_MATCHES };
   }
   if (citation.problems.length > 0) {
@@ -82,12 +83,4 @@ function searchWords(content: Content, text: string, documentId: string | null) 
   const relaxedText = removeQuotationMarks(text);
   if (exactSearch.passageIds.length > 0 || relaxedText === text) return { ...exactSearch, relaxedText: null };
   return { ...searchPassages(content, relaxedText, documentId), relaxedText };
-}
-
-function listCitingPassageIds({ database }: Content, references: ScriptureReference[], documentId: string | null) {
-  const passageIds = references
-    .flatMap((reference) => listCitations(database, reference))
-    .filter(({ passage }) => documentId === null || passage.documentId === documentId)
-    .map(({ passage }) => passage.id);
-  return [...new Set(passageIds)].slice(0, MAX_RESULT_COUNT);
 }

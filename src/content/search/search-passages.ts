@@ -4,7 +4,7 @@ import { createPhraseRules } from '../../domain/search/phrase-rules';
 import { rankPassages } from '../../domain/search/rank-passages';
 import { formatCorrectedText } from '../../domain/search/search-query';
 import type { Content } from '../content';
-import { listConcepts, listPassageIds, listPhraseMatches } from './index-queries';
+import { listConcepts, listPassageIds, listPhraseMatches, listPostings } from './index-queries';
 import { resolveQuery } from './resolve-query';
 
 export interface PassageSearch {
@@ -34,6 +34,7 @@ export function searchPassages(content: Content, text: string, documentId: strin
       passageCount: countPassages(content.documents),
       query,
       indexedTerms,
+      listPostings: (terms) => listPostings(database, terms),
       phraseMatches: rules.map((rule, index) => ({ rule, ordinals: ordinalsByRule[index] ?? [] })),
       conceptPhrases: concepts.map((concept) => ({ concept, phrase: phrasesByKey.get(concept.key) ?? [] })),
     },

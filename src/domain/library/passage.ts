@@ -25,7 +25,7 @@ export interface PassageSummary {
 }
 
 /** What orders and names a passage in its document. */
-export type PassageLocator = Pick<PassageSummary, 'id' | 'sectionNumber' | 'number' | 'label'>;
+export type PassageLocator = Pick<PassageSummary, 'id' | 'sectionNumber' | 'number' | 'label' | 'isRejection'>;
 
 export interface Passage extends PassageSummary {
   /** "Question 33", "Lord’s Day 2 · Question 3", "Chapter 11 · Paragraph 1". Empty in a one-passage document. */
@@ -53,7 +53,7 @@ export interface Proof {
 }
 
 /** Returns "Shorter Catechism 33". */
-export function formatCitation(document: LibraryDocument, passage: PassageSummary): string {
+export function formatCitation(document: LibraryDocument, passage: PassageLocator): string {
   return appendNumber(document.name, passage);
 }
 
@@ -87,7 +87,7 @@ function appendCredit(citation: string, { credit }: LibraryDocument): string {
   return credit ? `${citation}. ${credit}` : citation;
 }
 
-function appendNumber(documentName: string, { number }: PassageSummary): string {
+function appendNumber(documentName: string, { number }: PassageLocator): string {
   if (number === '') return documentName;
   return /^\d/.test(number) ? `${documentName} ${number}` : `${documentName}, ${number}`;
 }

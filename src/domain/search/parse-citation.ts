@@ -43,7 +43,7 @@ const IGNORED_WORDS = createWordSet(
 );
 
 /** Parses text such as "WCF XI.1", "question 1 of the Heidelberg Catechism" or "Lord’s Day 10". */
-export function parseCitation(text: string, names: CitationName[]): ParsedCitation | undefined {
+export function parseCitation(text: string, names: readonly CitationName[]): ParsedCitation | undefined {
   const spacedText = ` ${normalizeCitationText(text)} `;
   const matchingNames = names.filter(({ name }) => spacedText.includes(` ${name} `));
   const longestName = matchingNames.reduce((longest, { name }) => (name.length > longest.length ? name : longest), '');

@@ -15,8 +15,10 @@ function rankOrdinals(text: string, ordinalsByTerm: Record<string, number[]>) {
     ]),
   );
   const query = parseSearchQuery(text);
-  return rankPassages({ query, indexedTerms, passageCount: 1000, phraseMatches: [], conceptPhrases: [] }, [1, 1000])
-    .ordinals;
+  return rankPassages(
+    { query, indexedTerms, listPostings: () => [], passageCount: 1000, phraseMatches: [], conceptPhrases: [] },
+    [1, 1000],
+  ).ordinals;
 }
 
 const listOrdinals = (count: number) => Array.from({ length: count }, (_, index) => index + 1);

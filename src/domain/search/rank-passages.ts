@@ -28,6 +28,8 @@ const PARTIAL_MATCH_THRESHOLD = { strict: 0.5, relaxed: 0.12 };
 interface RankingInput extends Pick<ScoringInput, 'passageCount' | 'phraseMatches'> {
   query: SearchQuery;
   indexedTerms: ReadonlyMap<string, IndexedTerm>;
+  /** Returns the postings of each of the terms that complete a prefix. */
+  listPostings: (terms: string[]) => Posting[][];
   conceptPhrases: { concept: Concept; phrase: QueryToken[] }[];
 }
 
@@ -59,35 +61,32 @@ export function rankPassages(input: RankingInput, [firstOrdinal, lastOrdinal]: [
 }
 
 /** Returns each distinct keyword with its postings and its share of the query, in which rare words count more. */
-function getWeightedKeywords({ query, indexedTerms, passageCount }: RankingInput) {
+function getWeightedKeywords({ query, indexedTerms, listPostings, passageCount }: RankingInput) {
   const tokensByTerm = new Map(listKeywords(query).map((token) => [token.term, token]));
   const keywords = [...tokensByTerm].map(([term, token]) => {
-    const postings = mergePostings(token, indexedTerms);
-    const matchCount = indexedTerms.get(term)?.postings.length ?? 0;
-    return { term, postings, weight: getInverseDocumentFrequency(matchCount, passageCount) };
+    const termPostings = indexedTerms.get(term)?.postings ?? [];
+    const completionPostings = listPostings(token.completions.filter((completion) => completion !== term));
+    const weight = getInverseDocumentFrequency(termPostings.length, passageCount);
+    return { term, postings: mergePostings(termPostings, completionPostings), weight };
   });
   const totalWeight = sumWeights(keywords);
   return keywords.map((keyword) => ({ ...keyword, weight: keyword.weight / totalWeight }));
 }
 
 /** Returns one posting for each passage that contains the keyword or one of its completions. */
-function mergePostings({ term, completions }: QueryToken, indexedTerms: RankingInput['indexedTerms']): Posting[] {
-  const postings = indexedTerms.get(term)?.postings ?? [];
-  const otherTerms = completions.filter((completion) => completion !== term);
-  if (otherTerms.length === 0) return postings;
+function mergePostings(termPostings: Posting[], completionPostings: Posting[][]): Posting[] {
+  if (completionPostings.length === 0) return termPostings;
 
-  const postingsByOrdinal = new Map(postings.map((posting) => [posting.ordinal, posting]));
-  for (const otherTerm of otherTerms) {
-    for (const { ordinal, weight, titleShare } of indexedTerms.get(otherTerm)?.postings ?? []) {
-      if (postingsByOrdinal.has(ordinal)) continue;
-      postingsByOrdinal.set(ordinal, {
-        ordinal,
-        weight: weight * COMPLETION_WEIGHT,
-        titleShare: titleShare * COMPLETION_WEIGHT,
-      });
+  const mergedPostings = [...termPostings];
+  const ordinals = new Set(termPostings.map((posting) => posting.ordinal));
+  for (const postings of completionPostings) {
+    for (const { ordinal, weight, titleShare } of postings) {
+      if (ordinals.has(ordinal)) continue;
+      ordinals.add(ordinal);
+      mergedPostings.push({ ordinal, weight: weight * COMPLETION_WEIGHT, titleShare: titleShare * COMPLETION_WEIGHT });
     }
   }
-  return [...postingsByOrdinal.values()];
+  return mergedPostings;
 }
 
 function isDefinitionQuery({ tokens }: SearchQuery, questionType: string | null, phrase: QueryToken[]): boolean {

@@ -29,6 +29,9 @@ const SPELLING_RULES: [pattern: RegExp, replacement: string][] = [
   [/^connexion/, 'connection'],
 ];
 
+/** Few words match any rule, and one test costs far less than all the replacements. */
+const ANY_SPELLING_RULE_PATTERN = new RegExp(SPELLING_RULES.map(([pattern]) => pattern.source).join('|'));
+
 export interface NormalizedWord extends TextRange {
   spelling: string;
 }
@@ -57,6 +60,7 @@ export function listNormalizedWords(text: string): NormalizedWord[] {
  */
 export function normalizeSpelling(word: string): string {
   const plainWord = word.toLowerCase().normalize('NFD').replace(IGNORED_CHARACTER_PATTERN, '');
+  if (!ANY_SPELLING_RULE_PATTERN.test(plainWord)) return plainWord;
   return SPELLING_RULES.reduce((text, [pattern, replacement]) => text.replace(pattern, replacement), plainWord);
 }
 

@@ -6,20 +6,23 @@ export interface TopicPassage extends Passage {
   isPrimary: boolean;
 }
 
-export interface TopicColumn {
+export interface TopicColumn<Entry = TopicPassage> {
   document: LibraryDocument;
-  passages: TopicPassage[];
+  passages: Entry[];
 }
 
-export interface TopicComparison {
+export interface TopicComparison<Entry = TopicPassage> {
   /** One for each document that has a passage on the topic. */
-  columns: TopicColumn[];
+  columns: TopicColumn<Entry>[];
   /** "Not addressed" */
   unlinkedDocuments: LibraryDocument[];
 }
 
 /** Distributes `passages` over `documents`, keeping the order of both. */
-export function createTopicComparison(documents: LibraryDocument[], passages: TopicPassage[]): TopicComparison {
+export function createTopicComparison<Entry extends Pick<Passage, 'documentId'>>(
+  documents: LibraryDocument[],
+  passages: Entry[],
+): TopicComparison<Entry> {
   const passagesByDocumentId = groupBy(passages, (passage) => passage.documentId);
   return {
     columns: documents.flatMap((document) => {

@@ -26,7 +26,7 @@ export function createVerseDetailRows(
 ): VerseDetailRow[] {
   const { byVerse, byWholeChapter } = groupCitations(citations);
   const hasDocumentLinks = byVerse.flatMap(({ passages }) => passages).length >= MIN_PASSAGE_COUNT_FOR_DOCUMENT_LINKS;
-  const rows = verses.map((verse): VerseDetailRow => ({ type: 'verse', verse }));
+  const rows = createVerseRows(verses);
   if (!isWholeChapter(reference)) rows.push({ type: 'contextLink' });
   if (citations.length === 0) rows.push({ type: 'notCited' });
   return [
@@ -38,6 +38,10 @@ export function createVerseDetailRows(
     ),
     ...createCitationRows('Cited as a whole chapter', byWholeChapter),
   ];
+}
+
+export function createVerseRows(verses: Verse[]): VerseDetailRow[] {
+  return verses.map((verse) => ({ type: 'verse', verse }));
 }
 
 function createCitationRows(

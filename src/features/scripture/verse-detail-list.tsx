@@ -2,11 +2,11 @@ import { type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { useMemo, useRef } from 'react';
+import { useDeferredValue, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
-import { listCitations } from '../../content/scripture-queries';
+import { listCitations, listCitingPassageIds } from '../../content/scripture-queries';
 import { createVerseTarget } from '../../domain/saved-items/target';
 import type { ScriptureReference } from '../../domain/scripture/reference';
 import type { Verse } from '../../domain/scripture/verse';
@@ -21,7 +21,7 @@ import { Text } from '../../ui/text';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
 import { NoteCard, OverlappingNotes } from '../saved-items';
 import { CitingPassageRow } from './citing-passage-row';
-import { createVerseDetailRows, type VerseDetailRow } from './create-verse-detail-rows';
+import { createVerseDetailRows, createVerseRows, type VerseDetailRow } from './create-verse-detail-rows';
 import { VerseRow } from './verse-row';
 import { VerseText } from './verse-text';
 
@@ -39,11 +39,16 @@ interface VerseDetailListProps {
 export function VerseDetailList({ reference, verses, highlightedReference }: VerseDetailListProps) {
   const { database, getDocument } = useContent();
   const listRef = useRef<FlashListRef<VerseDetailRow>>(null);
+  const hasCitationShortcut = verses.length > MAX_VERSE_COUNT_WITHOUT_SHORTCUT;
+  // Citations below the first screenful load in the render in which the list replaces its initial rows.
+  const hasCitationRows = useDeferredValue(true, !hasCitationShortcut);
   const rows = useMemo(
-    () => createVerseDetailRows(reference, verses, listCitations(database, reference)),
-    [database, reference, verses],
+    () =>
+      hasCitationRows
+        ? createVerseDetailRows(reference, verses, listCitations(database, reference))
+        : createVerseRows(verses),
+    [database, hasCitationRows, reference, verses],
   );
-  const citingPassageCount = rows.filter((row) => row.type === 'citingPassage').length;
   const target = createVerseTarget(reference);
   const scrollToRow = (index: number) => jumpToRow(listRef.current, index);
 
@@ -106,18 +111,24 @@ export function VerseDetailList({ reference, verses, highlightedReference }: Ver
         <View style={SCREEN_COLUMN}>
           {verses.length > 1 && <NoteCard target={target} style={styles.noteAbove} />}
           {verses.length > 1 && <OverlappingNotes reference={reference} cardStyle={styles.noteAbove} />}
-          {verses.length > MAX_VERSE_COUNT_WITHOUT_SHORTCUT && citingPassageCount > 0 && (
-            <Button
-              variant="text"
-              icon={ArrowDown}
-              label={`Cited in ${formatCount(citingPassageCount, 'passage')}`}
-              onPress={() => scrollToRow(verses.length)}
-              style={styles.link}
-            />
-          )}
+          {hasCitationShortcut && <CitationShortcut reference={reference} onPress={() => scrollToRow(verses.length)} />}
         </View>
       }
       renderRow={(row) => <View style={SCREEN_COLUMN}>{renderRow(row)}</View>}
+    />
+  );
+}
+
+function CitationShortcut({ reference, onPress }: { reference: ScriptureReference; onPress: () => void }) {
+  const passageCount = listCitingPassageIds(useContent().database, reference).length;
+  if (passageCount === 0) return null;
+  return (
+    <Button
+      variant="text"
+      icon={ArrowDown}
+      label={`Cited in ${formatCount(passageCount, 'passage')}`}
+      onPress={onPress}
+      style={styles.link}
     />
   );
 }

@@ -1,8 +1,12 @@
 import { router } from 'expo-router';
+import { useMemo } from 'react';
 import { FlatList, View } from 'react-native';
 
+import { useContent } from '../../content/content-context';
+import { listTopicPassages } from '../../content/topic-queries';
+import type { LibraryDocument } from '../../domain/library/document';
 import { formatCount } from '../../domain/text/format-count';
-import type { TopicColumn, TopicPassage } from '../../domain/topics/topic-comparison';
+import type { TopicPassage } from '../../domain/topics/topic-comparison';
 import { DocumentCover } from '../../ui/document-cover';
 import { EditorialHeading } from '../../ui/editorial-heading';
 import { getPassageHref } from '../../ui/navigation/hrefs';
@@ -15,10 +19,17 @@ import type { ColumnState } from './column-pager';
 /** A first passage of this many characters fills a phone's column alone. */
 const LONG_PASSAGE_LENGTH = 400;
 
+interface DocumentColumnProps extends ColumnState {
+  topicId: string;
+  document: LibraryDocument;
+}
+
 /** One document's passages on a topic, in full. */
-export function DocumentColumn({ column, isVisible, isPagerAtRest }: ColumnState & { column: TopicColumn }) {
+export function DocumentColumn({ topicId, document, isVisible, isPagerAtRest }: DocumentColumnProps) {
   const styles = useStyles();
-  const isFirstPassageLong = (column.passages[0]?.body.length ?? 0) >= LONG_PASSAGE_LENGTH;
+  const { database } = useContent();
+  const passages = useMemo(() => listTopicPassages(database, topicId, document.id), [database, document.id, topicId]);
+  const isFirstPassageLong = (passages[0]?.body.length ?? 0) >= LONG_PASSAGE_LENGTH;
 
   function openPassage(passageId: string) {
     if (isPagerAtRest()) router.push(getPassageHref(passageId));
@@ -27,10 +38,10 @@ export function DocumentColumn({ column, isVisible, isPagerAtRest }: ColumnState
   return (
     <FlatList
       initialNumToRender={isFirstPassageLong ? 1 : 2}
-      data={column.passages}
+      data={passages}
       keyExtractor={(passage) => passage.id}
       contentContainerStyle={styles.list}
-      ListHeaderComponent={<ColumnHeader column={column} />}
+      ListHeaderComponent={<ColumnHeader document={document} passageCount={passages.length} />}
       renderItem={({ item, index }) => (
         <Touchable
           tabIndex={isVisible ? 0 : -1}
@@ -44,7 +55,7 @@ export function DocumentColumn({ column, isVisible, isPagerAtRest }: ColumnState
   );
 }
 
-function ColumnHeader({ column: { document, passages } }: { column: TopicColumn }) {
+function ColumnHeader({ document, passageCount }: { document: LibraryDocument; passageCount: number }) {
   const styles = useStyles();
   return (
     <View style={styles.header}>
@@ -52,7 +63,7 @@ function ColumnHeader({ column: { document, passages } }: { column: TopicColumn 
       <View style={styles.fill}>
         <Heading variant="title">{document.name}</Heading>
         <Text variant="caption" color="textSecondary">
-          {document.yearLabel} · {formatCount(passages.length, 'passage')}
+          {document.yearLabel} · {formatCount(passageCount, 'passage')}
         </Text>
         {document.credit && (
           <Text variant="caption" color="textSecondary">

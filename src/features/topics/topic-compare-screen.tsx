@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
-import { findTopic, listTopicPassages } from '../../content/topic-queries';
+import { findTopic, listTopicLinks, listTopicPassages } from '../../content/topic-queries';
 import type { Topic } from '../../domain/library/topic';
 import { formatTopicText } from '../../domain/topics/format-topic-text';
 import { createTopicComparison } from '../../domain/topics/topic-comparison';
@@ -40,11 +40,10 @@ function TopicCompareView({ topic }: { topic: Topic }) {
   const isLandscapePhone = useIsLandscapePhone();
   const hasLargeTitle = height / fontScale >= MIN_HEIGHT_FOR_LARGE_TITLE;
 
-  const comparison = useMemo(
-    () => createTopicComparison(documents, listTopicPassages(database, topic.id)),
+  const { columns, unlinkedDocuments } = useMemo(
+    () => createTopicComparison(documents, listTopicLinks(database, topic.id)),
     [database, documents, topic.id],
   );
-  const { columns, unlinkedDocuments } = comparison;
   const columnLabels = [
     ...columns.map(({ document, passages }) => `${document.shortName} (${passages.length})`),
     ...(unlinkedDocuments.length > 0 ? [`Not addressed (${unlinkedDocuments.length})`] : []),
@@ -53,13 +52,14 @@ function TopicCompareView({ topic }: { topic: Topic }) {
   const layout = usePagerLayout(columnLabels.length, selectedIndex);
 
   function shareTopic() {
+    const comparison = createTopicComparison(documents, listTopicPassages(database, topic.id));
     void shareText(formatTopicText(topic, comparison));
   }
 
   function renderColumn(index: number, state: ColumnState) {
     const column = columns[index];
     if (!column) return <UnlinkedDocumentsColumn documents={unlinkedDocuments} isVisible={state.isVisible} />;
-    return <DocumentColumn column={column} {...state} />;
+    return <DocumentColumn topicId={topic.id} document={column.document} {...state} />;
   }
 
   const toolbar = (
