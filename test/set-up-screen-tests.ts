@@ -8,6 +8,12 @@ import { closeApp } from './render-app';
 setUpTests();
 configure({ asyncUtilTimeout: 3_000 });
 
+// React Native's runtime provides these, and Node.js does not.
+Object.assign(globalThis, {
+  requestIdleCallback: (callback: () => void) => setTimeout(callback),
+  cancelIdleCallback: (timeoutId: number) => clearTimeout(timeoutId),
+});
+
 // Jest has no layout engine. These sizes make FlashList render the first 40 rows of a list.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewport = { x: 0, y: 0, width: 400, height: 2_000 };

@@ -38,7 +38,7 @@ export const LEARN_SCENES: Scene[] = [
     async prepare(page) {
       await finishReview(page);
       await page.reload();
-      await page.getByText('All caught up').waitFor();
+      await page.getByRole('heading', { name: 'All caught up' }).waitFor();
     },
   },
   { name: 'practice-setup', url: '/practice' },

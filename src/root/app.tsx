@@ -1,6 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 
 import type { Services } from '../services/services';
+import { preloadStyleSheets, useTheme } from '../ui/theme/theme';
 import { usePreload } from '../ui/use-preload';
 import { AppShell } from './app-shell';
 
@@ -15,7 +16,9 @@ export function App({ services }: { services: Services }) {
 }
 
 function Routes() {
+  const theme = useTheme();
   usePreload(loadRouteModules);
+  usePreload(() => preloadStyleSheets(theme));
   return <ExpoRoot context={routeContext} />;
 }
 

@@ -9,7 +9,7 @@ it('calls preload after the first render, not during it', () => {
   renderHook(() => usePreload(preload));
   expect(preload).not.toHaveBeenCalled();
 
-  jest.runOnlyPendingTimers();
+  jest.runAllTimers();
 
   expect(preload).toHaveBeenCalledTimes(1);
 });
@@ -19,7 +19,19 @@ it('does not call preload once the component has unmounted', () => {
   const { unmount } = renderHook(() => usePreload(preload));
 
   unmount();
-  jest.runOnlyPendingTimers();
+  jest.runAllTimers();
 
   expect(preload).not.toHaveBeenCalled();
+});
+
+it('calls only the latest preload, once', () => {
+  const [firstPreload, latestPreload] = [jest.fn(), jest.fn()];
+  const { rerender } = renderHook(usePreload, { initialProps: firstPreload });
+
+  rerender(latestPreload);
+  jest.runAllTimers();
+  rerender(firstPreload);
+  jest.runAllTimers();
+
+  expect([firstPreload.mock.calls.length, latestPreload.mock.calls.length]).toEqual([0, 1]);
 });

@@ -1,12 +1,24 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 /** Long enough for a screen to be drawn and its transition to end, and shorter than it takes to act on the screen. */
 const PRELOAD_DELAY_MS = 400;
+/** The longest wait for an idle period. */
+const IDLE_TIMEOUT_MS = 2_000;
 
-/** Calls `preload` shortly after mounting, so that the user's next action finds its work done. */
+/**
+ * Calls `preload` once, shortly after mounting, so that the user's next action finds its work done. Each call is an
+ * idle task of its own, so input and rendering come first.
+ */
 export function usePreload(preload: () => void): void {
+  const handleIdle = useEffectEvent(preload);
   useEffect(() => {
-    const timeoutId = setTimeout(preload, PRELOAD_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [preload]);
+    let idleCallbackId: number | undefined;
+    const timeoutId = setTimeout(() => {
+      idleCallbackId = requestIdleCallback(() => handleIdle(), { timeout: IDLE_TIMEOUT_MS });
+    }, PRELOAD_DELAY_MS);
+    return () => {
+      clearTimeout(timeoutId);
+      if (idleCallbackId !== undefined) cancelIdleCallback(idleCallbackId);
+    };
+  }, []);
 }

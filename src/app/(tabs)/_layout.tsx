@@ -6,6 +6,7 @@ import Search from 'lucide-react-native/icons/search';
 import Tags from 'lucide-react-native/icons/tags';
 
 import { type Tab, TabBar } from '../../ui/navigation/tab-bar';
+import { TabContent } from '../../ui/navigation/tab-content';
 
 const TABS: Tab[] = [
   { routeName: 'index', label: 'Library', icon: LibraryBig },
@@ -17,7 +18,11 @@ const TABS: Tab[] = [
 
 export default function TabLayout() {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar tabs={TABS} {...props} />}>
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabContent>{children}</TabContent>}
+      tabBar={(props) => <TabBar tabs={TABS} {...props} />}
+    >
       {TABS.map(({ routeName }) => (
         <Tabs.Screen key={routeName} name={routeName} />
       ))}

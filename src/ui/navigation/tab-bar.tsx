@@ -9,6 +9,7 @@ import { createStylesHook } from '../theme/theme';
 import { FONTS } from '../theme/typography';
 import { useIsShortWindow } from '../theme/use-is-short-window';
 import { TAB_ROLE, Touchable } from '../touchable';
+import { usePreload } from '../use-preload';
 
 export interface Tab {
   routeName: string;
@@ -19,11 +20,17 @@ export interface Tab {
 export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: Tab[] }) {
   const styles = useStyles();
 
+  const findRoute = (routeName: string) => state.routes.find((route) => route.name === routeName);
+
   function selectTab(routeName: string) {
     // Lists listen to this event to scroll to the top when their own tab is pressed.
-    const target = state.routes.find((route) => route.name === routeName)?.key;
-    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.emit({ type: 'tabPress', target: findRoute(routeName)?.key, canPreventDefault: true });
     navigation.navigate(routeName);
+  }
+
+  function preloadTab(routeName: string) {
+    // Preloading replaces the route's parameters.
+    navigation.preload(routeName, findRoute(routeName)?.params);
   }
 
   return (
@@ -35,6 +42,7 @@ export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & 
             tab={tab}
             isSelected={state.routes[state.index]?.name === tab.routeName}
             onPress={() => selectTab(tab.routeName)}
+            onPreload={() => preloadTab(tab.routeName)}
           />
         ))}
       </View>
@@ -42,7 +50,17 @@ export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & 
   );
 }
 
-function TabButton({ tab, isSelected, onPress }: { tab: Tab; isSelected: boolean; onPress: () => void }) {
+interface TabButtonProps {
+  tab: Tab;
+  isSelected: boolean;
+  onPress: () => void;
+  onPreload: () => void;
+}
+
+function TabButton({ tab, isSelected, onPress, onPreload }: TabButtonProps) {
+  usePreload(() => {
+    if (!isSelected) onPreload();
+  });
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
   const color = isSelected ? 'primary' : 'textSecondary';

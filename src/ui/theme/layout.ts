@@ -1,4 +1,4 @@
-import { useWindowDimensions, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 
 export const SCREEN_MARGIN = 20;
 export const READING_MARGIN = 24;
@@ -13,9 +13,11 @@ function createColumnStyle(margin: number): ViewStyle {
   return { width: '100%', maxWidth: MAX_LINE_WIDTH + 2 * margin, alignSelf: 'center', paddingHorizontal: margin };
 }
 
-/** A centered column with the screen margins. */
-export const SCREEN_COLUMN = createColumnStyle(SCREEN_MARGIN);
-export const READING_COLUMN = createColumnStyle(READING_MARGIN);
+/** Centered columns, with the screen's margins and the Reader's. */
+export const { SCREEN_COLUMN, READING_COLUMN } = StyleSheet.create({
+  SCREEN_COLUMN: createColumnStyle(SCREEN_MARGIN),
+  READING_COLUMN: createColumnStyle(READING_MARGIN),
+});
 
 export function useIsWideLayout(): boolean {
   return useWindowDimensions().width >= MIN_WIDE_LAYOUT_WIDTH;

@@ -29,15 +29,26 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
+/** One for each call of `createStylesHook`. */
+const styleSheetGetters: ((theme: Theme) => unknown)[] = [];
+
 /** Returns a hook that gives the style sheet for the current theme, created once for each theme. */
 export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   createStyles: (theme: Theme) => Styles,
 ): () => Styles {
   const stylesByTheme = new WeakMap<Theme, Styles>();
-  return function useStyles() {
-    const theme = useTheme();
+  function getStyleSheet(theme: Theme): Styles {
     const styles = stylesByTheme.get(theme) ?? StyleSheet.create(createStyles(theme));
     stylesByTheme.set(theme, styles);
     return styles;
+  }
+  styleSheetGetters.push(getStyleSheet);
+  return function useStyles() {
+    return getStyleSheet(useTheme());
   };
+}
+
+/** Creates the style sheets of all loaded modules for `theme`, ahead of the first render that uses them. */
+export function preloadStyleSheets(theme: Theme): void {
+  for (const getStyleSheet of styleSheetGetters) getStyleSheet(theme);
 }
