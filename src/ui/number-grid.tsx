@@ -1,10 +1,10 @@
-import { type Ref, useState } from 'react';
+import { memo, type Ref, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from './text';
 import type { ColorName } from './theme/colors';
 import { MAX_LINE_WIDTH, SCREEN_MARGIN } from './theme/layout';
-import { useTheme } from './theme/theme';
+import { createStylesHook } from './theme/theme';
 import { Touchable } from './touchable';
 import { useDeferredSlice } from './use-deferred-slice';
 
@@ -25,7 +25,6 @@ export interface NumberGridCell {
 
 /** A grid of numbered buttons that fills its width with as many columns as fit. */
 export function NumberGrid({ cells }: { cells: NumberGridCell[] }) {
-  const { colors } = useTheme();
   const window = useWindowDimensions();
   // The initial value is the width in a screen column, so the usual case needs no second layout.
   const [width, setWidth] = useState(Math.min(window.width - 2 * SCREEN_MARGIN, MAX_LINE_WIDTH));
@@ -34,29 +33,39 @@ export function NumberGrid({ cells }: { cells: NumberGridCell[] }) {
 
   return (
     <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}>
-      {useDeferredSlice(cells, INITIAL_CELL_COUNT).map(
-        ({ text, caption, accessibilityLabel, backgroundColor = 'surfaceVariant', textColor, ref, onPress }) => (
-          <Touchable
-            key={text}
-            aria-label={accessibilityLabel}
-            onPress={onPress}
-            ref={ref}
-            style={[styles.cell, { width: cellWidth, backgroundColor: colors[backgroundColor] }]}
-          >
-            <Text variant="title" color={textColor}>
-              {text}
-            </Text>
-            {caption !== undefined && (
-              <Text variant="caption" color={textColor} style={styles.caption}>
-                {caption}
-              </Text>
-            )}
-          </Touchable>
-        ),
-      )}
+      {useDeferredSlice(cells, INITIAL_CELL_COUNT).map((cell) => (
+        <GridCell key={cell.text} cell={cell} width={cellWidth} />
+      ))}
     </View>
   );
 }
+
+/** Memoized, so that the second render leaves the initial cells alone. */
+const GridCell = memo(function GridCell({ cell, width }: { cell: NumberGridCell; width: number }) {
+  const { text, caption, accessibilityLabel, backgroundColor = 'surfaceVariant', textColor, ref, onPress } = cell;
+  const backgroundStyles = useBackgroundStyles();
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      ref={ref}
+      style={[styles.cell, backgroundStyles[backgroundColor], { width }]}
+    >
+      <Text variant="title" color={textColor}>
+        {text}
+      </Text>
+      {caption !== undefined && (
+        <Text variant="caption" color={textColor} style={styles.caption}>
+          {caption}
+        </Text>
+      )}
+    </Touchable>
+  );
+});
+
+const useBackgroundStyles = createStylesHook(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, backgroundColor]) => [name, { backgroundColor }])),
+);
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: CELL_GAP, paddingVertical: CELL_GAP / 2 },

@@ -32,6 +32,4 @@ export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 | 3
 }
 
 /** A run inside a `Text`, which inherits its style. On the phone it takes no padding, radius or layout event. */
-export function Span(props: NativeTextProps) {
-  return <NativeText {...props} />;
-}
+export const Span = NativeText;

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ChapterPair, ComparedDocuments } from '../../domain/compare/comparison';
 import { formatCount } from '../../domain/text/format-count';
 import { TouchableCard } from '../../ui/card';
+import { DeferredRows } from '../../ui/deferred-rows';
 import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { ProgressBar } from '../../ui/progress-bar';
@@ -14,6 +15,9 @@ import { Touchable } from '../../ui/touchable';
 import { formatChapterChange, formatChapterNumbers, getChapterTitle } from './compare-labels';
 import { StatusLabel } from './status-label';
 import { type UnchangedFilterProps, UnchangedToggle } from './unchanged-toggle';
+
+/** About as many as fill the sheet on a phone. */
+const INITIAL_ROW_COUNT = 8;
 
 interface ChapterPickerProps extends UnchangedFilterProps {
   documents: ComparedDocuments;
@@ -76,16 +80,18 @@ export function ChapterPicker({
             </Text>
             <UnchangedToggle itemNoun="chapter" {...toggleProps} />
           </View>
-          {listedChapterPairs.map((listedPair) => (
-            <View key={listedPair.number} ref={listedPair === chapterPair ? currentRowRef : undefined}>
-              <ChapterRow
-                documents={documents}
-                chapterPair={listedPair}
-                isCurrent={listedPair === chapterPair}
-                onPress={() => selectChapterPair(listedPair)}
-              />
-            </View>
-          ))}
+          <DeferredRows initialCount={INITIAL_ROW_COUNT}>
+            {listedChapterPairs.map((listedPair) => (
+              <View key={listedPair.number} ref={listedPair === chapterPair ? currentRowRef : undefined}>
+                <ChapterRow
+                  documents={documents}
+                  chapterPair={listedPair}
+                  isCurrent={listedPair === chapterPair}
+                  onPress={() => selectChapterPair(listedPair)}
+                />
+              </View>
+            ))}
+          </DeferredRows>
         </Sheet>
       )}
     </>

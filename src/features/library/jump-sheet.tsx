@@ -2,11 +2,15 @@ import { StyleSheet } from 'react-native';
 
 import type { Section } from '../../domain/library/document';
 import type { PassageLocator } from '../../domain/library/passage';
+import { DeferredRows } from '../../ui/deferred-rows';
 import { ListRow } from '../../ui/list-row';
 import { NumberGrid } from '../../ui/number-grid';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import type { DocumentContents } from './use-document-contents';
+
+/** About as many as fill the sheet on a phone. */
+const INITIAL_ROW_COUNT = 8;
 
 interface JumpSheetProps {
   contents: DocumentContents;
@@ -50,16 +54,18 @@ export function JumpSheet({
 
   return (
     <Sheet title="Jump to" onClose={onClose}>
-      {sections.map((section) => (
-        <ListRow key={section.number} onPress={() => onSelectSection(section)} style={styles.row}>
-          {section.title && (
-            <Text variant="captionBold" color="primary">
-              {section.label}
-            </Text>
-          )}
-          <Text variant="excerpt">{section.title ?? section.label}</Text>
-        </ListRow>
-      ))}
+      <DeferredRows initialCount={INITIAL_ROW_COUNT}>
+        {sections.map((section) => (
+          <ListRow key={section.number} onPress={() => onSelectSection(section)} style={styles.row}>
+            {section.title && (
+              <Text variant="captionBold" color="primary">
+                {section.label}
+              </Text>
+            )}
+            <Text variant="excerpt">{section.title ?? section.label}</Text>
+          </ListRow>
+        ))}
+      </DeferredRows>
     </Sheet>
   );
 }

@@ -13,7 +13,7 @@ import { createStylesHook } from '../../ui/theme/theme';
 import { FONTS } from '../../ui/theme/typography';
 import { useHighlights } from './use-highlights';
 
-/** About as many proofs as a phone's first screenful holds. The text after them comes in the second render. */
+/** About as many proofs as a phone's first screenful holds. */
 const INITIAL_PROOF_COUNT = 22;
 
 interface PassageTextProps {
@@ -30,12 +30,12 @@ interface PassageTextProps {
 export function PassageText({ passage, proofs, selectedProof, onSelectProof, onLayoutHighlight }: PassageTextProps) {
   const styles = useStyles();
   const highlights = useHighlights(passage, proofs);
+  // With many proofs, the first render has only the first screenful of the body, and only its markers can be tapped.
   // A highlight that is scrolled to may lie anywhere in the body.
-  const initialBody =
-    highlights.scrollTargetOffset === undefined
-      ? passage.body.slice(0, proofs[INITIAL_PROOF_COUNT - 1]?.markerOffset)
-      : passage.body;
-  const renderedBody = useDeferredValue(passage.body, initialBody);
+  const initialBodyLength =
+    highlights.scrollTargetOffset === undefined ? proofs[INITIAL_PROOF_COUNT - 1]?.markerOffset : undefined;
+  const renderedBody = useDeferredValue(passage.body, passage.body.slice(0, initialBodyLength));
+  const isBodyClipped = renderedBody.length < passage.body.length;
 
   // While the proof sheet is open, only the words of its proof are highlighted.
   function getHighlightedRanges(field: PassageField): TextRange[] {
@@ -48,16 +48,21 @@ export function PassageText({ passage, proofs, selectedProof, onSelectProof, onL
     return segmentProofText(range, fieldProofs, highlights[field]).map(({ proof, markerNumbers, ...segment }) => {
       const isHighlighted = getHighlightedRanges(field).some((highlight) => containsRange(highlight, segment));
       const onPress = proof && ((event?: GestureResponderEvent) => onSelectProof(proof, event));
+      const segmentText = text.slice(segment.start, segment.end);
       return [
-        <Span
-          key={segment.start}
-          testID={isHighlighted ? 'highlight' : undefined}
-          onPress={onPress}
-          suppressHighlighting
-          style={isHighlighted && styles.highlight}
-        >
-          {text.slice(segment.start, segment.end)}
-        </Span>,
+        isBodyClipped && !isHighlighted ? (
+          segmentText
+        ) : (
+          <Span
+            key={segment.start}
+            testID={isHighlighted ? 'highlight' : undefined}
+            onPress={onPress}
+            suppressHighlighting
+            style={isHighlighted && styles.highlight}
+          >
+            {segmentText}
+          </Span>
+        ),
         markerNumbers.length > 0 && (
           <Span key={`marker-${segment.end}`} onPress={onPress} suppressHighlighting style={styles.marker}>
             {markerNumbers.map(formatProofMarker).join(' ')}

@@ -8,6 +8,7 @@ import { useContent } from '../../content/content-context';
 import { listVerses } from '../../content/scripture-queries';
 import type { Passage, Proof, ProofReference } from '../../domain/library/passage';
 import { formatReference } from '../../domain/scripture/reference';
+import { DeferredRows } from '../../ui/deferred-rows';
 import { IconButton } from '../../ui/icon-button';
 import { ListRow } from '../../ui/list-row';
 import { getVerseHref } from '../../ui/navigation/hrefs';
@@ -16,10 +17,14 @@ import { Text } from '../../ui/text';
 import { useIsWideLayout } from '../../ui/theme/layout';
 import { createStylesHook } from '../../ui/theme/theme';
 import { useIsShortWindow } from '../../ui/theme/use-is-short-window';
+import { useDeferredSlice } from '../../ui/use-deferred-slice';
 import { MisprintLabel, RejectionLabel } from '../../ui/warning-label';
 import { TranslationToggle, VerseText } from '../scripture';
 
 const SNAP_POINTS = { narrow: ['56%', '92%'], wide: ['42%', '92%'], short: ['92%'] };
+// A proof can have 26 references or 145 verses. These counts fill the opening sheet.
+const INITIAL_REFERENCE_COUNT = 2;
+const INITIAL_VERSE_COUNT = 3;
 
 interface ProofSheetProps {
   passage: Passage;
@@ -73,9 +78,11 @@ export function ProofSheet({ passage, proofs, proof, onSelectProof, onClose }: P
         </Text>
         <TranslationToggle />
       </View>
-      {proof.references.map((reference, index) => (
-        <ReferenceText key={index} reference={reference} onPress={() => openReference(reference)} />
-      ))}
+      <DeferredRows initialCount={INITIAL_REFERENCE_COUNT}>
+        {proof.references.map((reference, index) => (
+          <ReferenceText key={index} reference={reference} onPress={() => openReference(reference)} />
+        ))}
+      </DeferredRows>
     </Sheet>
   );
 }
@@ -90,7 +97,7 @@ function ReferenceText({ reference, onPress }: { reference: ProofReference; onPr
         <Text variant="label">{formatReference(reference)}</Text>
         {reference.isSuspectedMisprint && <MisprintLabel />}
       </ListRow>
-      {verses.map((verse) => (
+      {useDeferredSlice(verses, INITIAL_VERSE_COUNT).map((verse) => (
         <VerseText key={verse.key} verse={verse} variant="compactPassage" isNumbered={verses.length > 1} />
       ))}
     </View>

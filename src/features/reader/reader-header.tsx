@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { LibraryDocument } from '../../domain/library/document';
 import { formatFullCitation, formatPassageText, type Passage } from '../../domain/library/passage';
+import { Deferred } from '../../ui/deferred';
 import { IconButton } from '../../ui/icon-button';
 import { getDocumentHref } from '../../ui/navigation/hrefs';
 import { HeaderTitle, ScreenHeader } from '../../ui/screen-header';
@@ -32,7 +33,7 @@ export function ReaderHeader({ document, passage }: { document: LibraryDocument;
           </Touchable>
         }
         actions={
-          <>
+          <Deferred>
             <ListenButton document={document} passageId={passage.id} />
             <IconButton icon={ALargeSmall} label="Font size and theme" onPress={() => setIsAppearanceSheetOpen(true)} />
             <ShareButton
@@ -41,7 +42,7 @@ export function ReaderHeader({ document, passage }: { document: LibraryDocument;
               citation={formatFullCitation(document, passage)}
               text={formatPassageText(document, passage)}
             />
-          </>
+          </Deferred>
         }
       />
       {isAppearanceSheetOpen && (

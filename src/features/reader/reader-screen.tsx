@@ -1,22 +1,22 @@
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useCallback, useMemo, useRef } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo, useRef } from 'react';
 import { View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
 import { findPassage, findPassageBySequence } from '../../content/passage-queries';
 import type { Passage, PassageSummary } from '../../domain/library/passage';
 import { createPassageTarget } from '../../domain/saved-items/target';
+import { Deferred } from '../../ui/deferred';
 import { getPagingParams } from '../../ui/navigation/hrefs';
 import { NotFoundScreen } from '../../ui/not-found-screen';
 import { type AdjacentPage, PagingFooter } from '../../ui/paging-footer';
 import { Screen } from '../../ui/screen';
 import { useIsWideLayout } from '../../ui/theme/layout';
 import { createStylesHook } from '../../ui/theme/theme';
-import { useReportFailure } from '../../ui/use-report-failure';
-import { useUserData } from '../../user-data/user-data-context';
 import { PracticeButton } from '../learn';
 import { TableOfContents, useDocumentContents } from '../library';
 import { BookmarkButton, NoteButton, ReadingListButton } from '../saved-items';
+import { LastReadRecorder } from './last-read-recorder';
 import { PassagePage } from './passage-page';
 import { ReaderHeader } from './reader-header';
 import { SwipeNavigator } from './swipe-navigator';
@@ -37,7 +37,6 @@ function ReaderView({ passage }: { passage: Passage }) {
   const hasSidebar = useIsWideLayout() && document.passageCount > 1;
   const previousPage = createPage(findPassageBySequence(database, document.id, passage.sequence - 1));
   const nextPage = createPage(findPassageBySequence(database, document.id, passage.sequence + 1));
-  useRecordLastRead(passage.id);
 
   return (
     <Screen
@@ -45,10 +44,12 @@ function ReaderView({ passage }: { passage: Passage }) {
       footer={
         <View style={hasSidebar && styles.besideSidebar}>
           <PagingFooter previousPage={previousPage} nextPage={nextPage}>
-            <BookmarkButton target={createPassageTarget(passage.id)} />
-            <NoteButton target={createPassageTarget(passage.id)} />
-            <ReadingListButton passageIds={[passage.id]} />
-            <PracticeButton passage={passage} />
+            <Deferred>
+              <BookmarkButton target={createPassageTarget(passage.id)} />
+              <NoteButton target={createPassageTarget(passage.id)} />
+              <ReadingListButton passageIds={[passage.id]} />
+              <PracticeButton passage={passage} />
+            </Deferred>
           </PagingFooter>
         </View>
       }
@@ -60,6 +61,9 @@ function ReaderView({ passage }: { passage: Passage }) {
           <PassagePage document={document} passage={passage} />
         </SwipeNavigator>
       </View>
+      <Deferred>
+        <LastReadRecorder passageId={passage.id} />
+      </Deferred>
     </Screen>
   );
 }
@@ -86,17 +90,6 @@ function createPage(passage: PassageSummary | undefined): AdjacentPage | undefin
 /** Changes the passage of the current route, so that paging adds nothing to the back stack. */
 function showPassage(passageId: string): void {
   router.setParams(getPagingParams(passageId));
-}
-
-function useRecordLastRead(passageId: string): void {
-  const { uiState } = useUserData();
-  const reportFailure = useReportFailure();
-  useFocusEffect(
-    useCallback(
-      () => reportFailure(uiState.setValue('lastReadPassageId', passageId), 'Couldn’t save your place'),
-      [passageId, reportFailure, uiState],
-    ),
-  );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({

@@ -10,6 +10,7 @@ import {
   type TextFilter,
 } from '../../domain/saved-items/text-filter';
 import { Button } from '../../ui/button';
+import { getVirtualizationProps } from '../../ui/get-virtualization-props';
 import { SearchField } from '../../ui/search-field';
 import { Heading, Text } from '../../ui/text';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
@@ -22,7 +23,6 @@ import type { SavedEntry } from './saved-entries';
 /** Lets the last row scroll clear of the snackbar. */
 export const LIST_BOTTOM_PADDING = 80;
 export const TYPICAL_ROW_HEIGHT = 120;
-const RENDERED_SCREEN_COUNT = 5;
 
 interface SegmentListProps<Entry> {
   entries: Entry[];
@@ -52,9 +52,7 @@ export function SegmentList<Entry extends SavedEntry>(props: SegmentListProps<En
         data={matchingEntries}
         keyExtractor={(entry) => entry.key}
         renderItem={({ item }) => renderRow(item, filter)}
-        initialNumToRender={visibleRowCount}
-        maxToRenderPerBatch={visibleRowCount}
-        windowSize={RENDERED_SCREEN_COUNT}
+        {...getVirtualizationProps(visibleRowCount)}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}

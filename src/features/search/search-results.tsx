@@ -4,13 +4,13 @@ import { FlatList, Keyboard, StyleSheet } from 'react-native';
 
 import { useContent } from '../../content/content-context';
 import { searchLibrary } from '../../content/search/search-library';
+import { getVirtualizationProps } from '../../ui/get-virtualization-props';
 import { MessageView } from '../../ui/message-view';
 import { ResultRow } from './result-row';
 import { ResultsHeader } from './results-header';
 
 /** As many rows as show above a phone's keyboard. */
 const URGENT_ROW_COUNT = 3;
-const RENDERED_SCREEN_COUNT = 7;
 
 interface SearchResultsProps {
   text: string;
@@ -26,7 +26,10 @@ export function SearchResults({ text, documentId, onChangeDocumentId }: SearchRe
   // A keystroke updates the first rows at once. The others follow in a render that the next keystroke interrupts.
   const deferredOutcome = useDeferredValue(outcome);
   const getRowOutcome = (index: number) => (index < URGENT_ROW_COUNT ? outcome : deferredOutcome);
-  const passageIds = outcome.passageIds.map((passageId, index) => getRowOutcome(index).passageIds[index] ?? passageId);
+  const passageIds = [
+    ...outcome.passageIds.slice(0, URGENT_ROW_COUNT),
+    ...deferredOutcome.passageIds.slice(URGENT_ROW_COUNT, outcome.passageIds.length),
+  ];
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [outcome]);
 
   const hasShortcutsOrProblems = outcome.shortcuts.length > 0 || outcome.problems.length > 0;
@@ -50,9 +53,7 @@ export function SearchResults({ text, documentId, onChangeDocumentId }: SearchRe
       data={passageIds}
       // With the rank as its key, a row keeps its views from one search to the next.
       keyExtractor={(_passageId, index) => String(index)}
-      initialNumToRender={URGENT_ROW_COUNT}
-      maxToRenderPerBatch={URGENT_ROW_COUNT}
-      windowSize={RENDERED_SCREEN_COUNT}
+      {...getVirtualizationProps(URGENT_ROW_COUNT)}
       renderItem={({ item: passageId, index }) => <ResultRow passageId={passageId} outcome={getRowOutcome(index)} />}
       ListHeaderComponent={<ResultsHeader outcome={outcome} isFiltered={documentId !== null} />}
       ListEmptyComponent={isFilterHidingResults || !hasShortcutsOrProblems ? noMatchesView : null}

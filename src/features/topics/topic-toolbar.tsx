@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Topic } from '../../domain/library/topic';
 import { formatCount } from '../../domain/text/format-count';
+import { Deferred } from '../../ui/deferred';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
@@ -29,29 +30,31 @@ export function TopicToolbar({ topic, unlinkedDocumentCount, isInHeader, onShowU
   const buttonStyle = isInHeader ? styles.headerButton : styles.footerButton;
   return (
     <View style={isInHeader ? styles.headerToolbar : styles.footerToolbar}>
-      <ToolbarButton
-        icon={BookOpenText}
-        label="Key verses"
-        onPress={() => setOpenSheet('verses')}
-        style={buttonStyle}
-      />
-      {topic.relatedTopicIds.length > 0 && (
+      <Deferred>
         <ToolbarButton
-          icon={Tags}
-          label="Related topics"
-          onPress={() => setOpenSheet('relatedTopics')}
+          icon={BookOpenText}
+          label="Key verses"
+          onPress={() => setOpenSheet('verses')}
           style={buttonStyle}
         />
-      )}
-      {unlinkedDocumentCount > 0 && (
-        <ToolbarButton
-          icon={CircleDashed}
-          label="Not addressed"
-          aria-label={`Not addressed in ${formatCount(unlinkedDocumentCount, 'document')}`}
-          onPress={onShowUnlinkedDocuments}
-          style={buttonStyle}
-        />
-      )}
+        {topic.relatedTopicIds.length > 0 && (
+          <ToolbarButton
+            icon={Tags}
+            label="Related topics"
+            onPress={() => setOpenSheet('relatedTopics')}
+            style={buttonStyle}
+          />
+        )}
+        {unlinkedDocumentCount > 0 && (
+          <ToolbarButton
+            icon={CircleDashed}
+            label="Not addressed"
+            aria-label={`Not addressed in ${formatCount(unlinkedDocumentCount, 'document')}`}
+            onPress={onShowUnlinkedDocuments}
+            style={buttonStyle}
+          />
+        )}
+      </Deferred>
       {openSheet === 'verses' && <TopicVersesSheet topic={topic} onClose={closeSheet} />}
       {openSheet === 'relatedTopics' && <RelatedTopicsSheet topic={topic} onClose={closeSheet} />}
     </View>
@@ -77,7 +80,8 @@ function ToolbarButton({ icon, label, ...props }: ToolbarButtonProps) {
 const styles = StyleSheet.create({
   headerToolbar: { flexDirection: 'row' },
   headerButton: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 10 },
-  footerToolbar: { ...SCREEN_COLUMN, flexDirection: 'row', paddingHorizontal: 6 },
+  // The height of its buttons, which mount in the second render.
+  footerToolbar: { ...SCREEN_COLUMN, minHeight: 52, flexDirection: 'row', paddingHorizontal: 6 },
   footerButton: { flexGrow: 1, flexBasis: 0, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 6 },
   label: { fontFamily: FONTS.sansMedium, fontSize: 12, lineHeight: 16, textAlign: 'center' },
 });

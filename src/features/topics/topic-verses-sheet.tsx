@@ -7,10 +7,14 @@ import { listTopicVerses } from '../../content/topic-queries';
 import type { Topic } from '../../domain/library/topic';
 import type { ScriptureReference } from '../../domain/scripture/reference';
 import { formatCount } from '../../domain/text/format-count';
+import { DeferredRows } from '../../ui/deferred-rows';
 import { getVerseHref } from '../../ui/navigation/hrefs';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { RankedVerseRow, TranslationToggle } from '../scripture';
+
+/** About as many as fill the sheet on a phone. */
+const INITIAL_ROW_COUNT = 5;
 
 const VERSE_COUNT = 10;
 
@@ -33,14 +37,16 @@ export function TopicVersesSheet({ topic, onClose }: { topic: Topic; onClose: ()
         </Text>
         {verses.length > 0 && <TranslationToggle />}
       </View>
-      {verses.map((verse) => (
-        <RankedVerseRow
-          key={verse.key}
-          verse={verse}
-          countLabel={formatCount(verse.documentCount, 'document')}
-          onSelect={openVerse}
-        />
-      ))}
+      <DeferredRows initialCount={INITIAL_ROW_COUNT}>
+        {verses.map((verse) => (
+          <RankedVerseRow
+            key={verse.key}
+            verse={verse}
+            countLabel={formatCount(verse.documentCount, 'document')}
+            onSelect={openVerse}
+          />
+        ))}
+      </DeferredRows>
     </Sheet>
   );
 }

@@ -1,11 +1,12 @@
 import { router, useScrollToTop } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useRef, useState } from 'react';
+import { memo, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
 import { listTopics } from '../../content/topic-queries';
 import { filterTopics, type TopicMatch } from '../../domain/topics/filter-topics';
+import { getVirtualizationProps } from '../../ui/get-virtualization-props';
 import { MessageView } from '../../ui/message-view';
 import { getTopicHref } from '../../ui/navigation/hrefs';
 import { Screen } from '../../ui/screen';
@@ -44,7 +45,7 @@ export function TopicsScreen() {
     <Screen hasTabBar header={<TabHeader title="Topics" actions={isLandscapePhone && filterField} />}>
       {!isLandscapePhone && filterField}
       <FlatList
-        initialNumToRender={visibleRowCount}
+        {...getVirtualizationProps(visibleRowCount)}
         key={columnCount}
         ref={listRef}
         data={matches}
@@ -62,15 +63,20 @@ export function TopicsScreen() {
             action={{ label: 'Show all topics', onPress: () => setQuery('') }}
           />
         }
-        renderItem={({ item }) => (
-          <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-            <TopicRow {...item} onPress={() => router.push(getTopicHref(item.topic.id))} isInGrid={columnCount > 1} />
-          </View>
-        )}
+        renderItem={({ item }) => <TopicCell match={item} isInGrid={columnCount > 1} />}
       />
     </Screen>
   );
 }
+
+/** Memoized, since the list renders all its cells again with each batch that it adds. */
+const TopicCell = memo(function TopicCell({ match, isInGrid }: { match: TopicMatch; isInGrid: boolean }) {
+  return (
+    <View style={[styles.cell, isInGrid && styles.gridCell]}>
+      <TopicRow {...match} onPress={() => router.push(getTopicHref(match.topic.id))} isInGrid={isInGrid} />
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   filter: { ...SCREEN_COLUMN, paddingBottom: 6 },
@@ -78,4 +84,5 @@ const styles = StyleSheet.create({
   column: { ...SCREEN_COLUMN, paddingHorizontal: 0 },
   list: { paddingBottom: 32 },
   cell: { paddingHorizontal: SCREEN_MARGIN },
+  gridCell: { width: '50%' },
 });
