@@ -22,14 +22,15 @@ export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & 
 
   const findRoute = (routeName: string) => state.routes.find((route) => route.name === routeName);
 
+  // Both `navigate` and `preload` replace the route's parameters, so each passes them back.
   function selectTab(routeName: string) {
+    const route = findRoute(routeName);
     // Lists listen to this event to scroll to the top when their own tab is pressed.
-    navigation.emit({ type: 'tabPress', target: findRoute(routeName)?.key, canPreventDefault: true });
-    navigation.navigate(routeName);
+    navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
+    navigation.navigate(routeName, route?.params);
   }
 
   function preloadTab(routeName: string) {
-    // Preloading replaces the route's parameters.
     navigation.preload(routeName, findRoute(routeName)?.params);
   }
 
