@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import List from 'lucide-react-native/icons/list';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
 import type { LibraryDocument } from '../../domain/library/document';
@@ -35,7 +35,8 @@ function PlayerView({ document }: { document: LibraryDocument }) {
   const playingPassage = usePlayingPassage();
   const hasFailed = usePlayback(({ status }) => status === 'failed');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const isShortWindow = useIsShortWindow();
+  const { width, height } = useWindowDimensions();
+  const isSideBySide = useIsShortWindow() && width > height;
   const passage = !hasFailed && playingPassage?.documentId === document.id ? playingPassage : undefined;
 
   // A link opens the screen without starting playback.
@@ -69,11 +70,11 @@ function PlayerView({ document }: { document: LibraryDocument }) {
       }
     >
       {passage && (
-        <View style={[styles.body, isShortWindow && styles.sideBySideBody]}>
+        <View style={[styles.body, isSideBySide && styles.sideBySideBody]}>
           <LargeTypeProvider>
             <SpokenText key={passage.id} document={document} passage={passage} />
           </LargeTypeProvider>
-          <View style={[READING_COLUMN, styles.controls, isShortWindow && styles.sideControls]}>
+          <View style={[READING_COLUMN, styles.controls, isSideBySide && styles.sideControls]}>
             <Scrubber />
             <TransportControls />
             <PlaybackOptions />

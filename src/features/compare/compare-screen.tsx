@@ -15,6 +15,7 @@ import { useIsLandscapePhone } from '../../ui/theme/use-is-landscape-phone';
 import { ChapterChanges } from './chapter-changes';
 import { ChapterNavigation } from './chapter-navigation';
 import { ChapterPicker } from './chapter-picker';
+import { ChapterSheet } from './chapter-sheet';
 import { ChapterText } from './chapter-text';
 import { WIDE_COLUMN } from './side-by-side';
 
@@ -43,6 +44,7 @@ function CompareView({ documents, linkedPair }: CompareViewProps) {
   const chapterPairs = useMemo(() => listChapterPairs(database), [database]);
   const [chapterPairNumber, setChapterPairNumber] = useState(linkedPair?.chapterPairNumber ?? 1);
   const [isHidingUnchanged, setIsHidingUnchanged] = useState(false);
+  const [isChapterSheetOpen, setIsChapterSheetOpen] = useState(false);
   const isWideLayout = useIsWideLayout();
   const isLandscapePhone = useIsLandscapePhone();
   const { mode, modeOptions, setMode } = useCompareMode(documents, isWideLayout);
@@ -60,11 +62,8 @@ function CompareView({ documents, linkedPair }: CompareViewProps) {
     <ChapterPicker
       documents={documents}
       chapterPair={chapterPair}
-      listedChapterPairs={listedChapterPairs}
-      hiddenCount={chapterPairs.length - listedChapterPairs.length}
       isInHeader={isLandscapePhone}
-      onSelect={setChapterPairNumber}
-      {...unchangedFilter}
+      onPress={() => setIsChapterSheetOpen(true)}
     />
   );
   const modeControl = <SegmentedControl label="View" options={modeOptions} value={mode} onChange={setMode} />;
@@ -97,6 +96,17 @@ function CompareView({ documents, linkedPair }: CompareViewProps) {
           linkedPairId={linkedPair?.id}
           isSideBySide={mode === 'sideBySide'}
           footer={navigation}
+          {...unchangedFilter}
+        />
+      )}
+      {isChapterSheetOpen && (
+        <ChapterSheet
+          documents={documents}
+          chapterPair={chapterPair}
+          listedChapterPairs={listedChapterPairs}
+          hiddenCount={chapterPairs.length - listedChapterPairs.length}
+          onSelect={setChapterPairNumber}
+          onClose={() => setIsChapterSheetOpen(false)}
           {...unchangedFilter}
         />
       )}

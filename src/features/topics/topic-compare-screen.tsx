@@ -19,7 +19,9 @@ import { useShareText } from '../common';
 import { ColumnPager, type ColumnState } from './column-pager';
 import { ColumnPicker } from './column-picker';
 import { DocumentColumn } from './document-column';
-import { TopicToolbar } from './topic-toolbar';
+import { RelatedTopicsSheet } from './related-topics-sheet';
+import { type TopicSheet, TopicToolbar } from './topic-toolbar';
+import { TopicVersesSheet } from './topic-verses-sheet';
 import { UnlinkedDocumentsColumn } from './unlinked-documents-column';
 import { usePagerLayout } from './use-pager-layout';
 
@@ -49,6 +51,8 @@ function TopicCompareView({ topic }: { topic: Topic }) {
     ...(unlinkedDocuments.length > 0 ? [`Not addressed (${unlinkedDocuments.length})`] : []),
   ];
   const [selectedIndex, setSelectedIndex] = useState(0);
+  const [openSheet, setOpenSheet] = useState<TopicSheet>();
+  const closeSheet = () => setOpenSheet(undefined);
   const layout = usePagerLayout(columnLabels.length, selectedIndex);
 
   function shareTopic() {
@@ -67,6 +71,7 @@ function TopicCompareView({ topic }: { topic: Topic }) {
       topic={topic}
       unlinkedDocumentCount={unlinkedDocuments.length}
       isInHeader={isLandscapePhone}
+      onOpenSheet={setOpenSheet}
       onShowUnlinkedDocuments={() => setSelectedIndex(columns.length)}
     />
   );
@@ -85,6 +90,8 @@ function TopicCompareView({ topic }: { topic: Topic }) {
       {hasLargeTitle && <TopicTitle topic={topic} />}
       <ColumnPicker labels={columnLabels} layout={layout} onSelect={setSelectedIndex} />
       <ColumnPager layout={layout} onSelect={setSelectedIndex} renderColumn={renderColumn} />
+      {openSheet === 'verses' && <TopicVersesSheet topic={topic} onClose={closeSheet} />}
+      {openSheet === 'relatedTopics' && <RelatedTopicsSheet topic={topic} onClose={closeSheet} />}
     </Screen>
   );
 }

@@ -2,7 +2,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Tags from 'lucide-react-native/icons/tags';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Topic } from '../../domain/library/topic';
@@ -13,20 +12,25 @@ import { Text } from '../../ui/text';
 import { SCREEN_COLUMN } from '../../ui/theme/layout';
 import { FONTS } from '../../ui/theme/typography';
 import { Touchable, type TouchableProps } from '../../ui/touchable';
-import { RelatedTopicsSheet } from './related-topics-sheet';
-import { TopicVersesSheet } from './topic-verses-sheet';
+
+export type TopicSheet = 'verses' | 'relatedTopics';
 
 interface TopicToolbarProps {
   topic: Topic;
   unlinkedDocumentCount: number;
   isInHeader: boolean;
+  onOpenSheet: (sheet: TopicSheet) => void;
   onShowUnlinkedDocuments: () => void;
 }
 
 /** What concerns the topic as a whole, one tap away from any column. */
-export function TopicToolbar({ topic, unlinkedDocumentCount, isInHeader, onShowUnlinkedDocuments }: TopicToolbarProps) {
-  const [openSheet, setOpenSheet] = useState<'verses' | 'relatedTopics'>();
-  const closeSheet = () => setOpenSheet(undefined);
+export function TopicToolbar({
+  topic,
+  unlinkedDocumentCount,
+  isInHeader,
+  onOpenSheet,
+  onShowUnlinkedDocuments,
+}: TopicToolbarProps) {
   const buttonStyle = isInHeader ? styles.headerButton : styles.footerButton;
   return (
     <View style={isInHeader ? styles.headerToolbar : styles.footerToolbar}>
@@ -34,14 +38,14 @@ export function TopicToolbar({ topic, unlinkedDocumentCount, isInHeader, onShowU
         <ToolbarButton
           icon={BookOpenText}
           label="Key verses"
-          onPress={() => setOpenSheet('verses')}
+          onPress={() => onOpenSheet('verses')}
           style={buttonStyle}
         />
         {topic.relatedTopicIds.length > 0 && (
           <ToolbarButton
             icon={Tags}
             label="Related topics"
-            onPress={() => setOpenSheet('relatedTopics')}
+            onPress={() => onOpenSheet('relatedTopics')}
             style={buttonStyle}
           />
         )}
@@ -55,8 +59,6 @@ export function TopicToolbar({ topic, unlinkedDocumentCount, isInHeader, onShowU
           />
         )}
       </Deferred>
-      {openSheet === 'verses' && <TopicVersesSheet topic={topic} onClose={closeSheet} />}
-      {openSheet === 'relatedTopics' && <RelatedTopicsSheet topic={topic} onClose={closeSheet} />}
     </View>
   );
 }
