@@ -34,3 +34,16 @@ test('keeps the last proof span of a page above the proof sheet at the largest f
   const sheetTitleBox = (await page.getByRole('heading', { name: 'Proof 1 of 1' }).boundingBox())!;
   await expect.poll(async () => (await marker.boundingBox())!.y).toBeLessThan(sheetTitleBox.y - 100);
 });
+
+test('keeps the words of each next proof above the proof sheet', async ({ page }) => {
+  await page.goto('/passage/wcf.1.1');
+  await page.getByText('¹', { exact: true }).click();
+  await waitForStableLayout(page);
+
+  for (let stepIndex = 0; stepIndex < 4; stepIndex++) await press(page, 'Next proof');
+
+  const sheetTitleBox = (await page.getByRole('heading', { name: /^Proof 5 of/ }).boundingBox())!;
+  const highlight = page.getByTestId('highlight').first();
+  await expect.poll(async () => (await highlight.boundingBox())!.y).toBeLessThan(sheetTitleBox.y - 50);
+  await expect(highlight).toBeInViewport();
+});

@@ -4,6 +4,10 @@ export interface TextRange {
   end: number;
 }
 
+export function containsOffset({ start, end }: TextRange, offset: number): boolean {
+  return start <= offset && offset < end;
+}
+
 export function containsRange(outer: TextRange, inner: TextRange): boolean {
   return outer.start <= inner.start && inner.end <= outer.end;
 }

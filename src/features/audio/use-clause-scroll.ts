@@ -3,16 +3,14 @@ import type { LayoutChangeEvent, LayoutRectangle, ScrollView } from 'react-nativ
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { containsClause, type FieldRange } from '../../domain/audio/audio-track';
+import { estimateCharacterY, type ParagraphLayout } from '../../ui/estimate-character-y';
 
 /** How far down the viewport the middle of the spoken clause is kept. */
 const CLAUSE_VIEWPORT_FRACTION = 0.45;
 
-type ParagraphLayouts = Record<string, { range: FieldRange; layout: LayoutRectangle }>;
+type ParagraphLayouts = Record<string, ParagraphLayout<FieldRange>>;
 
-/**
- * Scrolls `clause` into view, or to the top without one. A nested span has no layout on the phone, so its position is
- * interpolated from its character offset in the paragraph, which is right to about a line.
- */
+/** Scrolls `clause` into view, or to the top without one. */
 export function useClauseScroll(clause: FieldRange | undefined) {
   const scrollViewRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
@@ -41,8 +39,5 @@ export function useClauseScroll(clause: FieldRange | undefined) {
 
 function getClauseMiddleY(clause: FieldRange | undefined, paragraphs: ParagraphLayouts): number {
   const paragraph = clause && Object.values(paragraphs).find(({ range }) => containsClause(range, clause));
-  if (!paragraph) return 0;
-  const { range, layout } = paragraph;
-  const fraction = ((clause.start + clause.end) / 2 - range.start) / (range.end - range.start);
-  return layout.y + fraction * layout.height;
+  return paragraph ? estimateCharacterY(paragraph, (clause.start + clause.end) / 2) : 0;
 }

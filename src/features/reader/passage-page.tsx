@@ -22,11 +22,23 @@ export function PassagePage({ document, passage }: { document: LibraryDocument; 
   const { database } = useContent();
   const proofs = useMemo(() => listProofs(database, passage.id), [database, passage.id]);
   const [selectedProof, setSelectedProof] = useState<Proof>();
-  const { scrollViewRef, scrollViewProps, scrollToHighlight, scrollAboveProofSheet } = usePassageScroll();
+  const {
+    scrollViewRef,
+    scrollViewProps,
+    scrollToHighlight,
+    scrollAboveProofSheet,
+    scrollToProof,
+    recordParagraphLayout,
+  } = usePassageScroll();
 
   function selectProofSpan(proof: Proof, event?: GestureResponderEvent) {
     setSelectedProof(proof);
     if (event) scrollAboveProofSheet(event.nativeEvent.pageY);
+  }
+
+  function selectAdjacentProof(proof: Proof) {
+    setSelectedProof(proof);
+    scrollToProof(proof);
   }
 
   return (
@@ -40,6 +52,7 @@ export function PassagePage({ document, passage }: { document: LibraryDocument; 
             selectedProof={selectedProof}
             onSelectProof={selectProofSpan}
             onLayoutHighlight={scrollToHighlight}
+            onLayoutParagraph={recordParagraphLayout}
           />
           {document.credit && (
             <Text variant="caption" color="textSecondary" style={styles.credit}>
@@ -64,7 +77,7 @@ export function PassagePage({ document, passage }: { document: LibraryDocument; 
           passage={passage}
           proofs={proofs}
           proof={selectedProof}
-          onSelectProof={setSelectedProof}
+          onSelectProof={selectAdjacentProof}
           onClose={() => setSelectedProof(undefined)}
         />
       )}

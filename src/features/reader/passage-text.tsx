@@ -1,11 +1,12 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { useDeferredValue } from 'react';
-import { type GestureResponderEvent, type LayoutChangeEvent, View } from 'react-native';
+import { type GestureResponderEvent, View } from 'react-native';
 
 import { type Passage, type PassageField, type Proof, REJECTION_LABEL } from '../../domain/library/passage';
 import { formatProofMarker, segmentProofText } from '../../domain/library/segment-proof-text';
-import { containsRange, getParagraphRanges, type TextRange } from '../../domain/text/text-range';
+import { containsOffset, containsRange, getParagraphRanges, type TextRange } from '../../domain/text/text-range';
 import { EditorialHeading } from '../../ui/editorial-heading';
+import { estimateCharacterY, type ParagraphLayout } from '../../ui/estimate-character-y';
 import { HighlightedText } from '../../ui/highlighted-text';
 import { Notice } from '../../ui/notice';
 import { Heading, Span, Text } from '../../ui/text';
@@ -24,10 +25,12 @@ interface PassageTextProps {
   onSelectProof: (proof: Proof, event?: GestureResponderEvent) => void;
   /** Receives the approximate distance from the top to the highlight that should be in view. */
   onLayoutHighlight: (y: number) => void;
+  onLayoutParagraph: (paragraph: ParagraphLayout) => void;
 }
 
 /** The label, title and body of a passage, with proof markers and tappable proof spans. */
-export function PassageText({ passage, proofs, selectedProof, onSelectProof, onLayoutHighlight }: PassageTextProps) {
+export function PassageText(props: PassageTextProps) {
+  const { passage, proofs, selectedProof, onSelectProof, onLayoutHighlight, onLayoutParagraph } = props;
   const styles = useStyles();
   const highlights = useHighlights(passage, proofs);
   // With many proofs, the first render has only the first screenful of the body, and only its markers can be tapped.
@@ -72,12 +75,12 @@ export function PassageText({ passage, proofs, selectedProof, onSelectProof, onL
     });
   }
 
-  // Nested text has no layout event, so the highlight's position is interpolated within its paragraph.
-  function createLayoutHandler({ start, end }: TextRange) {
+  function reportLayout(paragraph: ParagraphLayout) {
+    onLayoutParagraph(paragraph);
     const { scrollTargetOffset } = highlights;
-    if (scrollTargetOffset === undefined || scrollTargetOffset < start || scrollTargetOffset >= end) return undefined;
-    return ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
-      onLayoutHighlight(layout.y + (layout.height * (scrollTargetOffset - start)) / (end - start));
+    if (scrollTargetOffset !== undefined && containsOffset(paragraph.range, scrollTargetOffset)) {
+      onLayoutHighlight(estimateCharacterY(paragraph, scrollTargetOffset));
+    }
   }
 
   return (
@@ -112,9 +115,13 @@ export function PassageText({ passage, proofs, selectedProof, onSelectProof, onL
           message="The synod quotes a teaching that it condemns, then answers it."
         />
       )}
-      {getParagraphRanges(renderedBody).map((paragraph) => (
-        <Text key={paragraph.start} variant="passage" onLayout={createLayoutHandler(paragraph)}>
-          {renderRange('body', passage.body, paragraph)}
+      {getParagraphRanges(renderedBody).map((range) => (
+        <Text
+          key={range.start}
+          variant="passage"
+          onLayout={({ nativeEvent }) => reportLayout({ range, layout: nativeEvent.layout })}
+        >
+          {renderRange('body', passage.body, range)}
         </Text>
       ))}
     </View>

@@ -30,7 +30,7 @@ interface ProofSheetProps {
   passage: Passage;
   proofs: Proof[];
   proof: Proof;
-  onSelectProof: (proof: Proof | undefined) => void;
+  onSelectProof: (proof: Proof) => void;
   onClose: () => void;
 }
 
@@ -53,13 +53,13 @@ export function ProofSheet({ passage, proofs, proof, onSelectProof, onClose }: P
         icon={ChevronLeft}
         label="Previous proof"
         disabled={!previousProof}
-        onPress={() => onSelectProof(previousProof)}
+        onPress={() => previousProof && onSelectProof(previousProof)}
       />
       <IconButton
         icon={ChevronRight}
         label="Next proof"
         disabled={!nextProof}
-        onPress={() => onSelectProof(nextProof)}
+        onPress={() => nextProof && onSelectProof(nextProof)}
       />
     </>
   );

@@ -1,6 +1,9 @@
 import { useRef, useState } from 'react';
 import { type ScrollView, type ScrollViewProps, useWindowDimensions } from 'react-native';
 
+import type { Proof } from '../../domain/library/passage';
+import { containsOffset } from '../../domain/text/text-range';
+import { estimateCharacterY, type ParagraphLayout } from '../../ui/estimate-character-y';
 import { useIsWideLayout } from '../../ui/theme/layout';
 
 // Positions are fractions of the window height.
@@ -24,6 +27,7 @@ export function usePassageScroll() {
   const hasUserScrolledRef = useRef(false);
   const contentHeightRef = useRef(0);
   const pendingRequestRef = useRef<ScrollRequest>(undefined);
+  const paragraphsByStartRef = useRef(new Map<number, ParagraphLayout>());
   const [minContentHeight, setMinContentHeight] = useState(0);
 
   /** `y` is relative to the top of the page. */
@@ -35,6 +39,18 @@ export function usePassageScroll() {
   /** `tapY` is relative to the top of the window. */
   function scrollAboveProofSheet(tapY: number) {
     if (tapY > maxTapY) requestScroll({ y: scrollOffsetRef.current + tapY - maxTapY, animated: true });
+  }
+
+  /** Brings the start of the words that `proof` supports into the space above the proof sheet. */
+  function scrollToProof({ field, proofSpan: { start } }: Proof) {
+    const paragraph = [...paragraphsByStartRef.current.values()].find(({ range }) => containsOffset(range, start));
+    const y = field === 'body' && paragraph ? estimateCharacterY(paragraph, start) : 0;
+    const visibleY = y - scrollOffsetRef.current;
+    if (visibleY < 0 || visibleY > maxTapY) requestScroll({ y: Math.max(0, y - maxTapY / 2), animated: true });
+  }
+
+  function recordParagraphLayout(paragraph: ParagraphLayout) {
+    paragraphsByStartRef.current.set(paragraph.range.start, paragraph);
   }
 
   // An offset is clamped to the content, so a short page grows first. It keeps that height, or it would jump back.
@@ -63,5 +79,12 @@ export function usePassageScroll() {
     onScrollBeginDrag: () => (hasUserScrolledRef.current = true),
     scrollEventThrottle: 50,
   };
-  return { scrollViewRef, scrollViewProps, scrollToHighlight, scrollAboveProofSheet };
+  return {
+    scrollViewRef,
+    scrollViewProps,
+    scrollToHighlight,
+    scrollAboveProofSheet,
+    scrollToProof,
+    recordParagraphLayout,
+  };
 }
