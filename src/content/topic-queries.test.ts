@@ -40,6 +40,10 @@ it('lists the primary passages of a topic before earlier ones', () => {
   expect(passageIds).toEqual(['catechism.5', 'canons.1.1', 'catechism.4']);
 });
 
+it('lists the passages of a topic in one document', () => {
+  expect(listIds(listTopicPassages(database, 'total-depravity', 'catechism'))).toEqual(['catechism.5', 'catechism.4']);
+});
+
 it('lists the lead passage of a topic before an earlier primary one', () => {
   const edits = {
     'passages/catechism.tsv': (text: string) => text.replace('\ttotal-depravity\n', 'total-depravity\t\n'),
