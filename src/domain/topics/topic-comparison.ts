@@ -6,23 +6,20 @@ export interface TopicPassage extends Passage {
   isPrimary: boolean;
 }
 
-export interface TopicColumn<Entry = TopicPassage> {
+export interface TopicColumn {
   document: LibraryDocument;
-  passages: Entry[];
+  passages: TopicPassage[];
 }
 
-export interface TopicComparison<Entry = TopicPassage> {
+export interface TopicComparison {
   /** One for each document that has a passage on the topic. */
-  columns: TopicColumn<Entry>[];
+  columns: TopicColumn[];
   /** "Not addressed" */
   unlinkedDocuments: LibraryDocument[];
 }
 
 /** Distributes `passages` over `documents`, keeping the order of both. */
-export function createTopicComparison<Entry extends Pick<Passage, 'documentId'>>(
-  documents: LibraryDocument[],
-  passages: Entry[],
-): TopicComparison<Entry> {
+export function createTopicComparison(documents: LibraryDocument[], passages: TopicPassage[]): TopicComparison {
   const passagesByDocumentId = groupBy(passages, (passage) => passage.documentId);
   return {
     columns: documents.flatMap((document) => {

@@ -7,6 +7,8 @@ import { createTestStorage } from '../../../test/create-test-storage';
 import { flushUpdates, press, renderApp } from '../../../test/render-app';
 import { renderWithSavedItems } from '../../../test/render-with-saved-items';
 import { createBookmark, createNote, createReadingListItem } from '../../../test/saved-item-factories';
+import { waitForPreload } from '../../../test/wait-for-preload';
+import { TAB_ROLE } from '../../ui/touchable';
 
 const READING_LIST_URL = '/saved?segment=readingList';
 const READING_LIST = [1, 2, 3].map((number) =>
@@ -69,6 +71,17 @@ describe('without a segment parameter', () => {
     await runRowAction(/Sample Catechism 1/, 'Remove');
 
     expect(screen.getByRole('heading', { name: 'No bookmarks yet' })).toBeVisible();
+  });
+
+  it('chooses its segment at the first visit, not when it is preloaded', async () => {
+    const bookmark = createBookmark();
+    const { userData } = await renderWithSavedItems('/', { bookmarks: [bookmark], notes: [createNote()] });
+    await waitForPreload();
+    await act(() => userData.bookmarks.removeBookmark(bookmark));
+
+    await press('My Stuff', TAB_ROLE);
+
+    expect(screen.getByRole('radio', { name: 'Notes' })).toBeChecked();
   });
 
   it('shows the first item that is saved after an empty visit', async () => {

@@ -1,6 +1,6 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../ui/icon-button';
@@ -55,12 +55,13 @@ export function SavedItemsScreen() {
 }
 
 /**
- * Returns the first segment that has items, and from then on always that segment, so that a removal does not switch
- * it. Returns undefined while a collection that decides the result is loading.
+ * Returns the first segment that has items, and once the user has seen it always that segment, so that a removal
+ * does not switch it. Returns undefined while a collection that decides the result is loading.
  */
 function useDefaultSegment(): Segment | undefined {
   const { bookmarks, notes, drafts, readingList } = useSavedItems();
   const [defaultSegment, setDefaultSegment] = useState<Segment>();
+  const isFocused = useIsFocused();
   if (defaultSegment) return defaultSegment;
 
   const collections = [
@@ -72,7 +73,7 @@ function useDefaultSegment(): Segment | undefined {
   const candidate = collections.find(({ items }) => items?.size !== 0);
   if (!candidate) return 'bookmarks';
   if (candidate.status === 'loading') return undefined;
-  setDefaultSegment(candidate.segment);
+  if (isFocused) setDefaultSegment(candidate.segment);
   return candidate.segment;
 }
 
@@ -88,7 +89,10 @@ function useSavedItems() {
 
 /** Renders nothing while loading, so that the empty state never shows in place of the user's items. */
 function SegmentContent({ segment }: { segment: Segment }) {
-  const { bookmarks, notes, drafts, readingList } = useSavedItems();
+  const savedItems = useSavedItems();
+  // A save on another screen does not wait for the hidden list to update.
+  const deferredSavedItems = useDeferredValue(savedItems);
+  const { bookmarks, notes, drafts, readingList } = useIsFocused() ? savedItems : deferredSavedItems;
   if ([bookmarks, notes, drafts, readingList].some(({ status }) => status === 'failed')) return <LoadFailureMessage />;
 
   switch (segment) {

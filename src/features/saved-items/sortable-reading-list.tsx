@@ -5,8 +5,8 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams, type SortableGridRenderItem } from 'react-native-sortables';
 
 import { useServices } from '../../services/services-context';
-import { Deferred } from '../../ui/deferred';
 import { Icon } from '../../ui/icon';
+import { useHasBeenFocused } from '../../ui/navigation/use-has-been-focused';
 import { useShowSnackbar } from '../../ui/snackbar';
 import { ANIMATION_DURATION_MS, MIN_TOUCH_TARGET } from '../../ui/theme/layout';
 import { useVisibleRowCount } from '../../ui/use-visible-row-count';
@@ -19,8 +19,8 @@ import { LIST_BOTTOM_PADDING, TYPICAL_ROW_HEIGHT } from './segment-list';
 const LOOKAHEAD_PAGE_COUNT = 4;
 
 /**
- * The sortable grid is slow to mount and not virtualized. The first render has one screenful of plain rows, the second
- * replaces them with the grid, and more rows follow as it scrolls.
+ * The sortable grid is slow to mount and not virtualized. One screenful of plain rows comes first, the grid replaces
+ * them in a deferred render once the tab has been opened, and more rows follow as it scrolls.
  */
 export function SortableReadingList({ entries, header }: { entries: ReadingListEntry[]; header: ReactNode }) {
   const { readingList } = useUserData();
@@ -31,7 +31,8 @@ export function SortableReadingList({ entries, header }: { entries: ReadingListE
   const pageSize = useVisibleRowCount(TYPICAL_ROW_HEIGHT);
   const lookaheadRowCount = LOOKAHEAD_PAGE_COUNT * pageSize;
   const [targetRowCount, setTargetRowCount] = useState(pageSize + lookaheadRowCount);
-  const rowCount = useDeferredValue(targetRowCount, pageSize);
+  const rowCount = useDeferredValue(targetRowCount);
+  const isGridMounted = useDeferredValue(useHasBeenFocused(), false);
   // The grid keeps the dropped order itself, so only a new key returns it to the stored order.
   const [failedMoveCount, setFailedMoveCount] = useState(0);
   const mountedEntries = useMemo(() => entries.slice(0, rowCount), [entries, rowCount]);
@@ -83,7 +84,7 @@ export function SortableReadingList({ entries, header }: { entries: ReadingListE
       contentContainerStyle={styles.list}
     >
       {header}
-      <Deferred fallback={<PlainRows entries={mountedEntries} />}>
+      {isGridMounted ? (
         <Sortable.Grid
           key={failedMoveCount}
           data={mountedEntries}
@@ -102,7 +103,9 @@ export function SortableReadingList({ entries, header }: { entries: ReadingListE
           onDragStart={startDrag}
           onDragEnd={endDrag}
         />
-      </Deferred>
+      ) : (
+        <PlainRows entries={entries.slice(0, pageSize)} />
+      )}
     </Animated.ScrollView>
   );
 }

@@ -1,11 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { press, renderApp } from '../../../test/render-app';
+import { waitForPreload } from '../../../test/wait-for-preload';
 import { TAB_ROLE } from '../touchable';
-
-async function waitForPreload() {
-  await act(() => jest.advanceTimersByTimeAsync(1_000));
-}
 
 it('mounts an unselected tab after launch, without showing it', async () => {
   await renderApp('/');

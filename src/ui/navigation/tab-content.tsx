@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useDeferredValue } from 'react';
 
-/** Mounts a preloaded tab in an interruptible render, so that it delays no tap, and a selected tab at once. */
+/** Renders a selected tab at once, and a preloaded one in a render that a touch can interrupt. */
 export function TabContent({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
   return (useDeferredValue(true, isFocused) || isFocused) && children;
