@@ -3,7 +3,7 @@ import type { Topic } from '../domain/library/topic';
 import type { Verse } from '../domain/scripture/verse';
 import type { TopicPassage } from '../domain/topics/topic-comparison';
 import type { SqlDatabase } from '../services/sql-database';
-import { selectJsonArray, selectJsonValues } from './json-rows';
+import { selectJsonValues } from './json-rows';
 import { decodePassageRow, PASSAGE_COLUMNS, PASSAGE_SUMMARY_COLUMNS, type PassageRow } from './passage-rows';
 import { decodeVerseRow, VERSE_COLUMNS, type VerseRow } from './verse-rows';
 
@@ -28,14 +28,14 @@ export function listPassageTopics(database: SqlDatabase, passageId: string): Top
   return selectJsonValues(database, sql, [passageId]);
 }
 
-/** Returns the document of each passage on a topic, which is enough to lay out its columns. */
-export function listTopicLinks(database: SqlDatabase, topicId: string): Pick<Passage, 'documentId'>[] {
-  return selectJsonArray(
-    database,
-    `SELECT json_group_array(json_object('documentId', documentId)) AS json
-     FROM topicLinks JOIN passages ON passages.id = passageId WHERE topicId = ?`,
+/** Returns the number of passages on a topic by document id, without the documents that have none. */
+export function countTopicPassages(database: SqlDatabase, topicId: string): Map<string, number> {
+  const rows = database.getAll<{ documentId: string; passageCount: number }>(
+    `SELECT documentId, count(*) AS passageCount FROM topicLinks JOIN passages ON passages.id = passageId
+     WHERE topicId = ? GROUP BY documentId`,
     [topicId],
   );
+  return new Map(rows.map(({ documentId, passageCount }) => [documentId, passageCount]));
 }
 
 /**

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
-import { findTopic, listTopicLinks, listTopicPassages } from '../../content/topic-queries';
+import { countTopicPassages, findTopic, listTopicPassages } from '../../content/topic-queries';
 import type { Topic } from '../../domain/library/topic';
 import { formatTopicText } from '../../domain/topics/format-topic-text';
 import { createTopicComparison } from '../../domain/topics/topic-comparison';
@@ -42,12 +42,11 @@ function TopicCompareView({ topic }: { topic: Topic }) {
   const isLandscapePhone = useIsLandscapePhone();
   const hasLargeTitle = height / fontScale >= MIN_HEIGHT_FOR_LARGE_TITLE;
 
-  const { columns, unlinkedDocuments } = useMemo(
-    () => createTopicComparison(documents, listTopicLinks(database, topic.id)),
-    [database, documents, topic.id],
-  );
+  const passageCounts = useMemo(() => countTopicPassages(database, topic.id), [database, topic.id]);
+  const linkedDocuments = documents.filter(({ id }) => passageCounts.has(id));
+  const unlinkedDocuments = documents.filter(({ id }) => !passageCounts.has(id));
   const columnLabels = [
-    ...columns.map(({ document, passages }) => `${document.shortName} (${passages.length})`),
+    ...linkedDocuments.map(({ id, shortName }) => `${shortName} (${passageCounts.get(id)})`),
     ...(unlinkedDocuments.length > 0 ? [`Not addressed (${unlinkedDocuments.length})`] : []),
   ];
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -61,9 +60,9 @@ function TopicCompareView({ topic }: { topic: Topic }) {
   }
 
   function renderColumn(index: number, state: ColumnState) {
-    const column = columns[index];
-    if (!column) return <UnlinkedDocumentsColumn documents={unlinkedDocuments} isVisible={state.isVisible} />;
-    return <DocumentColumn topicId={topic.id} document={column.document} {...state} />;
+    const document = linkedDocuments[index];
+    if (!document) return <UnlinkedDocumentsColumn documents={unlinkedDocuments} isVisible={state.isVisible} />;
+    return <DocumentColumn topicId={topic.id} document={document} {...state} />;
   }
 
   const toolbar = (
@@ -72,7 +71,7 @@ function TopicCompareView({ topic }: { topic: Topic }) {
       unlinkedDocumentCount={unlinkedDocuments.length}
       isInHeader={isLandscapePhone}
       onOpenSheet={setOpenSheet}
-      onShowUnlinkedDocuments={() => setSelectedIndex(columns.length)}
+      onShowUnlinkedDocuments={() => setSelectedIndex(linkedDocuments.length)}
     />
   );
   const actions = (
