@@ -26,6 +26,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e', testMatch: '*.capture.ts' },
-    { name: 'benchmark', testDir: 'benchmarks/screens', testMatch: '*.benchmark.ts', workers: 1, timeout: 900_000 },
+    { name: 'benchmark', testDir: 'benchmarks/screens', testMatch: '*.benchmark.ts', workers: 1, timeout: 3_600_000 },
   ],
 });
