@@ -17,8 +17,10 @@ export function App({ services }: { services: Services }) {
 
 function Routes() {
   const theme = useTheme();
-  usePreload(loadRouteModules);
-  usePreload(() => preloadStyleSheets(theme));
+  usePreload(() => {
+    loadRouteModules();
+    preloadStyleSheets(theme);
+  });
   return <ExpoRoot context={routeContext} />;
 }
 

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 /** Long enough for a screen to be drawn and its transition to end, and shorter than it takes to act on the screen. */
 const PRELOAD_DELAY_MS = 400;
-/** The longest wait for an idle period. */
+/** The browser can postpone an idle callback indefinitely. React Native runs it as soon as its queue is empty. */
 const IDLE_TIMEOUT_MS = 2_000;
 
 /**

@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import List from 'lucide-react-native/icons/list';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useCallback, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
 import type { LibraryDocument } from '../../domain/library/document';
@@ -14,7 +14,7 @@ import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Screen } from '../../ui/screen';
 import { HeaderTitle, ScreenHeader } from '../../ui/screen-header';
 import { READING_COLUMN } from '../../ui/theme/layout';
-import { useIsShortWindow } from '../../ui/theme/use-is-short-window';
+import { useIsLandscapePhone } from '../../ui/theme/use-is-landscape-phone';
 import { LargeTypeProvider } from '../common';
 import { isDocumentOpen } from './playback/playback-state';
 import { usePlayback, usePlaybackController, usePlayingPassage } from './playback-context';
@@ -35,8 +35,7 @@ function PlayerView({ document }: { document: LibraryDocument }) {
   const playingPassage = usePlayingPassage();
   const hasFailed = usePlayback(({ status }) => status === 'failed');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { width, height } = useWindowDimensions();
-  const isSideBySide = useIsShortWindow() && width > height;
+  const isSideBySide = useIsLandscapePhone();
   const passage = !hasFailed && playingPassage?.documentId === document.id ? playingPassage : undefined;
 
   // A link opens the screen without starting playback.

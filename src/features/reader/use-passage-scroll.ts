@@ -9,6 +9,9 @@ import { useIsWideLayout } from '../../ui/theme/layout';
 // Positions are fractions of the window height.
 /** The lowest position at which tapped words stay clear of the proof sheet. */
 const MAX_TAP_POSITION = { narrow: 0.24, wide: 0.38 };
+/** The lowest position, from the top of the scroll view, at which the next proof's words need no scrolling. */
+const MAX_PROOF_POSITION = 0.16;
+const SCROLLED_PROOF_POSITION = 0.08;
 /** The lowest position at which a highlight needs no scrolling. */
 const MAX_HIGHLIGHT_POSITION = 0.55;
 const SCROLLED_HIGHLIGHT_POSITION = 0.24;
@@ -46,7 +49,8 @@ export function usePassageScroll() {
     const paragraph = [...paragraphsByStartRef.current.values()].find(({ range }) => containsOffset(range, start));
     const y = field === 'body' && paragraph ? estimateCharacterY(paragraph, start) : 0;
     const visibleY = y - scrollOffsetRef.current;
-    if (visibleY < 0 || visibleY > maxTapY) requestScroll({ y: Math.max(0, y - maxTapY / 2), animated: true });
+    if (visibleY >= 0 && visibleY <= windowHeight * MAX_PROOF_POSITION) return;
+    requestScroll({ y: Math.max(0, y - windowHeight * SCROLLED_PROOF_POSITION), animated: true });
   }
 
   function recordParagraphLayout(paragraph: ParagraphLayout) {
