@@ -6,9 +6,9 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useContent } from '../../content/content-context';
 import { listTopics } from '../../content/topic-queries';
 import { filterTopics, type TopicMatch } from '../../domain/topics/filter-topics';
-import { getVirtualizationProps } from '../../ui/get-virtualization-props';
 import { MessageView } from '../../ui/message-view';
 import { getTopicHref } from '../../ui/navigation/hrefs';
+import { useHasBeenFocused } from '../../ui/navigation/use-has-been-focused';
 import { Screen } from '../../ui/screen';
 import { TabHeader } from '../../ui/screen-header';
 import { SearchField } from '../../ui/search-field';
@@ -29,6 +29,7 @@ export function TopicsScreen() {
   useScrollToTop(listRef);
   const columnCount = useIsWideLayout() ? 2 : 1;
   const isLandscapePhone = useIsLandscapePhone();
+  const hasBeenFocused = useHasBeenFocused();
   const visibleRowCount = useVisibleRowCount(TYPICAL_ROW_HEIGHT);
 
   function changeQuery(text: string) {
@@ -45,7 +46,9 @@ export function TopicsScreen() {
     <Screen hasTabBar header={<TabHeader title="Topics" actions={isLandscapePhone && filterField} />}>
       {!isLandscapePhone && filterField}
       <FlatList
-        {...getVirtualizationProps(visibleRowCount)}
+        initialNumToRender={visibleRowCount}
+        // The default window holds every topic, so that a fling reaches the end. A preloaded tab needs one screenful.
+        windowSize={hasBeenFocused ? undefined : 1}
         key={columnCount}
         ref={listRef}
         data={matches}
