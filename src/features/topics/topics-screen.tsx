@@ -1,6 +1,6 @@
 import { router, useScrollToTop } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useMemo, useRef, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useContent } from '../../content/content-context';
@@ -29,7 +29,7 @@ export function TopicsScreen() {
   useScrollToTop(listRef);
   const columnCount = useIsWideLayout() ? 2 : 1;
   const isLandscapePhone = useIsLandscapePhone();
-  const hasBeenFocused = useHasBeenFocused();
+  const hasBeenFocused = useDeferredValue(useHasBeenFocused());
   const visibleRowCount = useVisibleRowCount(TYPICAL_ROW_HEIGHT);
 
   function changeQuery(text: string) {
