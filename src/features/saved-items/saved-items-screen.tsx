@@ -28,6 +28,8 @@ export function SavedItemsScreen() {
   const params = useLocalSearchParams<{ segment?: string }>();
   const defaultSegment = useDefaultSegment();
   const segment = SEGMENTS.find(({ value }) => value === params.segment)?.value ?? defaultSegment;
+  // A switch only hides the previous segment. Unmounting its rows waits for the second render.
+  const previousSegment = useDeferredValue(segment);
   const isLandscapePhone = useIsLandscapePhone();
 
   const segmentControl = (
@@ -49,7 +51,11 @@ export function SavedItemsScreen() {
   return (
     <Screen hasTabBar header={<TabHeader title="My Stuff" actions={actions} />}>
       {!isLandscapePhone && segmentControl}
-      {segment && <SegmentContent segment={segment} />}
+      {SEGMENTS.filter(({ value }) => value === segment || value === previousSegment).map(({ value }) => (
+        <View key={value} style={value === segment ? styles.segment : styles.hidden}>
+          <SegmentContent segment={value} />
+        </View>
+      ))}
     </Screen>
   );
 }
@@ -105,4 +111,8 @@ function SegmentContent({ segment }: { segment: Segment }) {
   }
 }
 
-const styles = StyleSheet.create({ headerControl: { width: 360, marginRight: 8, paddingVertical: 4 } });
+const styles = StyleSheet.create({
+  segment: { flex: 1 },
+  hidden: { display: 'none' },
+  headerControl: { width: 360, marginRight: 8, paddingVertical: 4 },
+});
